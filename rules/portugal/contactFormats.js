@@ -1,0 +1,15 @@
+import { withoutSpaces } from '../text.js';
+
+export const tidyMobile = (text) =>
+  withoutSpaces(text)
+    .replace(/[().-]/g, '')
+    .replace(/^(\+351|00351|351(?=\d{9}$))/, '');
+
+export const isMobile = (mobile) => /^\d{9}$/.test(mobile);
+
+export const tidyPostcode = (text) => withoutSpaces(text).replace(/^(\d{4})[-–]?(\d{3})$/, '$1-$2');
+
+export const isPostcode = (postcode) => /^\d{4}-\d{3}$/.test(postcode);
+
+/** The four-digit area of a postcode typed in full or in part, or null when the text is no postcode. */
+export const postcodeArea = (text) => /^(\d{4})(-\d{3})?$/.exec(tidyPostcode(text))?.[1] ?? null;

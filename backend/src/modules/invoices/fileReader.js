@@ -1,0 +1,57 @@
+import { checkDocument } from '@beneficiary/rules';
+import { fileTypeFromBuffer } from 'file-type';
+import { DECODING, INSPECTION } from './caps.js';
+import { findInvoiceInImage, findInvoiceInPdf } from './findInvoice.js';
+import { checkImage } from './images.js';
+import { createLane } from './lane.js';
+
+const PDF = 'application/pdf';
+/** Enough for every signature, and too little for an archive to be unpacked in search of its kind. */
+const SIGNATURE_BYTES = 4100;
+
+async function mimeTypeOf(bytes) {
+  const type = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES)).catch(() => undefined);
+  return type?.mime;
+}
+
+/**
+ * Judges uploaded files, given as Buffers, and reads invoices' QR codes. Each has its own lane, so that a sending
+ * never waits behind a reading. A call fails with 503 `busy` when its lane is full.
+ */
+export function createFileReader({ inspection = INSPECTION, decoding = DECODING } = {}) {
+  const inspectionLane = createLane(inspection);
+  const decodingLane = createLane(decoding);
+
+  async function examine(bytes) {
+    const mimeType = await mimeTypeOf(bytes);
+    const error = checkDocument({ mimeType, sizeBytes: bytes.length });
+    if (error) return { error };
+    const findings =
+      mimeType === PDF
+        ? await inspectionLane.run((call) => call('checkPdf', bytes), { error: 'file_damaged' })
+        : await checkImage(bytes);
+    return { mimeType, ...findings };
+  }
+
+  return {
+    /** `{ mimeType }`, or `{ error }`. */
+    async inspect(bytes) {
+      const { mimeType, error } = await examine(bytes);
+      return error ? { error } : { mimeType };
+    },
+
+    /** `{ mimeType, invoice }`, where the invoice may be null, or `{ error }`. */
+    async readInvoice(bytes) {
+      const { mimeType, error, pageCount, decodable } = await examine(bytes);
+      if (error) return { error };
+      if (mimeType !== PDF && !decodable) return { mimeType, invoice: null };
+      const find = (call) =>
+        mimeType === PDF ? findInvoiceInPdf(bytes, pageCount, call) : findInvoiceInImage(bytes, call);
+      return { mimeType, invoice: await decodingLane.run(find, null) };
+    },
+
+    async close() {
+      await Promise.all([inspectionLane.close(), decodingLane.close()]);
+    },
+  };
+}

@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict';
+import { after, describe, test } from 'node:test';
+import { crc32, deflateSync } from 'node:zlib';
+import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import sharp from 'sharp';
+import {
+  SAMPLE_INVOICE,
+  invoiceCodeText,
+  makeInvoicePdf,
+  makeInvoicePhoto,
+  makeLockedPdf,
+  makePdf,
+  makePlainPdf,
+  makePrintRestrictedPdf,
+  printPage,
+} from '../../testing/invoices.js';
+import { DECODING } from './caps.js';
+import { createFileReader } from './index.js';
+
+const reader = createFileReader();
+after(() => reader.close());
+
+const SAMPLE_READING = { ...SAMPLE_INVOICE, usable: true };
+const sampleCode = { text: invoiceCodeText() };
+const otherCode = { text: invoiceCodeText({ invoiceNumber: 'FR 2026/119', totalCents: 900 }), x: 80 };
+
+const read = async (file) => (await reader.readInvoice(await file)).invoice;
+const firstHalf = (bytes) => bytes.subarray(0, bytes.length >> 1);
+const makePng = async () => (await printPage(await makeInvoicePdf(), 1600)).png().toBuffer();
+
+describe('inspect', () => {
+  const accepted = {
+    'a PDF': [makePlainPdf, 'application/pdf'],
+    'a PDF with only print and copy limits': [makePrintRestrictedPdf, 'application/pdf'],
+    'a JPEG': [makeInvoicePhoto, 'image/jpeg'],
+    'a JPEG with data after its end': [
+      async () => Buffer.concat([await makeInvoicePhoto(), Buffer.alloc(999, 1)]),
+      'image/jpeg',
+    ],
+    'a PNG': [makePng, 'image/png'],
+  };
+  for (const [name, [make, mimeType]] of Object.entries(accepted)) {
+    test(`accepts ${name}`, async () => assert.deepEqual(await reader.inspect(await make()), { mimeType }));
+  }
+
+  const refused = {
+    'an empty file': [() => Buffer.alloc(0), 'file_empty'],
+    text: [() => Buffer.from('Fatura 118'), 'file_type'],
+    'a WebP image': [
+      async () =>
+        sharp(await makePng())
+          .resize(50)
+          .webp()
+          .toBuffer(),
+      'file_type',
+    ],
+    'a PDF that needs a password': [makeLockedPdf, 'pdf_locked'],
+    'a PDF in name only': [() => Buffer.from('%PDF-1.7\nnothing follows'), 'file_damaged'],
+    'half a PDF': [async () => firstHalf(await makeInvoicePdf()), 'file_damaged'],
+    'half a JPEG': [async () => firstHalf(await makeInvoicePhoto()), 'file_damaged'],
+    'half a PNG': [async () => firstHalf(await makePng()), 'file_damaged'],
+  };
+  for (const [name, [make, error]] of Object.entries(refused)) {
+    test(`refuses ${name}, and so does a reading`, async () => {
+      const bytes = await make();
+      assert.deepEqual(await reader.inspect(bytes), { error });
+      assert.deepEqual(await reader.readInvoice(bytes), { error });
+    });
+  }
+
+  test('takes exactly 10 MB and no byte more', async () => {
+    const pdf = await makePlainPdf({ paddingBytes: MAX_DOCUMENT_BYTES - 2000 });
+    const ofSize = (size) => Buffer.concat([pdf, Buffer.alloc(size - pdf.length, ' ')]);
+    assert.deepEqual(await reader.inspect(ofSize(MAX_DOCUMENT_BYTES)), { mimeType: 'application/pdf' });
+    assert.deepEqual(await reader.inspect(ofSize(MAX_DOCUMENT_BYTES + 1)), { error: 'file_too_large' });
+  });
+});
+
+describe('readInvoice', () => {
+  test('reads a PDF, a restricted PDF, a photo and a PNG', async () => {
+    for (const make of [makeInvoicePdf, makePrintRestrictedPdf, makeInvoicePhoto, makePng]) {
+      assert.deepEqual(await read(make()), SAMPLE_READING);
+    }
+  });
+
+  test('reads a 16-bit PNG whose paper is transparent', async () => {
+    const { data, info } = await sharp(await makePng())
+      .greyscale()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
+    const blackWithAlpha = Buffer.alloc(data.length * 2).map((_, at) => (at % 2 ? 255 - data[at >> 1] : 0));
+    const png = await sharp(blackWithAlpha, { raw: { ...info, channels: 2 } })
+      .png()
+      .toBuffer();
+    assert.deepEqual(await read(sharp(png).toColourspace('rgb16').png().toBuffer()), SAMPLE_READING);
+  });
+
+  test('gives null where there is no code', async () => assert.equal(await read(makePlainPdf()), null));
+
+  test('passes over other codes', async () => {
+    const link = { text: 'https://example.org/pay', x: 80 };
+    assert.deepEqual(await read(makePdf({ pages: [[link, sampleCode]] })), SAMPLE_READING);
+    assert.equal(await read(makePdf({ pages: [[link]] })), null);
+  });
+
+  test('reads copies of one invoice, and does not choose between two', async () => {
+    assert.deepEqual(await read(makePdf({ pages: [[sampleCode], [sampleCode]] })), SAMPLE_READING);
+    assert.equal(await read(makePdf({ pages: [[sampleCode, otherCode]] })), null);
+    assert.equal(await read(makePdf({ pages: [[sampleCode], [otherCode]] })), null);
+  });
+
+  test('looks at the first and the last of thousands of pages only', async () => {
+    const pages = [[], [otherCode], ...Array(2000).fill([]), [sampleCode]];
+    assert.deepEqual(await read(makePdf({ pages })), SAMPLE_READING);
+  });
+
+  test('keeps files read at once apart', async () => {
+    const totals = [101, 202, 303];
+    const readings = await Promise.all(totals.map((totalCents) => read(makeInvoicePdf({ totalCents }))));
+    assert.deepEqual(
+      readings.map(({ totalCents }) => totalCents),
+      totals,
+    );
+  });
+});
+
+describe('caps', () => {
+  test('a PNG of huge dimensions is not decoded', async () => {
+    const png = await makePng();
+    png.writeUInt32BE(60_000, 16);
+    png.writeUInt32BE(60_000, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    assert.deepEqual(await reader.readInvoice(png), { mimeType: 'image/png', invoice: null });
+  });
+
+  test('a PDF that unpacks past the memory cap gives null, and the next file is read', async () => {
+    const document = await PDFDocument.load(await makeInvoicePdf());
+    const spaces = document.context.stream(deflateSync(Buffer.alloc(120_000_000, ' ')), {
+      Filter: PDFName.of('FlateDecode'),
+    });
+    document.getPage(0).node.addContentStream(document.context.register(spaces));
+    assert.equal(await read(Buffer.from(await document.save())), null);
+    assert.deepEqual(await read(makeInvoicePdf()), SAMPLE_READING);
+  });
+
+  test('a reading that runs out of time is null', async (t) => {
+    const hurried = createFileReader({ decoding: { ...DECODING, timeoutMs: 1 } });
+    t.after(() => hurried.close());
+    assert.equal((await hurried.readInvoice(await makeInvoicePdf())).invoice, null);
+  });
+
+  test('readings past the queue are refused as busy', async (t) => {
+    const narrow = createFileReader({ decoding: { ...DECODING, maxWaiting: 1 } });
+    t.after(() => narrow.close());
+    const photo = await makeInvoicePhoto();
+    const outcomes = await Promise.allSettled(Array.from({ length: 4 }, () => narrow.readInvoice(photo)));
+    const results = outcomes.map(({ value, reason }) => reason?.code ?? value.invoice.invoiceNumber);
+    assert.deepEqual(new Set(results), new Set([SAMPLE_INVOICE.invoiceNumber, 'busy']));
+  });
+});

@@ -1,0 +1,65 @@
+// sharp works on threads of its own, which it can stop safely; ending a worker in the midst of it is not safe.
+import sharp from 'sharp';
+import {
+  DECODING,
+  MAX_IMAGE_PIXELS,
+  MAX_IMAGE_SIDE,
+  MAX_PROGRESSIVE_IMAGE_PIXELS,
+  PAGE_SIDE,
+} from './caps.js';
+
+sharp.cache(false);
+sharp.concurrency(1);
+
+const JPEG_START_OF_SCAN = 0xda;
+const JPEG_END = Buffer.from([0xff, 0xd9]);
+
+/** Skips the headers first, since a thumbnail in them has an end marker of its own. */
+function jpegHasEnd(bytes) {
+  let at = 2;
+  while (at + 4 <= bytes.length && bytes[at] === 0xff && bytes[at + 1] !== JPEG_START_OF_SCAN) {
+    at += bytes[at + 1] === 0xff ? 1 : 2 + bytes.readUInt16BE(at + 2);
+  }
+  return bytes.includes(JPEG_END, at);
+}
+
+const pngHasEnd = (bytes) => bytes.lastIndexOf('IEND') >= 0;
+
+/** `{ decodable }`, or `{ error }`, from the header and the end marker alone: no pixel is decoded. */
+export async function checkImage(bytes) {
+  const header = await sharp(bytes, { limitInputPixels: false, failOn: 'error' })
+    .metadata()
+    .catch(() => null);
+  if (!header || !(header.format === 'png' ? pngHasEnd : jpegHasEnd)(bytes)) return { error: 'file_damaged' };
+  const { width, height, isProgressive } = header;
+  const maxPixels = isProgressive ? MAX_PROGRESSIVE_IMAGE_PIXELS : MAX_IMAGE_PIXELS;
+  return { decodable: width * height <= maxPixels && Math.max(width, height) <= MAX_IMAGE_SIDE };
+}
+
+async function toGreyPicture(image) {
+  const { data, info } = await image
+    .greyscale()
+    .timeout({ seconds: Math.ceil(DECODING.timeoutMs / 1000) })
+    .raw({ depth: 'uchar' })
+    .toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
+}
+
+/** A picture is `{ data, width, height }`, a byte a pixel. Null when the pixels cannot be decoded. */
+export const decodeImage = (bytes) =>
+  toGreyPicture(
+    sharp(bytes, { failOn: 'error' })
+      .flatten({ background: 'white' })
+      .resize(PAGE_SIDE, PAGE_SIDE, { fit: 'inside', withoutEnlargement: true }),
+  ).catch(() => null);
+
+const RETOUCHES = [(image) => image.normalise().sharpen({ sigma: 2 })];
+
+/** The picture as it is, then retouched in each way that may bring a code out. */
+export async function* versionsOf(picture) {
+  yield picture;
+  const { data, width, height } = picture;
+  for (const retouch of RETOUCHES) {
+    yield toGreyPicture(retouch(sharp(data, { raw: { width, height, channels: 1 } })));
+  }
+}

@@ -1,0 +1,49 @@
+import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
+import PQueue from 'p-queue';
+import { Piscina } from 'piscina';
+
+const IDLE_WORKER_MS = 60_000;
+
+/**
+ * One worker thread, started by the first job, and the jobs that wait for it. A job is `(call) => promise`, where
+ * `call(name, bytes, details)` runs a function of worker.js. A job that outlasts its time gives `whenLate`.
+ */
+export function createLane({ timeoutMs, maxWaiting, niceIncrement = 0 }) {
+  const queue = new PQueue({ concurrency: 1 });
+  // Every call reuses this, so that large files leave no copies for the worker's collector.
+  const transit = new Uint8Array(new SharedArrayBuffer(MAX_DOCUMENT_BYTES));
+  const pool = new Piscina({
+    filename: new URL('./worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_WORKER_MS,
+    niceIncrement,
+  });
+
+  async function runInTime(job, whenLate) {
+    const signal = AbortSignal.timeout(timeoutMs);
+    const call = (name, bytes, details) => {
+      transit.set(bytes);
+      return pool.run({ bytes: transit.subarray(0, bytes.length), ...details }, { name, signal });
+    };
+    try {
+      return await job(call);
+    } catch (error) {
+      if (error.name === 'AbortError' && signal.aborted) return whenLate;
+      throw error;
+    }
+  }
+
+  return {
+    async run(job, whenLate) {
+      if (queue.size >= maxWaiting) {
+        throw Object.assign(new Error('Too many files are waiting'), { statusCode: 503, code: 'busy' });
+      }
+      return queue.add(() => runInTime(job, whenLate));
+    },
+    async close() {
+      await queue.onIdle();
+      await pool.destroy();
+    },
+  };
+}

@@ -1,4 +1,5 @@
 // Amounts are integer cents and rates integer basis points, so that no sum passes through a float.
+import { singleSpaced } from './text.js';
 
 export const BASIS_POINTS_IN_WHOLE = 10_000;
 const MAX_EURO_DIGITS = 11;
@@ -14,9 +15,8 @@ function splitAtDecimalMark(digits) {
 
 /** Reads an amount as people type it. Returns `{ cents }`, or `{ error }` with a code. */
 export function parseAmount(text) {
-  const typed = String(text ?? '')
-    .replace(/\s+/g, ' ')
-    .replace(/^ ?(€|eur)|(€|eur|euros?) ?$/gi, '')
+  const typed = singleSpaced(text)
+    .replace(/^(€|eur)|(€|eur|euros?)$/gi, '')
     .trim();
   if (typed === '') return { error: 'required' };
   if (/^[-−] ?[\d.,]/.test(typed)) return { error: 'amount_not_positive' };

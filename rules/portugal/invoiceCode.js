@@ -1,10 +1,14 @@
 // The QR code on a Portuguese invoice (Portaria 195/2020): `CODE:value` fields joined by `*`.
 import { isDate } from '../dates.js';
 import { parseAmount } from '../money.js';
-import { ANONYMOUS_BUYER_TAX_ID, checkTaxId } from './taxId.js';
+import { ANONYMOUS_BUYER_TAX_ID, checkTaxId, tidyTaxId } from './taxId.js';
 
 const INVOICES_AND_RECEIPTS = ['FT', 'FS', 'FR', 'RC', 'RG'];
-const OTHER_DOCUMENTS = { NC: 'credit_note', PF: 'quote', OR: 'quote' };
+const OTHER_DOCUMENTS = new Map([
+  ['NC', 'credit_note'],
+  ['PF', 'quote'],
+  ['OR', 'quote'],
+]);
 const ANNULLED = 'A';
 
 function readFields(text) {
@@ -26,7 +30,7 @@ export function parseInvoiceCode(text) {
   const buyerTaxId = fields.get('B');
   const documentType = fields.get('D') || null;
   return {
-    providerTaxId: fields.get('A'),
+    providerTaxId: tidyTaxId(fields.get('A')),
     buyerTaxId: buyerTaxId && buyerTaxId !== ANONYMOUS_BUYER_TAX_ID ? buyerTaxId : null,
     date,
     invoiceNumber: fields.get('G'),
@@ -40,5 +44,5 @@ export function parseInvoiceCode(text) {
 export function unusableReason({ usable, documentType }) {
   if (usable) return null;
   if (INVOICES_AND_RECEIPTS.includes(documentType)) return 'annulled';
-  return OTHER_DOCUMENTS[documentType] ?? 'not_an_invoice';
+  return OTHER_DOCUMENTS.get(documentType) ?? 'not_an_invoice';
 }

@@ -1,0 +1,41 @@
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+import { auditRoutes, recordAuditedRoutes } from './modules/audit/index.js';
+import { guardRoutes } from './modules/sessions/index.js';
+import { notFound, sendProblem } from './shared/errors.js';
+import { collectOpenApi } from './shared/openapi.js';
+import { serviceRoutes } from './shared/serviceRoutes.js';
+import { createUploads } from './shared/uploads.js';
+import { createValidatorCompiler, toSchemaProblem } from './shared/validation.js';
+
+const MAX_JSON_BYTES = 64 * 1024;
+
+/** Each is a Fastify plugin, `(app, context)`, mounted under /api. */
+const MODULE_ROUTES = [serviceRoutes, auditRoutes];
+
+/** `settings` has `tokenSecret`, `operators` (`[{ name, token }]`) and `demo`. The caller closes `db`. */
+export async function buildApp({ db, clock, settings }) {
+  const app = Fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    exposeHeadRoutes: false,
+    frameworkErrors: sendProblem,
+    schemaErrorFormatter: toSchemaProblem,
+  });
+  const context = { db, clock, settings, uploads: createUploads() };
+
+  app.setValidatorCompiler(createValidatorCompiler());
+  app.setErrorHandler(sendProblem);
+
+  await app.register(
+    async (api) => {
+      api.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
+      guardRoutes(api, context);
+      recordAuditedRoutes(api, context);
+      await collectOpenApi(api);
+      await api.register(multipart);
+      for (const routes of MODULE_ROUTES) await api.register(routes, context);
+    },
+    { prefix: '/api' },
+  );
+  return app;
+}

@@ -1,0 +1,39 @@
+import { holderActor, operatorActor } from '../../shared/actors.js';
+
+const isJson = (request) => request.mediaType === 'application/json';
+
+/**
+ * Puts every operator route, and any other with `config.audited`, into the trail. The entry is committed before
+ * the handler runs, so nothing happens unrecorded; the outcome is added to it afterwards.
+ */
+export function recordAuditedRoutes(app, { db, clock }) {
+  async function recordAttempt(request) {
+    const { id, kind, ...otherParams } = request.params;
+    const [entry] = await db.query(
+      `insert into audit_entries (at, actor, action, subject, details) values ($1, $2, $3, $4, $5) returning id`,
+      [
+        clock.instant(),
+        request.operator ? operatorActor(request.operator) : holderActor(request.holder),
+        `${request.method} ${request.routeOptions.url.replace(/^\/api/, '')}`,
+        (id ?? kind)?.toLowerCase() ?? null,
+        JSON.stringify({ ...request.query, ...(isJson(request) && request.body), ...otherParams }),
+      ],
+    );
+    request.auditEntryId = entry.id;
+  }
+
+  async function recordOutcome(request, reply) {
+    if (request.auditEntryId === null) return;
+    // The action has been taken by now, so its reply must go out even if this fails.
+    await db
+      .query('update audit_entries set status = $2 where id = $1', [request.auditEntryId, reply.statusCode])
+      .catch(() => request.log.error({ auditEntryId: request.auditEntryId }, 'outcome not recorded'));
+  }
+
+  app.decorateRequest('auditEntryId', null);
+  app.addHook('onRoute', (route) => {
+    if (route.config.access !== 'operator' && !route.config.audited) return;
+    route.preHandler = [recordAttempt, route.preHandler ?? []].flat();
+    route.onSend = [recordOutcome, route.onSend ?? []].flat();
+  });
+}

@@ -1,0 +1,3 @@
+export { guardRoutes } from './guard.js';
+export { createAccessTokens } from './accessTokens.js';
+export { openSession } from './liveSessions.js';

@@ -1,0 +1,59 @@
+import pg from 'pg';
+import { busy } from '../errors.js';
+import { CONNECTION_SETUP, PARSERS } from './types.js';
+
+const CONNECT_TIMEOUT_MS = 5000;
+// Connection faults, deadlocks, exhausted resources, shutdowns, and a server that has become a standby.
+const PASSING_FAULTS = /^(08|40|53|57|25006)/;
+
+const statementNames = new Map();
+
+function statementName(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+/** Anything but the server's refusal of a statement means that the database cannot serve us just now. */
+function rethrow(error) {
+  throw error instanceof pg.DatabaseError && !PASSING_FAULTS.test(error.code) ? error : busy(error);
+}
+
+const connectionOver = (client) => ({
+  query: (text, values) =>
+    client.query({ name: statementName(text), text, values }).then(({ rows }) => rows, rethrow),
+  exec: (script) => client.query(script).then(() => {}, rethrow),
+});
+
+export function connectPostgres(url, poolSize) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    types: new pg.TypeOverrides({ getTypeParser: (id) => PARSERS[id] ?? pg.types.getTypeParser(id) }),
+    onConnect: (client) => client.query(CONNECTION_SETUP),
+  });
+  // A dropped connection fails its own query and leaves the pool. Unheard, the event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  async function transaction(work) {
+    const client = await pool.connect().catch(rethrow);
+    const connection = connectionOver(client);
+    let brokenBy;
+    try {
+      await connection.exec('begin');
+      const result = await work(connection);
+      await connection.exec('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch((failure) => (brokenBy = failure));
+      throw error;
+    } finally {
+      client.release(brokenBy);
+    }
+  }
+
+  return { ...connectionOver(pool), transaction, close: () => pool.end() };
+}

@@ -1,0 +1,96 @@
+// Uploads wait on disk, and only a few are in memory at once. So a slow sender holds up nobody else.
+import { randomUUID } from 'node:crypto';
+import { open, unlink } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
+import PQueue from 'p-queue';
+import { Problem, busy, fieldProblem, invalid } from './errors.js';
+
+const MAX_OPEN_UPLOADS = 200;
+const UPLOADS_IN_MEMORY = 3;
+
+const FILE_FAULTS = {
+  file_empty: 'is empty',
+  file_too_large: 'is larger than 10 MB',
+  file_type: 'is not a PDF, JPEG or PNG',
+  file_damaged: 'is damaged',
+  pdf_locked: 'needs a password to open',
+};
+
+export const fileProblem = (code, { field, fileName }) =>
+  fieldProblem(code === 'file_too_large' ? 413 : 422, code, field, `${fileName} ${FILE_FAULTS[code]}`);
+
+const countProblem = (code) => invalid([{ field: 'documents', code }]);
+
+/** A file with no name: nothing else can open it, and it is gone even if the process is killed. */
+async function openNamelessFile() {
+  const path = join(tmpdir(), `beneficiary-${randomUUID()}`);
+  const handle = await open(path, 'wx+', 0o600);
+  await unlink(path);
+  return handle;
+}
+
+async function readWhole(handle, sizeBytes) {
+  const { buffer } = await handle.read(Buffer.allocUnsafe(sizeBytes), 0, sizeBytes, 0);
+  return buffer;
+}
+
+async function spoolFiles(request, maxFiles, handles) {
+  const files = [];
+  const limits = { fileSize: MAX_DOCUMENT_BYTES, files: maxFiles + 1, fields: 10, fieldSize: 1024 };
+  for await (const part of request.files({ limits, throwFileSizeLimit: false })) {
+    if (files.length === maxFiles) throw countProblem('too_many_documents');
+    const file = { field: part.fieldname, fileName: part.filename || 'document' };
+    const handle = await openNamelessFile();
+    handles.push(handle);
+    let sizeBytes = 0;
+    part.file.once('limit', () => part.file.destroy(fileProblem('file_too_large', file)));
+    if (part.file.truncated) throw fileProblem('file_too_large', file);
+    for await (const chunk of part.file) {
+      await handle.appendFile(chunk);
+      sizeBytes += chunk.length;
+    }
+    files.push({ ...file, read: () => readWhole(handle, sizeBytes) });
+  }
+  if (files.length === 0) throw countProblem('no_documents');
+  return files;
+}
+
+function toUploadProblem(error) {
+  if (error instanceof Problem) return error;
+  if (error.syscall && error.code !== 'ECONNRESET') return busy(error);
+  if (error.code === 'FST_FILES_LIMIT') return countProblem('too_many_documents');
+  return invalid([{ field: 'documents', code: 'invalid' }], 'The body is not whole multipart/form-data');
+}
+
+export function createUploads() {
+  const inMemory = new PQueue({ concurrency: UPLOADS_IN_MEMORY });
+  let openUploads = 0;
+
+  /** Takes in 1 to `maxFiles` files, then gives `work` its turn with `[{ field, fileName, read() }]`. */
+  async function receive(request, maxFiles, work) {
+    if (openUploads >= MAX_OPEN_UPLOADS) throw busy();
+    openUploads += 1;
+    const handles = [];
+    try {
+      const files = await spoolFiles(request, maxFiles, handles).catch((error) => {
+        // A sender reads the refusal only once it has finished sending, so the rest is taken and dropped.
+        request.raw.unpipe().resume();
+        throw toUploadProblem(error);
+      });
+      return await inMemory.add(() => work(files));
+    } finally {
+      openUploads -= 1;
+      await Promise.all(handles.map((handle) => handle.close()));
+    }
+  }
+
+  return { receive };
+}
+
+/** For a route's `config.documentedBody`. */
+export const filesBody = (description) => ({
+  consumes: ['multipart/form-data'],
+  body: { type: 'object', description, additionalProperties: { type: 'string', format: 'binary' } },
+});

@@ -1,0 +1,32 @@
+import { isDate } from '@beneficiary/rules';
+import Ajv from 'ajv';
+import { invalid } from './errors.js';
+
+export const isUuid = (text) => /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(text);
+
+const MAX_LISTED_FAULTS = 20;
+const OPTIONS = {
+  allErrors: true,
+  allowUnionTypes: true,
+  removeAdditional: true,
+  useDefaults: true,
+  formats: { uuid: isUuid, date: isDate, binary: true },
+};
+
+/** An address holds only text, so its values are converted. A body's are not: `true` is not one cent. */
+export function createValidatorCompiler() {
+  const forBodies = new Ajv(OPTIONS);
+  const forAddresses = new Ajv({ ...OPTIONS, coerceTypes: true });
+  return ({ schema, httpPart }) => (httpPart === 'body' ? forBodies : forAddresses).compile(schema);
+}
+
+export function toSchemaProblem(faults, httpPart) {
+  const listed = faults.slice(0, MAX_LISTED_FAULTS).map(({ instancePath, params, message }) => ({
+    field: instancePath.split('/')[1] ?? params.missingProperty ?? httpPart,
+    message: params.missingProperty ? 'is required' : message,
+  }));
+  return invalid(
+    listed.map(({ field }) => ({ field, code: 'invalid' })),
+    listed.map(({ field, message }) => `${field} ${message}`).join('; '),
+  );
+}

@@ -1,0 +1,3 @@
+export { onPostgres, openTestDatabase } from './testDatabase.js';
+export { OPERATOR, TEST_NOW, startTestApp } from './testApp.js';
+export { addCareType, addCategoryLimit, addHousehold, addTariff } from './fixtures.js';

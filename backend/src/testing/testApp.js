@@ -1,0 +1,52 @@
+import { buildApp } from '../app.js';
+import { createAccessTokens, openSession } from '../modules/sessions/index.js';
+import { createClock } from '../shared/clock.js';
+import { createHttpClient } from './httpClient.js';
+import { openTestDatabase } from './testDatabase.js';
+
+/** Where the tests' clock stands until they move it. */
+export const TEST_NOW = '2027-03-15T10:00:00.000Z';
+export const OPERATOR = { name: 'ana', token: 'test-operator-token-0123456789abcdef' };
+
+const TEST_SETTINGS = {
+  tokenSecret: 'test-token-secret-0123456789abcdef',
+  operators: [OPERATOR],
+  demo: false,
+};
+
+/**
+ * The real app on a free loopback port, over a fresh database. `visitor`, `operator` and what `signIn` resolves
+ * to are HTTP clients. Start one for a file, and give each test a household of its own.
+ */
+export async function startTestApp({ now = TEST_NOW, settings: ownSettings } = {}) {
+  let nowMs = Date.parse(now);
+  const clock = createClock({ now: () => nowMs });
+  const settings = { ...TEST_SETTINGS, ...ownSettings };
+  const db = await openTestDatabase();
+  const app = await buildApp({ db, clock, settings });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const client = (token) => createHttpClient(`${url}/api`, token);
+  const tokens = createAccessTokens({ settings, clock });
+
+  return {
+    app,
+    db,
+    clock,
+    url,
+    client,
+    visitor: client(),
+    operator: client(OPERATOR.token),
+    setTime: (instant) => (nowMs = Date.parse(instant)),
+    advanceTime: (ms) => (nowMs += ms),
+    /** `holder` has `id` and `householdId`, as `addHousehold` returns it. */
+    async signIn({ id, householdId }) {
+      const sessionId = await openSession({ db, clock }, id);
+      return client(tokens.issue({ id, householdId, sessionId }));
+    },
+    async close() {
+      app.server.closeAllConnections();
+      await app.close();
+      await db.close();
+    },
+  };
+}

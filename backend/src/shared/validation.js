@@ -1,8 +1,7 @@
 import { isDate } from '@beneficiary/rules';
 import Ajv from 'ajv';
 import { invalid } from './errors.js';
-
-export const isUuid = (text) => /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(text);
+import { isUuid } from './uuid.js';
 
 const MAX_LISTED_FAULTS = 20;
 const OPTIONS = {

@@ -1,3 +1,4 @@
 export { onPostgres, openTestDatabase } from './testDatabase.js';
 export { OPERATOR, TEST_NOW, startTestApp } from './testApp.js';
 export { addCareType, addCategoryLimit, addHousehold, addTariff } from './fixtures.js';
+export { runCli, runOperatorCli } from './runCli.js';

@@ -1,0 +1,21 @@
+#!/usr/bin/env node
+// Each command file imports what is heavy only inside its action, so that the others start at once.
+import { createRequire } from 'node:module';
+import { Command } from 'commander';
+import { addAuditCommand } from './commands/audit.js';
+import { addRefundCommands } from './commands/refunds.js';
+import { printFailure } from './output.js';
+
+const COMMANDS = [addRefundCommands, addAuditCommand];
+
+const { version, description } = createRequire(import.meta.url)('../../../package.json');
+const program = new Command('beneficiary').description(description).version(version).showHelpAfterError();
+for (const addCommand of COMMANDS) addCommand(program);
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+
+await program.parseAsync().catch((error) => {
+  printFailure(error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,52 @@
+-- Filled from data/places.csv at start-up.
+create table places (
+  -- The row's number in the file.
+  id integer primary key,
+  kind text not null check (kind in ('municipality', 'postcode', 'locality')),
+  -- What a search is compared with: the folded name, or a postcode's four digits.
+  search_key text collate "C" not null,
+  name text not null,
+  municipality text not null,
+  district text not null,
+  lat double precision not null,
+  lng double precision not null
+);
+create index places_by_key on places (search_key);
+
+-- The digest of the file that places came from.
+create table places_source (digest text primary key);
+
+-- A position on a stereographic map, in kilometres from central Portugal. The map keeps shapes, so near any
+-- point its distances are true ones times map_scale. That lets a plain GiST index give the nearest first.
+create function map_point(lat double precision, lng double precision) returns point
+language sql immutable parallel safe as $$
+  select point(
+    cosd(lat) * sind(lng + 8),
+    cosd(39.5) * sind(lat) - sind(39.5) * cosd(lat) * cosd(lng + 8)
+  ) * point(
+    2 * 6371.0088 / greatest(1 + sind(39.5) * sind(lat) + cosd(39.5) * cosd(lat) * cosd(lng + 8), 1e-9),
+    0
+  )
+$$;
+
+create function map_scale(at point) returns double precision language sql immutable parallel safe as $$
+  select 1 + ((at <-> point(0, 0)) / (2 * 6371.0088)) ^ 2
+$$;
+
+create table providers (
+  id text primary key,
+  name text not null,
+  specialty text not null,
+  lat double precision not null check (lat between -90 and 90),
+  lng double precision not null check (lng between -180 and 180),
+  phone text,
+  address_line text,
+  town text,
+  active boolean not null default true,
+  -- The rules' foldText(name) and foldText(specialty).
+  name_folded text not null,
+  specialty_folded text not null,
+  location point not null generated always as (map_point(lat, lng)) stored
+);
+create index providers_by_location on providers using gist (location) where active;
+create index providers_by_specialty on providers (specialty_folded) where active;

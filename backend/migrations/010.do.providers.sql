@@ -29,8 +29,9 @@ language sql immutable parallel safe as $$
   )
 $$;
 
+-- Capped, since at the antipode the scale grows without bound and a small circle would take in the whole map.
 create function map_scale(at point) returns double precision language sql immutable parallel safe as $$
-  select 1 + ((at <-> point(0, 0)) / (2 * 6371.0088)) ^ 2
+  select least(1 + ((at <-> point(0, 0)) / (2 * 6371.0088)) ^ 2, 100)
 $$;
 
 create table providers (

@@ -1,6 +1,11 @@
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { auditRoutes, recordAuditedRoutes } from './modules/audit/index.js';
+import { contentRoutes } from './modules/content/index.js';
+import { globalPositionRoutes } from './modules/global-position/index.js';
+import { homeSupportRoutes } from './modules/home-support/index.js';
+import { createFileReader, invoiceRoutes } from './modules/invoices/index.js';
+import { providerRoutes } from './modules/providers/index.js';
 import { guardRoutes } from './modules/sessions/index.js';
 import { notFound, sendProblem } from './shared/errors.js';
 import { collectOpenApi } from './shared/openapi.js';
@@ -11,7 +16,15 @@ import { createValidatorCompiler, toSchemaProblem } from './shared/validation.js
 const MAX_JSON_BYTES = 64 * 1024;
 
 /** Each is a Fastify plugin, `(app, context)`, mounted under /api. */
-const MODULE_ROUTES = [serviceRoutes, auditRoutes];
+const MODULE_ROUTES = [
+  serviceRoutes,
+  auditRoutes,
+  invoiceRoutes,
+  providerRoutes,
+  contentRoutes,
+  homeSupportRoutes,
+  globalPositionRoutes,
+];
 
 /** `settings` has `tokenSecret`, `operators` (`[{ name, token }]`) and `demo`. The caller closes `db`. */
 export async function buildApp({ db, clock, settings }) {
@@ -21,7 +34,8 @@ export async function buildApp({ db, clock, settings }) {
     frameworkErrors: sendProblem,
     schemaErrorFormatter: toSchemaProblem,
   });
-  const context = { db, clock, settings, uploads: createUploads() };
+  const context = { db, clock, settings, uploads: createUploads(), fileReader: createFileReader() };
+  app.addHook('onClose', context.fileReader.close);
 
   app.setValidatorCompiler(createValidatorCompiler());
   app.setErrorHandler(sendProblem);

@@ -64,13 +64,13 @@ function toUploadProblem(error) {
   return invalid([{ field: 'documents', code: 'invalid' }], 'The body is not whole multipart/form-data');
 }
 
-export function createUploads() {
+export function createUploads({ maxOpen = MAX_OPEN_UPLOADS } = {}) {
   const inMemory = new PQueue({ concurrency: UPLOADS_IN_MEMORY });
   let openUploads = 0;
 
   /** Takes in 1 to `maxFiles` files, then gives `work` its turn with `[{ field, fileName, read() }]`. */
   async function receive(request, maxFiles, work) {
-    if (openUploads >= MAX_OPEN_UPLOADS) throw busy();
+    if (openUploads >= maxOpen) throw busy();
     openUploads += 1;
     const handles = [];
     try {

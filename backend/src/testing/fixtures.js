@@ -1,11 +1,11 @@
 // Made-up rows, written straight to the database.
-import { taxIdCheckDigit } from '@beneficiary/rules';
+import { foldText, taxIdCheckDigit } from '@beneficiary/rules';
 
 export const HOLDER_IBAN = 'PT50999900010000000000167';
 
 const toColumn = (field) => field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
-async function insert(db, table, row) {
+export async function insert(db, table, row) {
   const fields = Object.keys(row);
   const [stored] = await db.query(
     `insert into ${table} (${fields.map(toColumn)}) values (${fields.map((_, index) => `$${index + 1}`)})
@@ -49,6 +49,13 @@ export const addCareType = (db, careType) =>
   insert(db, 'care_types', { name: careType.code, rateBasisPoints: 8000, capPerActCents: 2000, ...careType });
 
 export const addCategoryLimit = (db, limit) => insert(db, 'category_limits', limit);
+
+export const addProvider = (db, provider) =>
+  insert(db, 'providers', {
+    ...provider,
+    nameFolded: foldText(provider.name),
+    specialtyFolded: foldText(provider.specialty),
+  });
 
 const CARE_TYPES = [
   ['CON-GP', 'General practice consultation', 'Consultations', 8000, 2000, null],

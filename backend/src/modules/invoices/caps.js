@@ -1,7 +1,10 @@
 // What one file may cost. Past a cap, a file is refused or its reading is null.
 
-export const INSPECTION = { timeoutMs: 10_000, maxWaiting: 256 };
-export const DECODING = { timeoutMs: 10_000, maxWaiting: 16, niceIncrement: 10 };
+/** Readings that are arriving, waiting or running at once. */
+export const MAX_OPEN_READINGS = 64;
+
+export const INSPECTION = { timeoutMs: 10_000 };
+export const DECODING = { timeoutMs: 10_000, niceIncrement: 10 };
 
 export const MAX_IMAGE_SIDE = 12_000;
 export const MAX_IMAGE_PIXELS = 52_000_000;
@@ -11,3 +14,4 @@ export const MAX_PDF_HEAP_BYTES = 96 * 1024 * 1024;
 
 /** The long side of the picture that is searched for a code. */
 export const PAGE_SIDE = 2400;
+export const ENLARGED_SIDE = 3000;

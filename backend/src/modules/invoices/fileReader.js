@@ -16,10 +16,10 @@ async function mimeTypeOf(bytes) {
 
 /**
  * Judges uploaded files, given as Buffers, and reads invoices' QR codes. Each has its own lane, so that a sending
- * never waits behind a reading. A call fails with 503 `busy` when its lane is full.
+ * never waits behind a reading.
  */
-export function createFileReader({ inspection = INSPECTION, decoding = DECODING } = {}) {
-  const inspectionLane = createLane(inspection);
+export function createFileReader({ decoding = DECODING } = {}) {
+  const inspectionLane = createLane(INSPECTION);
   const decodingLane = createLane(decoding);
 
   async function examine(bytes) {

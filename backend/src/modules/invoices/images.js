@@ -2,6 +2,7 @@
 import sharp from 'sharp';
 import {
   DECODING,
+  ENLARGED_SIDE,
   MAX_IMAGE_PIXELS,
   MAX_IMAGE_SIDE,
   MAX_PROGRESSIVE_IMAGE_PIXELS,
@@ -53,7 +54,24 @@ export const decodeImage = (bytes) =>
       .resize(PAGE_SIDE, PAGE_SIDE, { fit: 'inside', withoutEnlargement: true }),
   ).catch(() => null);
 
-const RETOUCHES = [(image) => image.normalise().sharpen({ sigma: 2 })];
+const SHARPENING = {
+  width: 5,
+  height: 5,
+  kernel: [
+    [0, -1, -2, -1, 0],
+    [-1, -1, 3, -1, -1],
+    [-2, 3, 16, 3, -2],
+    [-1, -1, 3, -1, -1],
+    [0, -1, -2, -1, 0],
+  ].flat(),
+};
+
+/** For a code that is out of focus, faint, or small. */
+const RETOUCHES = [
+  (image) => image.convolve(SHARPENING),
+  (image) => image.normalise(),
+  (image) => image.resize(ENLARGED_SIDE, ENLARGED_SIDE, { fit: 'inside' }),
+];
 
 /** The picture as it is, then retouched in each way that may bring a code out. */
 export async function* versionsOf(picture) {

@@ -1,1 +1,2 @@
 export { createFileReader } from './fileReader.js';
+export { invoiceRoutes } from './routes.js';

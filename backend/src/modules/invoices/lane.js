@@ -8,7 +8,7 @@ const IDLE_WORKER_MS = 60_000;
  * One worker thread, started by the first job, and the jobs that wait for it. A job is `(call) => promise`, where
  * `call(name, bytes, details)` runs a function of worker.js. A job that outlasts its time gives `whenLate`.
  */
-export function createLane({ timeoutMs, maxWaiting, niceIncrement = 0 }) {
+export function createLane({ timeoutMs, niceIncrement = 0 }) {
   const queue = new PQueue({ concurrency: 1 });
   // Every call reuses this, so that large files leave no copies for the worker's collector.
   const transit = new Uint8Array(new SharedArrayBuffer(MAX_DOCUMENT_BYTES));
@@ -35,12 +35,7 @@ export function createLane({ timeoutMs, maxWaiting, niceIncrement = 0 }) {
   }
 
   return {
-    async run(job, whenLate) {
-      if (queue.size >= maxWaiting) {
-        throw Object.assign(new Error('Too many files are waiting'), { statusCode: 503, code: 'busy' });
-      }
-      return queue.add(() => runInTime(job, whenLate));
-    },
+    run: (job, whenLate) => queue.add(() => runInTime(job, whenLate)),
     async close() {
       await queue.onIdle();
       await pool.destroy();

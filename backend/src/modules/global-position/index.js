@@ -1,0 +1,1 @@
+export { globalPositionRoutes } from './routes.js';

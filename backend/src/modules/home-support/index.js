@@ -1,0 +1,1 @@
+export { homeSupportRoutes } from './routes.js';

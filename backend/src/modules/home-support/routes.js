@@ -1,0 +1,20 @@
+import { SUPPORT_TYPES } from '@beneficiary/rules';
+import { wholeList } from '../../shared/paging.js';
+import { integer, list, number, object, oneOf } from '../../shared/schemas.js';
+import { listSupportBrackets } from './brackets.js';
+
+const bracket = object({
+  supportType: oneOf(SUPPORT_TYPES),
+  incomeFromCents: integer,
+  incomeToCents: integer,
+  monthlyMaxCents: integer,
+  rate: number,
+});
+
+export async function homeSupportRoutes(app, { db }) {
+  app.get('/support-brackets', {
+    config: { access: 'public' },
+    schema: { summary: 'Income brackets for homes and home support', response: { 200: list(bracket) } },
+    handler: async () => wholeList(await listSupportBrackets(db)),
+  });
+}

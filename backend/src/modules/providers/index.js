@@ -1,0 +1,2 @@
+export { loadPlaces } from './loadPlaces.js';
+export { providerRoutes } from './routes.js';

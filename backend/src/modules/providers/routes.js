@@ -1,0 +1,83 @@
+import { DEFAULT_RADIUS_KM, SEARCH_RADII_KM } from '@beneficiary/rules';
+import { invalid } from '../../shared/errors.js';
+import { wholeList } from '../../shared/paging.js';
+import { array, list, nullable, number, object, string, text } from '../../shared/schemas.js';
+import { findTown, suggestPlaces } from './places.js';
+import { listSpecialties, searchProviders } from './search.js';
+
+const searchText = text(200);
+const position = { lat: number, lng: number };
+
+const provider = object({
+  id: string,
+  name: string,
+  specialty: string,
+  ...position,
+  phone: nullable(string),
+  addressLine: nullable(string),
+  town: nullable(string),
+  distanceKm: number,
+});
+
+const providerQuery = object(
+  {},
+  {
+    lat: { ...number, minimum: -90, maximum: 90 },
+    lng: { ...number, minimum: -180, maximum: 180 },
+    town: { ...searchText, description: 'A name or a postcode, in place of lat and lng' },
+    radiusKm: { ...number, minimum: 0.001, maximum: SEARCH_RADII_KM.at(-1), default: DEFAULT_RADIUS_KM },
+    specialty: searchText,
+    q: { ...searchText, description: 'Plain text found in the name or specialty, ignoring case and accents' },
+    cursor: text(300),
+  },
+);
+
+/** The place to search around; null when the query brings its own coordinates. */
+async function centreOf(db, { town, lat, lng }) {
+  if (lat !== undefined && lng !== undefined) return null;
+  if (town !== undefined) return findTown(db, town);
+  throw invalid(
+    [{ field: lat === undefined ? 'lat' : 'lng', code: 'required' }],
+    'Give lat and lng, or town',
+  );
+}
+
+export async function providerRoutes(app, { db }) {
+  app.get('/providers', {
+    config: { access: 'public' },
+    schema: {
+      summary: "The network's providers around a point or a town, nearest first",
+      querystring: providerQuery,
+      response: {
+        200: object({
+          items: array(provider),
+          next: nullable(string),
+          centre: nullable(object({ name: string, district: string, ...position })),
+        }),
+      },
+    },
+    async handler({ query }) {
+      const centre = await centreOf(db, query);
+      return { ...(await searchProviders(db, { ...query, ...centre })), centre };
+    },
+  });
+
+  app.get('/specialties', {
+    config: { access: 'public' },
+    schema: {
+      summary: "The providers' specialties, by name",
+      response: { 200: list(object({ name: string })) },
+    },
+    handler: async () => wholeList(await listSpecialties(db)),
+  });
+
+  app.get('/places', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'Towns for a name, its beginning or a postcode, the likeliest first',
+      querystring: object({ q: searchText }),
+      response: { 200: list(object({ name: string, municipality: string, district: string, ...position })) },
+    },
+    handler: async ({ query }) => wholeList(await suggestPlaces(db, query.q)),
+  });
+}

@@ -9,6 +9,7 @@ export * from './limits.js';
 export * from './money.js';
 export * from './portugal/contactFormats.js';
 export * from './portugal/invoiceCode.js';
+export * from './portugal/nationalId.js';
 export * from './portugal/taxId.js';
 export * from './providerSearch.js';
 export * from './refundRequest.js';

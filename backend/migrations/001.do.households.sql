@@ -3,6 +3,10 @@ create table households (
   number text not null unique
 );
 
+create function new_card_payload() returns text language sql volatile as $$
+  select upper(replace(gen_random_uuid()::text, '-', ''))
+$$;
+
 create table members (
   id uuid primary key default gen_random_uuid(),
   household_id uuid not null references households,
@@ -11,8 +15,8 @@ create table members (
   full_name text not null,
   birth_date date not null,
   card_valid_until date not null,
-  -- Null: the card's code holds the beneficiary number.
-  card_qr_payload text,
+  -- Opaque and random, unless the import gives the scheme's own.
+  card_qr_payload text not null default new_card_payload(),
   -- Deferrable, so that one import statement can swap two members' numbers.
   national_id text unique deferrable,
   tax_id text,

@@ -4,6 +4,7 @@ import { auditRoutes, recordAuditedRoutes } from './modules/audit/index.js';
 import { contentRoutes } from './modules/content/index.js';
 import { globalPositionRoutes } from './modules/global-position/index.js';
 import { homeSupportRoutes } from './modules/home-support/index.js';
+import { importRoutes } from './modules/imports/index.js';
 import { createFileReader, invoiceRoutes } from './modules/invoices/index.js';
 import { providerRoutes } from './modules/providers/index.js';
 import { guardRoutes } from './modules/sessions/index.js';
@@ -19,6 +20,7 @@ const MAX_JSON_BYTES = 64 * 1024;
 const MODULE_ROUTES = [
   serviceRoutes,
   auditRoutes,
+  importRoutes,
   invoiceRoutes,
   providerRoutes,
   contentRoutes,

@@ -3,10 +3,11 @@
 import { createRequire } from 'node:module';
 import { Command } from 'commander';
 import { addAuditCommand } from './commands/audit.js';
+import { addImportCommand } from './commands/import.js';
 import { addRefundCommands } from './commands/refunds.js';
 import { printFailure } from './output.js';
 
-const COMMANDS = [addRefundCommands, addAuditCommand];
+const COMMANDS = [addRefundCommands, addImportCommand, addAuditCommand];
 
 const { version, description } = createRequire(import.meta.url)('../../../package.json');
 const program = new Command('beneficiary').description(description).version(version).showHelpAfterError();

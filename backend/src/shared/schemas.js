@@ -34,5 +34,10 @@ export const noContent = { type: 'null', description: 'Done' };
 
 export const problem = object(
   { status: integer, code: string, title: string },
-  { field: string, errors: array(object({ code: string }, { field: nullable(string), row: integer })) },
+  {
+    field: string,
+    errors: array(
+      object({ code: string }, { field: nullable(string), row: integer, message: string, value: string }),
+    ),
+  },
 );

@@ -24,7 +24,7 @@ export const fileProblem = (code, { field, fileName }) =>
 const countProblem = (code) => invalid([{ field: 'documents', code }]);
 
 /** A file with no name: nothing else can open it, and it is gone even if the process is killed. */
-async function openNamelessFile() {
+export async function openNamelessFile() {
   const path = join(tmpdir(), `beneficiary-${randomUUID()}`);
   const handle = await open(path, 'wx+', 0o600);
   await unlink(path);

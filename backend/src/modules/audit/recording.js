@@ -37,3 +37,10 @@ export function recordAuditedRoutes(app, { db, clock }) {
     route.onSend = [recordOutcome, route.onSend ?? []].flat();
   });
 }
+
+/** Adds what a handler found out to its request's entry. */
+export const addAuditDetails = (db, request, details) =>
+  db.query('update audit_entries set details = details || $2::text::jsonb where id = $1', [
+    request.auditEntryId,
+    JSON.stringify(details),
+  ]);

@@ -1,0 +1,76 @@
+import { open } from 'node:fs/promises';
+import { Transform } from 'node:stream';
+import cliProgress from 'cli-progress';
+import { Argument } from 'commander';
+import { IMPORT_KINDS } from '../../modules/imports/index.js';
+import { Refusal } from '../operatorClient.js';
+import { operatorAction } from '../operatorCommand.js';
+import { printLine, printTable } from '../output.js';
+
+const FAULT_COLUMNS = {
+  Line: ({ row }) => row,
+  Column: ({ field }) => field,
+  Value: ({ value }) => value,
+  Cause: ({ message }) => message,
+};
+
+/** The server takes the file only as fast as it checks it, so what has been sent is what has been checked. */
+async function uploadWithProgress(client, kind, path, dryRun) {
+  const file = await open(path).catch(({ code }) => {
+    throw new Error(code === 'ENOENT' ? `There is no file ${path}` : `Cannot open ${path} (${code})`);
+  });
+  const stats = await file.stat();
+  if (stats.isDirectory()) throw new Error(`${path} is a folder. Name one CSV file.`);
+
+  const bar = new cliProgress.SingleBar({
+    format: '{bar} {percentage}% | {step} | {duration_formatted}',
+    clearOnComplete: true,
+    linewrap: null,
+  });
+  const body = new Transform({
+    transform(chunk, encoding, done) {
+      bar.increment(chunk.length);
+      done(null, chunk);
+    },
+    flush(done) {
+      bar.update({ step: dryRun ? 'Comparing' : 'Saving' });
+      done();
+    },
+  });
+  bar.start(stats.size, 0, { step: 'Checking rows' });
+  file
+    .createReadStream()
+    .on('error', (error) => body.destroy(error))
+    .pipe(body);
+  try {
+    return await client.upload(`/imports/${kind}`, { query: { dryRun }, body, type: 'text/csv' });
+  } finally {
+    bar.stop();
+  }
+}
+
+function printSummary({ kind, dryRun, added, updated, unchanged, removed, ignoredColumns }) {
+  const counts = `${added} added, ${updated} updated, ${unchanged} unchanged${removed ? `, ${removed} removed` : ''}`;
+  printLine(dryRun ? `Dry run, nothing saved. ${kind} would have: ${counts}` : `${kind}: ${counts}`);
+  if (ignoredColumns.length > 0) printLine(`Unknown columns, left out: ${ignoredColumns.join(', ')}`);
+}
+
+export function addImportCommand(program) {
+  operatorAction(
+    program
+      .command('import')
+      .description("import the scheme's data from a CSV file, all or nothing")
+      .addArgument(new Argument('<kind>', 'what the file holds').choices(IMPORT_KINDS))
+      .argument('<file>', 'the CSV file, in UTF-8')
+      .option('--dry-run', 'check the file and count its changes, but save nothing'),
+    {
+      run: (client, kind, path, { dryRun, json }) =>
+        uploadWithProgress(client, kind, path, dryRun).catch((error) => {
+          const faults = error instanceof Refusal ? error.problem.errors : undefined;
+          if (!json && faults?.length > 1) printTable(faults, FAULT_COLUMNS);
+          throw error;
+        }),
+      print: printSummary,
+    },
+  );
+}

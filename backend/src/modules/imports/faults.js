@@ -1,0 +1,80 @@
+// What can be wrong with a file, in words that say how to mend it.
+import { formatPlainAmount, MAX_CLAIM_CENTS } from '@beneficiary/rules';
+
+export const MAX_FAULTS = 100;
+
+const MESSAGES = {
+  file_empty: 'The file is empty. It needs a header with these columns: {}.',
+  not_utf8: 'This is not UTF-8 text. In the spreadsheet, choose Save As and then "CSV UTF-8".',
+  no_header: 'No header was found. Near the top, one line must name these columns: {}.',
+  no_rows: 'The file has a header and no rows. It would remove everything that is there now.',
+  missing_column: 'The header lacks this column.',
+  duplicate_column: 'The header has this column twice.',
+  too_many_cells:
+    'The row has more cells than the header. Put a value that holds the separator between double quotes.',
+  too_few_cells: 'The row has fewer cells than the header. It may have been cut short, or lost a separator.',
+  bad_quotes:
+    'A double quote is out of place or never closed. Put the whole value between quotes, and write a quote inside it twice.',
+  row_too_long: 'The row is too long. A double quote may have been left open.',
+
+  required: 'This cell cannot be empty.',
+  too_long: 'The text is too long.',
+  invalid_characters: 'The text has control characters.',
+  choice_invalid: 'Write one of: {}.',
+  amount_invalid: 'Write an amount in euros with at most two decimals, such as 1234.50 or 1234,50.',
+  amount_ambiguous: 'The mark could stand for thousands or for decimals. Write 1234.00 or 1.23.',
+  amount_not_positive: 'The amount cannot be negative, and that of a refund cannot be 0.',
+  amount_too_high: `The amount is too high. A refund is for at most ${formatPlainAmount(MAX_CLAIM_CENTS)}.`,
+  rate_invalid: 'Write a percentage from 0 to 100 with at most two decimals, such as 80 or 72.5%.',
+  rate_ambiguous: 'This could be a fraction or a percentage. Add the sign: 80% or 0.8%.',
+  quantity_invalid: 'Write a whole number of acts, with no thousands mark.',
+  year_invalid: 'Write a year of four digits.',
+  coordinate_invalid: 'Write decimal degrees, such as 40.2089 or -8,4266.',
+  date_invalid: 'Write a real date as 2027-03-14 or 14/03/2027.',
+  date_ambiguous: 'A year of two digits could be in either century. Write all four.',
+  date_month_first:
+    'The month seems to come first. Write every date in the file as 14/03/2027 or 2027-03-14.',
+  date_has_zone: 'With a time and a zone, this could be either of two days. Write the date alone.',
+  beneficiary_number_invalid: 'Write up to 9 digits. In the spreadsheet, format the column as text.',
+  national_id_invalid: 'Write the national id number in digits, without the check digit and letters.',
+  tax_id_length: 'A tax number has 9 digits.',
+  tax_id_invalid: "The tax number's check digit is wrong.",
+  tax_id_is_buyers: "This is the buyer's tax number. Write the provider's.",
+  email_invalid: 'This is not an e-mail address.',
+  phone_invalid: 'This is not a phone number. In the spreadsheet, format the column as text.',
+  mobile_invalid: 'A mobile number has 9 digits.',
+  postcode_invalid: 'Write the whole postcode, such as 3000-001.',
+  iban_invalid: "The IBAN's country, length or check digits are wrong.",
+
+  duplicate_key: 'Line {} is about the same thing. Keep one of the two.',
+  duplicate_value: 'Line {} has the same value, and no two members may share it.',
+  value_taken: 'Member {} already has this value.',
+  no_holder: 'The household would have active members and no active holder.',
+  several_holders: 'The household would have more than one active holder.',
+  unknown_member: 'No member has this number. Import the members first.',
+  unknown_care_type: "No care type has this code in the care date's year. Import the care types first.",
+  unknown_provider: 'No provider has this id. Import the providers first.',
+  duplicate_invoice: 'A request made in the app has this member, provider and invoice.',
+  amount_above_claimed: 'The refund is greater than the amount claimed.',
+  paid_before_care: 'The payment is dated before the care.',
+  date_future: 'The date is in the future.',
+  bracket_reversed: 'The bracket ends before it begins.',
+  bracket_gap: 'Incomes between this bracket and the one on line {} fall in neither.',
+  bracket_overlap: 'The bracket overlaps the one on line {}. Begin it one cent above where that one ends.',
+};
+
+/** What a cell's reader returns in place of a value. */
+export class Fault {
+  constructor(code, detail) {
+    this.code = code;
+    this.detail = detail;
+  }
+}
+
+/** `row` is the file's line and `field` the column, where one is at fault. */
+export const fault = (code, row, field = null, detail = '') => ({
+  row,
+  field,
+  code,
+  message: MESSAGES[code].replace('{}', () => detail),
+});

@@ -1,0 +1,73 @@
+import { invalid, Problem } from '../../shared/errors.js';
+import { fault, MAX_FAULTS } from './faults.js';
+import { KINDS } from './kinds/index.js';
+import { planChanges, writeChanges } from './merging/merge.js';
+import { crossCheck, stageRows } from './merging/stage.js';
+import { withSpooledRows } from './reading/spool.js';
+
+const UNIQUE_VIOLATION = '23505';
+
+function refusal(faults) {
+  const listed = faults.toSorted((first, second) => first.row - second.row).slice(0, MAX_FAULTS);
+  const count = faults.length >= MAX_FAULTS ? `${MAX_FAULTS} or more faults` : `${faults.length} faults`;
+  const [{ row, field, message }] = listed;
+  const first = `Line ${row}${field ? `, ${field}` : ''}: ${message}`;
+  return invalid(
+    listed,
+    `Nothing was imported. ${faults.length > 1 ? `The file has ${count}. ` : ''}${first}`,
+  );
+}
+
+/** Imports take turns, on every node. Until it commits, this one reads dates and times in the scheme's zone. */
+async function takeTurn(tx, clock, actor) {
+  await tx.exec(`
+    set local work_mem = '64MB';
+    set local max_parallel_workers_per_gather = 0;
+    set local statement_timeout = '30min';
+    set local idle_in_transaction_session_timeout = '5min';
+    select pg_advisory_xact_lock(hashtext('imports'))`);
+  await tx.query(
+    `select set_config('TimeZone', $1, true), set_config('import.now', $2, true),
+       set_config('import.actor', $3, true)`,
+    [clock.timeZone, clock.instant(), actor],
+  );
+}
+
+async function mergeFile(tx, kind, file, dryRun) {
+  await stageRows(tx, kind, file.batches);
+  const faults = [...file.faults, ...(await crossCheck(tx, kind, { hasEveryRow: file.faults.length === 0 }))];
+  if (faults.length > 0) throw refusal(faults);
+  if (kind.target.replacesAll && file.rowCount === 0) throw refusal([fault('no_rows', 1)]);
+
+  const counts = await planChanges(tx, kind.target);
+  if (!dryRun) await writeChanges(tx, kind.target, counts);
+  return { rows: file.rowCount, ...counts, unchanged: file.rowCount - counts.added - counts.updated };
+}
+
+function explainRace(error) {
+  if (error.code !== UNIQUE_VIOLATION) throw error;
+  const title =
+    'Nothing was imported. One of the invoices was sent from the app meanwhile: import again to see which.';
+  throw new Problem(409, 'duplicate_invoice', title);
+}
+
+/**
+ * Imports a whole file or none of it. `source` is an iterable of its bytes. `onMerged(tx, summary)` runs in the
+ * import's transaction. Resolves to the summary, or rejects with a 422 that lists the faults.
+ */
+export function importCsv({ db, clock }, { kind: kindName, source, actor, dryRun = false, onMerged }) {
+  return withSpooledRows(kindName, source, async (file) => {
+    const { faults, rowCount, ignoredColumns, sha256 } = file;
+    if (faults.length >= MAX_FAULTS || (faults.length > 0 && rowCount === 0)) throw refusal(faults);
+
+    return db
+      .transaction(async (tx) => {
+        await takeTurn(tx, clock, actor);
+        const counts = await mergeFile(tx, KINDS[kindName], file, dryRun);
+        const summary = { kind: kindName, dryRun, ...counts, ignoredColumns, sha256 };
+        await onMerged?.(tx, summary);
+        return summary;
+      })
+      .catch(explainRace);
+  });
+}

@@ -1,0 +1,4 @@
+export { importCsv } from './importCsv.js';
+export { IMPORT_KINDS } from './kinds/index.js';
+export { importRoutes } from './routes.js';
+export { toCsv } from './toCsv.js';

@@ -1,0 +1,52 @@
+// The parts that kinds are described with. A file's sound rows wait in the table `staged`, each with its `line`.
+import { yesOrNo } from '../reading/cells.js';
+
+const snakeCase = (heading) => heading.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/** `heading` is the file's name for the column, and `name` the database's. */
+export const required = (heading, type, read, name = snakeCase(heading)) => ({ heading, type, read, name });
+
+/** A column whose cells may be empty. */
+export const optional = (...column) => ({ ...required(...column), whenEmpty: null });
+
+/** A column that the file may leave out altogether. */
+export const extra = (column, whenEmpty = null) => ({ ...column, whenEmpty, mayBeAbsent: true });
+
+export const active = { ...required('active', 'boolean', yesOrNo), whenEmpty: true };
+
+/** A check across rows: `sql` selects the `line` at fault, and a `detail` for the message. */
+export const check = (code, field, sql) => ({ code, field, sql });
+
+export const checkEach = (code, field, condition) =>
+  check(code, field, `select line, '' as detail from staged s where ${condition}`);
+
+/** A check that would mislead while rows are left out for faults of their own. */
+export const ofWholeFile = (someCheck) => ({ ...someCheck, needsEveryRow: true });
+
+export const noRepeats = (code, field, names) =>
+  check(
+    code,
+    field,
+    `select line, detail from (
+       select line, min(line) over (partition by ${names.map((name) => `${name}::text collate "C"`)}) as detail
+       from staged where (${names}) is not null
+     ) ranked where line > detail`,
+  );
+
+export const knownMember = checkEach(
+  'unknown_member',
+  'beneficiaryNumber',
+  'not exists (select from members m where m.beneficiary_number = s.beneficiary_number)',
+);
+
+/** A kind whose staged rows are the rows of its table, found by the id in the first column. */
+export function plainKind(table, { columns, derived = [], ...rest }) {
+  const values = [...columns.slice(1), ...derived].map(({ name }) => name);
+  return {
+    columns,
+    derived,
+    checks: [noRepeats('duplicate_key', 'id', ['id'])],
+    target: { table, key: ['id'], values, rows: 'select * from staged' },
+    ...rest,
+  };
+}

@@ -1,0 +1,59 @@
+import { foldText } from '@beneficiary/rules';
+import { euros, identifier, line, percentage, quantityLimit, year } from '../reading/cells.js';
+import { active, extra, noRepeats, optional, required } from './columns.js';
+
+const FROM_THE_START = 0;
+
+/** Limits find their care types by the category's name, so "dental" must become the "Dental" already known. */
+async function unifyCategories(tx) {
+  const spellings = await tx.query(
+    `select category from (
+       select category, 0 as line from care_types
+       union select category, 0 from category_limits
+       union select category, min(line) from staged group by category
+     ) known order by line desc`,
+  );
+  const earliest = new Map(spellings.map(({ category }) => [foldText(category), category]));
+  const renamed = spellings.map(({ category }) => [category, earliest.get(foldText(category))]);
+  await tx.query(`update staged set category = $1::text::jsonb ->> category`, [
+    JSON.stringify(Object.fromEntries(renamed)),
+  ]);
+}
+
+export const careTypes = {
+  columns: [
+    required('code', 'text', identifier),
+    extra(required('year', 'integer', year), FROM_THE_START),
+    required('name', 'text', line),
+    required('category', 'text', identifier),
+    required('refundRate', 'integer', percentage, 'rate_basis_points'),
+    required('capPerAct', 'integer', euros, 'cap_per_act_cents'),
+    optional('annualQtyLimit', 'integer', quantityLimit),
+    active,
+  ],
+  prepare: unifyCategories,
+  checks: [noRepeats('duplicate_key', 'code', ['code', 'year'])],
+  target: {
+    table: 'care_types',
+    key: ['code', 'year'],
+    values: ['name', 'category', 'rate_basis_points', 'cap_per_act_cents', 'annual_qty_limit', 'active'],
+    rows: 'select * from staged',
+  },
+};
+
+export const categoryLimits = {
+  columns: [
+    required('year', 'integer', year),
+    required('category', 'text', identifier),
+    optional('limitQty', 'integer', quantityLimit),
+    optional('limitAmount', 'integer', euros, 'limit_cents'),
+  ],
+  prepare: unifyCategories,
+  checks: [noRepeats('duplicate_key', 'category', ['year', 'category'])],
+  target: {
+    table: 'category_limits',
+    key: ['year', 'category'],
+    values: ['limit_qty', 'limit_cents'],
+    rows: 'select * from staged',
+  },
+};

@@ -1,0 +1,86 @@
+// Finds the header among a file's first lines. The separator is the one under which most columns are known.
+import { foldText } from '@beneficiary/rules';
+import { CsvError, parse } from 'csv-parse/sync';
+import { fault } from '../faults.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_TITLE_LINES = 50;
+
+/** What is left of bytes that were not UTF-8, or of UTF-16. */
+export const isUndecoded = (text) => text.includes('\ufffd') || text.includes('\0');
+
+/** "Full name", "FULL_NAME" and "fullName" are one column. */
+export const headingKey = (heading) => foldText(heading).replace(/[^a-z0-9]/g, '');
+
+function splitLine(text, delimiter) {
+  try {
+    return parse(text, { delimiter, trim: true, bom: true })[0] ?? [];
+  } catch (error) {
+    // A title need not be well-formed CSV.
+    if (error instanceof CsvError) return [];
+    throw error;
+  }
+}
+
+function* candidates(head, columns) {
+  const byKey = new Map(columns.map((column) => [headingKey(column.heading), column]));
+  const lines = [...head.toString('latin1').matchAll(/([^\r\n]*)(\r\n|\n|\r|$)/g)].slice(
+    0,
+    MAX_TITLE_LINES + 1,
+  );
+  for (const [index, line] of lines.entries()) {
+    for (const delimiter of DELIMITERS) {
+      const headings = splitLine(
+        Buffer.from(line[1], 'latin1')
+          .toString()
+          .replace(/^\ufeff/, ''),
+        delimiter,
+      );
+      const found = headings.map((heading) => byKey.get(headingKey(heading)));
+      const known = new Set(found.filter(Boolean)).size;
+      yield {
+        row: index + 1,
+        offset: line.index + (line[1].startsWith('ï»¿') ? 3 : 0),
+        delimiter,
+        headings,
+        found,
+        known,
+      };
+    }
+  }
+}
+
+function headerFaults({ row, found }, columns) {
+  return columns.flatMap((column) => {
+    const times = found.filter((candidate) => candidate === column).length;
+    if (times > 1) return [fault('duplicate_column', row, column.heading)];
+    return times === 0 && !column.mayBeAbsent ? [fault('missing_column', row, column.heading)] : [];
+  });
+}
+
+/**
+ * `head` is the file's first bytes. Returns `{ faults }`, or the header's `row`, byte `offset`, `delimiter` and
+ * `width`, each column's position (-1 when absent), and the headings that mean nothing to this kind.
+ */
+export function findHeader(head, columns) {
+  const best = [...candidates(head, columns)].reduce((most, next) => (next.known > most.known ? next : most));
+  if (best.known < 2) {
+    const text = head.toString();
+    if (isUndecoded(text)) return { faults: [fault('not_utf8', 1)] };
+    const expected = columns.filter((column) => !column.mayBeAbsent).map((column) => column.heading);
+    return { faults: [fault(text.trim() ? 'no_header' : 'file_empty', 1, null, expected.join(', '))] };
+  }
+
+  const faults = headerFaults(best, columns);
+  if (faults.length > 0) return { faults };
+  const { row, offset, delimiter, headings, found } = best;
+  return {
+    row,
+    offset,
+    delimiter,
+    headings,
+    width: headings.findLastIndex(Boolean) + 1,
+    positions: columns.map((column) => found.indexOf(column)),
+    ignoredColumns: headings.filter((heading, position) => heading && !found[position]),
+  };
+}

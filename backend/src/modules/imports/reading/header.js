@@ -14,7 +14,7 @@ export const headingKey = (heading) => foldText(heading).replace(/[^a-z0-9]/g, '
 
 function splitLine(text, delimiter) {
   try {
-    return parse(text, { delimiter, trim: true, bom: true })[0] ?? [];
+    return parse(text, { delimiter, trim: true })[0] ?? [];
   } catch (error) {
     // A title need not be well-formed CSV.
     if (error instanceof CsvError) return [];
@@ -22,30 +22,23 @@ function splitLine(text, delimiter) {
   }
 }
 
+/** Each of the first lines, with its byte offset. In Latin-1 a character is a byte. */
+const firstLines = (head) =>
+  [...head.toString('latin1').matchAll(/(^\xef\xbb\xbf)?([^\r\n]*)(?:\r\n|\n|\r|$)/g)]
+    .slice(0, MAX_TITLE_LINES + 1)
+    .map(({ 1: byteOrderMark = '', 2: bytes, index }, at) => ({
+      row: at + 1,
+      offset: index + byteOrderMark.length,
+      text: Buffer.from(bytes, 'latin1').toString(),
+    }));
+
 function* candidates(head, columns) {
   const byKey = new Map(columns.map((column) => [headingKey(column.heading), column]));
-  const lines = [...head.toString('latin1').matchAll(/([^\r\n]*)(\r\n|\n|\r|$)/g)].slice(
-    0,
-    MAX_TITLE_LINES + 1,
-  );
-  for (const [index, line] of lines.entries()) {
+  for (const line of firstLines(head)) {
     for (const delimiter of DELIMITERS) {
-      const headings = splitLine(
-        Buffer.from(line[1], 'latin1')
-          .toString()
-          .replace(/^\ufeff/, ''),
-        delimiter,
-      );
+      const headings = splitLine(line.text, delimiter);
       const found = headings.map((heading) => byKey.get(headingKey(heading)));
-      const known = new Set(found.filter(Boolean)).size;
-      yield {
-        row: index + 1,
-        offset: line.index + (line[1].startsWith('ï»¿') ? 3 : 0),
-        delimiter,
-        headings,
-        found,
-        known,
-      };
+      yield { ...line, delimiter, headings, found, known: new Set(found.filter(Boolean)).size };
     }
   }
 }
@@ -64,9 +57,10 @@ function headerFaults({ row, found }, columns) {
  */
 export function findHeader(head, columns) {
   const best = [...candidates(head, columns)].reduce((most, next) => (next.known > most.known ? next : most));
-  if (best.known < 2) {
-    const text = head.toString();
-    if (isUndecoded(text)) return { faults: [fault('not_utf8', 1)] };
+  const isFound = best.known >= 2;
+  const text = isFound ? best.text : head.toString();
+  if (isUndecoded(text)) return { faults: [fault('not_utf8', best.row)] };
+  if (!isFound) {
     const expected = columns.filter((column) => !column.mayBeAbsent).map((column) => column.heading);
     return { faults: [fault(text.trim() ? 'no_header' : 'file_empty', 1, null, expected.join(', '))] };
   }

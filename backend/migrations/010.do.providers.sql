@@ -51,3 +51,21 @@ create table providers (
 );
 create index providers_by_location on providers using gist (location) where active;
 create index providers_by_specialty on providers (specialty_folded) where active;
+
+-- Every three letters of a text, and a specialty whole. A provider that matches a search has all of the search's
+-- terms, so an index of them finds rare matches, with no extension to install.
+create function search_terms(folded_text text, folded_specialty text) returns text[]
+language plpgsql immutable parallel safe as $$
+declare
+  terms text[] := case when folded_specialty = '' then '{}' else array['is ' || folded_specialty] end;
+begin
+  for at in 1 .. length(folded_text) - 2 loop
+    terms := terms || substr(folded_text, at, 3);
+  end loop;
+  return terms;
+end
+$$;
+
+create index providers_by_terms on providers
+  using gin ((search_terms(name_folded || ' ' || specialty_folded, specialty_folded)) collate "C")
+  with (fastupdate = off) where active;

@@ -3,21 +3,40 @@ import { invalid } from '../../shared/errors.js';
 import { toPage } from '../../shared/paging.js';
 
 const PROVIDERS_PAGE_SIZE = 50;
+/** How many of the nearest are looked through, before a filter counts as rare. */
+const NEARBY_COUNT = 1000;
 
-// The index gives providers nearest first, so a page costs the same however many lie beyond it. The count is a
-// subquery because the planner, shown the number, would rather fetch the whole circle and sort it.
-const NEAREST = `
+// Values stand in subqueries so that the planner cannot see them, and keeps to the index meant for each query.
+const IN_CIRCLE = 'location <@ (select circle(map_point($1, $2), $3 * map_scale(map_point($1, $2))))';
+const MAP_DISTANCE = 'location <-> (select map_point($1, $2))';
+const AFTER_CURSOR = `(${MAP_DISTANCE}, id) > ($4, $5)`;
+
+const pageAmong = (candidates) => `
   select id, name, specialty, lat, lng, phone, address_line as "addressLine", town, "mapDistance",
-    round(("mapDistance" / map_scale(map_point($1, $2)))::numeric, 3) as "distanceKm"
+    round(("mapDistance" / (select map_scale(map_point($1, $2))))::numeric, 3) as "distanceKm"
   from (
-    select *, location <-> (select map_point($1, $2)) as "mapDistance" from providers
-    where active and location <@ (select circle(map_point($1, $2), $3 * map_scale(map_point($1, $2))))
-      and (location <-> (select map_point($1, $2)), id) > ($4, $5)
-      and ($6 = '' or specialty_folded = $6)
-      and (strpos(name_folded, $7) > 0 or strpos(specialty_folded, $7) > 0)
-    order by "mapDistance" fetch first (select ${PROVIDERS_PAGE_SIZE + 1}) rows with ties
+    select * from (${candidates}) candidates
+    where ($6 = '' or specialty_folded = $6) and (strpos(name_folded, $7) > 0 or strpos(specialty_folded, $7) > 0)
+    order by "mapDistance" fetch first ${PROVIDERS_PAGE_SIZE + 1} rows with ties
   ) nearest
   order by "mapDistance", id limit ${PROVIDERS_PAGE_SIZE + 1}`;
+
+/** Walks outwards from the centre and stops at a full page. */
+const PAGE_AMONG_NEARBY = pageAmong(`
+  select *, ${MAP_DISTANCE} as "mapDistance" from providers where active and ${IN_CIRCLE} and ${AFTER_CURSOR}
+  order by "mapDistance" fetch first (select ${NEARBY_COUNT}) rows with ties`);
+
+/** Starts from the providers that have the search's terms, wherever they are. */
+const PAGE_AMONG_MATCHING = pageAmong(`
+  with matching as materialized (
+    select * from providers where active
+      and search_terms(name_folded || ' ' || specialty_folded, specialty_folded) collate "C"
+        @> (select search_terms($7, $6))
+  )
+  select *, ${MAP_DISTANCE} as "mapDistance" from matching where ${IN_CIRCLE} and ${AFTER_CURSOR}`);
+
+const MORE_THAN_NEARBY = `
+  select from providers where active and ${IN_CIRCLE} order by ${MAP_DISTANCE} offset (select ${NEARBY_COUNT}) limit 1`;
 
 const cursorAfter = ({ mapDistance, id }) => `${mapDistance}_${id}`;
 
@@ -30,8 +49,16 @@ function readCursor(cursor) {
 
 /** A page of the active providers within `radiusKm` of a point, nearest first. */
 export async function searchProviders(db, { lat, lng, radiusKm, specialty = '', q = '', cursor }) {
-  const values = [lat, lng, radiusKm, ...readCursor(cursor), foldText(specialty), foldText(q)];
-  return toPage(await db.query(NEAREST, values), PROVIDERS_PAGE_SIZE, cursorAfter);
+  const circle = [lat, lng, radiusKm];
+  const filters = [foldText(specialty), foldText(q)];
+  const values = [...circle, ...readCursor(cursor), ...filters];
+  const nearby = await db.query(PAGE_AMONG_NEARBY, values);
+  const mayLackSome =
+    nearby.length <= PROVIDERS_PAGE_SIZE &&
+    filters.some(Boolean) &&
+    (await db.query(MORE_THAN_NEARBY, circle)).length > 0;
+  const rows = mayLackSome ? await db.query(PAGE_AMONG_MATCHING, values) : nearby;
+  return toPage(rows, PROVIDERS_PAGE_SIZE, cursorAfter);
 }
 
 /** Steps through the index from one specialty to the next, so its cost does not grow with the providers. */

@@ -116,6 +116,29 @@ test('pages hold each provider in the circle once, at its true distance, even wh
   }
 });
 
+test('in a crowded city, a rare name or specialty is found beyond the nearest thousand', async () => {
+  const porto = { lat: 41.15, lng: -8.61 };
+  await db.query(
+    `insert into providers (id, name, name_folded, specialty, specialty_folded, lat, lng)
+     select 'porto_' || n, 'Posto', 'posto', 'Dentistry', 'dentistry', $1::float8 + n / 1e5, $2 from generate_series(1, 1100) n`,
+    [porto.lat, porto.lng],
+  );
+  const rare = { name: 'Casa Zimbro', specialty: 'Nutrição', lng: porto.lng };
+  const ids = Array.from({ length: 60 }, (_, index) => `zimbro_${index}`);
+  for (const [index, id] of ids.entries())
+    await addProvider(db, { id, ...rare, lat: 41.1515 + index / 1000 });
+  await addProvider(db, { id: 'beyond', ...rare, lat: 41.3 });
+  await addProvider(db, { id: 'closed', ...rare, lat: 41.2, active: false });
+
+  for (const filter of [{ q: 'a zimb' }, { q: 'z' }, { q: 'NUTRI' }, { specialty: 'nutricao' }]) {
+    assert.deepEqual(
+      (await everyPage({ ...porto, ...filter })).map(({ id }) => id),
+      ids,
+    );
+  }
+  assert.deepEqual(await everyPage({ ...porto, q: 'zimbro nutricao' }), []);
+});
+
 test('a search from anywhere else on Earth finds nothing', async () => {
   for (const [lat, lng] of [
     [90, 0],

@@ -49,10 +49,10 @@ async function uploadWithProgress(client, kind, path, dryRun) {
   }
 }
 
-function printSummary({ kind, dryRun, added, updated, unchanged, removed, ignoredColumns }) {
+function printSummary({ kind, dryRun, added, updated, unchanged, removed, warnings }) {
   const counts = `${added} added, ${updated} updated, ${unchanged} unchanged${removed ? `, ${removed} removed` : ''}`;
   printLine(dryRun ? `Dry run, nothing saved. ${kind} would have: ${counts}` : `${kind}: ${counts}`);
-  if (ignoredColumns.length > 0) printLine(`Unknown columns, left out: ${ignoredColumns.join(', ')}`);
+  for (const warning of warnings) printLine(`Warning: ${warning}`);
 }
 
 export function addImportCommand(program) {

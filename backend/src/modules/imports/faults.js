@@ -21,6 +21,7 @@ const MESSAGES = {
   too_long: 'The text is too long.',
   invalid_characters: 'The text has control characters.',
   choice_invalid: 'Write one of: {}.',
+  scientific_notation: 'A number in this notation may have lost digits. In the spreadsheet, show it in full.',
   amount_invalid: 'Write an amount in euros with at most two decimals, such as 1234.50 or 1234,50.',
   amount_ambiguous: 'The mark could stand for thousands or for decimals. Write 1234.00 or 1.23.',
   amount_not_positive: 'The amount cannot be negative, and that of a refund cannot be 0.',
@@ -34,6 +35,7 @@ const MESSAGES = {
   date_ambiguous: 'A year of two digits could be in either century. Write all four.',
   date_month_first:
     'The month seems to come first. Write every date in the file as 14/03/2027 or 2027-03-14.',
+  date_serial: 'This is a count of days. In the spreadsheet, format the column as a date.',
   date_has_zone: 'With a time and a zone, this could be either of two days. Write the date alone.',
   beneficiary_number_invalid: 'Write up to 9 digits. In the spreadsheet, format the column as text.',
   national_id_invalid: 'Write the national id number in digits, without the check digit and letters.',

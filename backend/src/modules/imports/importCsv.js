@@ -41,7 +41,12 @@ async function mergeFile(tx, kind, file, dryRun) {
 
   const counts = await planChanges(tx, kind.target);
   if (!dryRun) await writeChanges(tx, kind.target, counts);
-  return { rows: file.rowCount, ...counts, unchanged: file.rowCount - counts.added - counts.updated };
+  const unchanged = file.rowCount - counts.added - counts.updated;
+  const warnings = [
+    ...file.ignoredColumns.map((heading) => `The column "${heading}" is unknown, and was left out.`),
+    ...((await kind.warnings?.(tx)) ?? []),
+  ];
+  return { rows: file.rowCount, ...counts, unchanged, warnings };
 }
 
 function explainRace(error) {
@@ -57,14 +62,14 @@ function explainRace(error) {
  */
 export function importCsv({ db, clock }, { kind: kindName, source, actor, dryRun = false, onMerged }) {
   return withSpooledRows(kindName, source, async (file) => {
-    const { faults, rowCount, ignoredColumns, sha256 } = file;
+    const { faults, rowCount, sha256 } = file;
     if (faults.length >= MAX_FAULTS || (faults.length > 0 && rowCount === 0)) throw refusal(faults);
 
     return db
       .transaction(async (tx) => {
         await takeTurn(tx, clock, actor);
         const counts = await mergeFile(tx, KINDS[kindName], file, dryRun);
-        const summary = { kind: kindName, dryRun, ...counts, ignoredColumns, sha256 };
+        const summary = { kind: kindName, dryRun, ...counts, sha256 };
         await onMerged?.(tx, summary);
         return summary;
       })

@@ -18,7 +18,7 @@ const summary = object({
   updated: integer,
   unchanged: integer,
   removed: integer,
-  ignoredColumns: array(string),
+  warnings: array(string),
   sha256: string,
 });
 

@@ -9,7 +9,7 @@ import { careTypes, categoryLimits } from './tariff.js';
  * In an order in which they can be loaded. A kind has:
  *
  * - `columns` of the file, values `derived` from them, and `checkRow(values)` for faults within one row;
- * - `prepare(tx)` and `checks`, which see all the staged rows;
+ * - `prepare(tx)`, `checks` and `warnings(tx)`, which see all the staged rows;
  * - `target`: how they become rows of a table (see merging/merge.js).
  */
 export const KINDS = {

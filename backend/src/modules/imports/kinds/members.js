@@ -4,6 +4,7 @@ import {
   contactField,
   householdNumber,
   line,
+  mobile,
   nationalId,
   oneOf,
   taxId,
@@ -11,7 +12,11 @@ import {
 import { date } from '../reading/dateCells.js';
 import { active, check, extra, noRepeats, ofWholeFile, optional, required } from './columns.js';
 
-const TYPED_CONTACT_FIELDS = { idDocType: ['text', oneOf(ID_DOCUMENT_TYPES)], idDocExpiry: ['date', date] };
+const TYPED_CONTACT_FIELDS = {
+  mobile: ['text', mobile],
+  idDocType: ['text', oneOf(ID_DOCUMENT_TYPES)],
+  idDocExpiry: ['date', date],
+};
 
 const contactColumns = CONTACT_FIELDS.map((field) =>
   optional(field, ...(TYPED_CONTACT_FIELDS[field] ?? ['text', contactField(field)])),

@@ -82,3 +82,11 @@ test('a contact must be fit to call or write to', async () => {
     '3 value email_invalid',
   ]);
 });
+
+test('a limit on a category that no care type has, and an unknown column, are pointed out', async () => {
+  const limit = { year: 2027, category: 'Dentall', limitQty: 1, limitAmount: '', note: 'new' };
+  assert.deepEqual((await importRows(server, 'category-limits', [limit])).warnings, [
+    'The column "note" is unknown, and was left out.',
+    'No care type is in the category "Dentall", so its limit has no effect.',
+  ]);
+});

@@ -1,4 +1,5 @@
 import { foldText } from '@beneficiary/rules';
+import { MAX_FAULTS } from '../faults.js';
 import { euros, identifier, line, percentage, quantityLimit, year } from '../reading/cells.js';
 import { active, extra, noRepeats, optional, required } from './columns.js';
 
@@ -18,6 +19,16 @@ async function unifyCategories(tx) {
   await tx.query(`update staged set category = $1::text::jsonb ->> category`, [
     JSON.stringify(Object.fromEntries(renamed)),
   ]);
+}
+
+/** Not a fault, since the care types may be imported next; but a misspelt category would limit nothing. */
+async function unusedCategories(tx) {
+  const unused = await tx.query(
+    `select category from staged except select category from care_types order by 1 limit ${MAX_FAULTS}`,
+  );
+  return unused.map(
+    ({ category }) => `No care type is in the category "${category}", so its limit has no effect.`,
+  );
 }
 
 export const careTypes = {
@@ -50,6 +61,7 @@ export const categoryLimits = {
   ],
   prepare: unifyCategories,
   checks: [noRepeats('duplicate_key', 'category', ['year', 'category'])],
+  warnings: unusedCategories,
   target: {
     table: 'category_limits',
     key: ['year', 'category'],

@@ -71,6 +71,8 @@ export const contactField = (field) => (cell) => {
   return value && checked(value, checkContactField(field, value));
 };
 
+export const mobile = (cell) => contactField('mobile')(plainDigits(cell));
+
 export function euros(cell) {
   const { cents, error } = parseAmount(cell);
   return checked(cents, error ?? (cents > MAX_CENTS && 'amount_too_high'));

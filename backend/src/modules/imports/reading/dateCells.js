@@ -22,6 +22,7 @@ function orderParts(parts) {
 
 function calendarDay(text) {
   if (isDate(text)) return text;
+  if (/^\d{5}([.,]\d+)?$/.test(text)) return new Fault('date_serial');
   const parts = foldText(text)
     .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
     .split(/ de |[-/., ]+/);

@@ -32,6 +32,11 @@ function shapeFault(cells, row, header) {
   return cells.slice(header.width).some(Boolean) ? fault('too_many_cells', row) : null;
 }
 
+function cellFault({ code, detail }, row, heading, cell) {
+  const cause = /^-?\d([.,]\d+)?e[+-]\d+$/i.test(cell) ? 'scientific_notation' : code;
+  return { ...fault(cause, row, heading, detail), value: cell.slice(0, SHOWN_VALUE_LENGTH).toWellFormed() };
+}
+
 /** `{ values }`, by the columns' headings, or `{ faults }`. */
 function readRow(cells, row, header, kind) {
   const misshapen = shapeFault(cells, row, header);
@@ -44,12 +49,7 @@ function readRow(cells, row, header, kind) {
     const value = cell ? read(cell) : whenEmpty;
     values[heading] = value;
     if (value === undefined) faults.push(fault('required', row, heading));
-    if (value instanceof Fault) {
-      faults.push({
-        ...fault(value.code, row, heading, value.detail),
-        value: cell.slice(0, SHOWN_VALUE_LENGTH),
-      });
-    }
+    if (value instanceof Fault) faults.push(cellFault(value, row, heading, cell));
   });
   if (faults.length === 0 && kind.checkRow) {
     faults.push(...kind.checkRow(values).map(({ field, code }) => fault(code, row, field)));

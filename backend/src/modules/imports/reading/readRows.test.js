@@ -54,6 +54,7 @@ const REFUSED_FORMS = {
   'Windows-1252': [Buffer.from(`${LIMITS}\n2026,Ótica,1,\n2026,Saúde,1,\n`, 'latin1'), '2 category not_utf8'],
   'UTF-16': [Buffer.from(`\ufeff${LIMITS}\n`, 'utf16le'), '1 null not_utf8'],
   'an unquoted decimal comma': [`${LIMITS}\n2026,Dental,12,300,50\n`, '2 null too_many_cells'],
+  'a number shortened by a spreadsheet': [`${LIMITS}\n2026,A,,1.2E+03`, '2 limitAmount scientific_notation'],
   'a row cut short': [`${LIMITS}\n2026,Dental,1`, '2 null too_few_cells'],
   'an open quote': [`${LIMITS}\n2026,A,,\n2026,"B,,\n2026,"C",,\n`, '3 null bad_quotes'],
   'an endless row': [`${LIMITS}\n2026,"${'x'.repeat(300_000)}`, '2 null row_too_long'],

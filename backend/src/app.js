@@ -4,10 +4,14 @@ import { auditRoutes, recordAuditedRoutes } from './modules/audit/index.js';
 import { contentRoutes } from './modules/content/index.js';
 import { globalPositionRoutes } from './modules/global-position/index.js';
 import { homeSupportRoutes } from './modules/home-support/index.js';
+import { householdRoutes } from './modules/households/index.js';
 import { importRoutes } from './modules/imports/index.js';
 import { createFileReader, invoiceRoutes } from './modules/invoices/index.js';
+import { limitRoutes } from './modules/limits/index.js';
 import { providerRoutes } from './modules/providers/index.js';
+import { refundRoutes } from './modules/refunds/index.js';
 import { guardRoutes } from './modules/sessions/index.js';
+import { tariffRoutes } from './modules/tariff/index.js';
 import { notFound, sendProblem } from './shared/errors.js';
 import { collectOpenApi } from './shared/openapi.js';
 import { serviceRoutes } from './shared/serviceRoutes.js';
@@ -19,6 +23,10 @@ const MAX_JSON_BYTES = 64 * 1024;
 /** Each is a Fastify plugin, `(app, context)`, mounted under /api. */
 const MODULE_ROUTES = [
   serviceRoutes,
+  householdRoutes,
+  tariffRoutes,
+  limitRoutes,
+  refundRoutes,
   auditRoutes,
   importRoutes,
   invoiceRoutes,

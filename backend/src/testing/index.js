@@ -1,4 +1,23 @@
 export { onPostgres, openTestDatabase } from './testDatabase.js';
 export { OPERATOR, TEST_NOW, startTestApp } from './testApp.js';
-export { addCareType, addCategoryLimit, addHousehold, addProvider, addTariff, insert } from './fixtures.js';
+export {
+  HOLDER_IBAN,
+  addCareType,
+  addCategoryLimit,
+  addHousehold,
+  addProvider,
+  addTariff,
+  insert,
+} from './fixtures.js';
 export { runCli, runOperatorCli } from './runCli.js';
+export { assertRefused, startWithTariff } from './scheme.js';
+export {
+  aFile,
+  advanceTo,
+  bodyOf,
+  refundFields,
+  sendRefund,
+  stageWithFile,
+  transition,
+  uploadFiles,
+} from './sendings.js';

@@ -1,14 +1,14 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { foldText } from '@beneficiary/rules';
+import { FILE_EXTENSIONS } from '../../shared/fileNames.js';
 
-const EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
 const MAX_STEM_LENGTH = 60;
 
 /** The sender chose the name, so only its letters and digits are kept, and the content decides the extension. */
 function safeName(refundId, { fileName, mimeType }, index) {
   const words = foldText(fileName.replace(/\.\w{1,5}$/, '')).match(/[a-z0-9]+/g) ?? ['document'];
-  return `${refundId}-${index + 1}-${words.join('-').slice(0, MAX_STEM_LENGTH)}.${EXTENSIONS[mimeType]}`;
+  return `${refundId}-${index + 1}-${words.join('-').slice(0, MAX_STEM_LENGTH)}.${FILE_EXTENSIONS[mimeType]}`;
 }
 
 /** Writes a request's files into `dir`, and returns its documents with `savedAs`. */

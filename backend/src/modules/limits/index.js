@@ -1,0 +1,2 @@
+export { limitRoutes, limitUsageSchema } from './routes.js';
+export { usageForCare } from './usage.js';

@@ -1,0 +1,59 @@
+import { holderActor } from '../../shared/actors.js';
+import { invalid } from '../../shared/errors.js';
+import { tidyFileName } from '../../shared/fileNames.js';
+import { fileProblem } from '../../shared/uploads.js';
+import { isUuid } from '../../shared/uuid.js';
+import { assertTransition, enterState, lockRefund } from './states.js';
+
+/** Files swapped between attempts stay staged until submit; past this many, the oldest make room. */
+export const MAX_STAGED_FILES = 15;
+
+const INSERT = `
+  insert into documents (refund_id, id, file_name, mime_type, size_bytes, uploaded_at, content)
+  values ($1, $2, $3, $4, $5, $6, $7)`;
+
+const DROP_OLDEST = `
+  delete from documents where refund_id = $1 and id in (
+    select id from documents where refund_id = $1 order by seq desc offset ${MAX_STAGED_FILES}
+  )`;
+
+async function inspectAll(fileReader, files) {
+  const documents = [];
+  for (const file of files) {
+    const id = file.field.toLowerCase();
+    if (!isUuid(id) || documents.some((document) => document.id === id)) {
+      throw invalid([{ field: 'documents', code: 'invalid' }], "Each part's name must be its own UUID");
+    }
+    const { mimeType, error } = await fileReader.inspect(await file.read());
+    if (error) throw fileProblem(error, file);
+    documents.push({ id, mimeType, fileName: tidyFileName(file.fileName), read: file.read });
+  }
+  return documents;
+}
+
+/**
+ * Adds files to a draft, or answers Awaiting documents: all of them or none. Each is read once to be judged and
+ * again to be stored, so that only one is in memory at a time.
+ */
+export async function attachDocuments({ db, clock, fileReader }, holder, refundId, files) {
+  const documents = await inspectAll(fileReader, files);
+  await db.transaction(async (tx) => {
+    const refund = await lockRefund(tx, holder.householdId, refundId);
+    const stored = await tx.query('select id from documents where refund_id = $1', [refundId]);
+    const added = documents.filter((document) => !stored.some(({ id }) => id === document.id));
+    if (added.length === 0) return;
+
+    const at = clock.instant();
+    if (refund.state !== 'draft') {
+      assertTransition(refund, 'under_review', 'holder');
+      await enterState(tx, refundId, { to: 'under_review', at, actor: holderActor(holder) });
+    }
+    for (const { id, fileName, mimeType, read } of added) {
+      const content = await read();
+      await tx.query(INSERT, [refundId, id, fileName, mimeType, content.length, at, content]);
+    }
+    if (refund.state === 'draft' && stored.length + added.length > MAX_STAGED_FILES) {
+      await tx.query(DROP_OLDEST, [refundId]);
+    }
+  });
+}

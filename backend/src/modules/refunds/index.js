@@ -1,0 +1,2 @@
+export { refundRoutes } from './routes/index.js';
+export { sweepStagedDrafts } from './staging.js';

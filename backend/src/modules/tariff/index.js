@@ -1,0 +1,2 @@
+export { findCareType } from './careTypes.js';
+export { careTypeSchema, tariffRoutes } from './routes.js';

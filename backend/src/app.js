@@ -10,15 +10,19 @@ import { createFileReader, invoiceRoutes } from './modules/invoices/index.js';
 import { limitRoutes } from './modules/limits/index.js';
 import { providerRoutes } from './modules/providers/index.js';
 import { refundRoutes } from './modules/refunds/index.js';
-import { guardRoutes } from './modules/sessions/index.js';
+import { guardRoutes, sessionRoutes } from './modules/sessions/index.js';
 import { tariffRoutes } from './modules/tariff/index.js';
 import { notFound, sendProblem } from './shared/errors.js';
+import { loggingOptions } from './shared/log.js';
 import { collectOpenApi } from './shared/openapi.js';
+import { addSafetyHeaders } from './shared/safetyHeaders.js';
 import { serviceRoutes } from './shared/serviceRoutes.js';
 import { createUploads } from './shared/uploads.js';
 import { createValidatorCompiler, toSchemaProblem } from './shared/validation.js';
 
 const MAX_JSON_BYTES = 64 * 1024;
+// The time to send a request's body. The largest import has to fit.
+const REQUEST_TIMEOUT_MS = 60 * 60_000;
 
 /** Each is a Fastify plugin, `(app, context)`, mounted under /api. */
 const MODULE_ROUTES = [
@@ -27,6 +31,7 @@ const MODULE_ROUTES = [
   tariffRoutes,
   limitRoutes,
   refundRoutes,
+  sessionRoutes,
   auditRoutes,
   importRoutes,
   invoiceRoutes,
@@ -36,9 +41,17 @@ const MODULE_ROUTES = [
   globalPositionRoutes,
 ];
 
-/** `settings` has `tokenSecret`, `operators` (`[{ name, token }]`) and `demo`. The caller closes `db`. */
-export async function buildApp({ db, clock, settings }) {
+/**
+ * `settings` has `tokenSecret`, `operators` (`[{ name, token }]`), `signIn`, `rateLimits`, `trustProxy` and `demo`.
+ * `extraRoutes` are mounted like the modules'. The caller closes `db`.
+ */
+export async function buildApp({ db, clock, settings, log, extraRoutes = [] }) {
   const app = Fastify({
+    ...loggingOptions(log),
+    trustProxy: settings.trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that reaches a node while it stops is served, not refused.
+    return503OnClosing: false,
     bodyLimit: MAX_JSON_BYTES,
     exposeHeadRoutes: false,
     frameworkErrors: sendProblem,
@@ -49,15 +62,16 @@ export async function buildApp({ db, clock, settings }) {
 
   app.setValidatorCompiler(createValidatorCompiler());
   app.setErrorHandler(sendProblem);
+  addSafetyHeaders(app);
 
   await app.register(
     async (api) => {
       api.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
-      guardRoutes(api, context);
+      await guardRoutes(api, context);
       recordAuditedRoutes(api, context);
       await collectOpenApi(api);
       await api.register(multipart);
-      for (const routes of MODULE_ROUTES) await api.register(routes, context);
+      for (const routes of [...MODULE_ROUTES, ...extraRoutes]) await api.register(routes, context);
     },
     { prefix: '/api' },
   );

@@ -48,15 +48,9 @@ function toProblem(error) {
   return new Problem(500, 'internal', STATUS_CODES[500], { cause: error });
 }
 
-/** An error's message and details can quote personal data, so the log gets only its kind and its place. */
-const loggable = (error) => ({
-  type: error?.name,
-  code: error?.code,
-  frames: error?.stack?.split('\n').filter((line) => line.startsWith('    at ')),
-});
-
 export function sendProblem(error, request, reply) {
   const problem = toProblem(error);
-  if (problem.status >= 500) request.log.error({ fault: loggable(problem.cause) }, problem.code);
+  if (problem.status >= 500)
+    request.log.error({ route: request.routeOptions.url, err: problem.cause }, problem.code);
   reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
 }

@@ -1,5 +1,5 @@
 export { onPostgres, openTestDatabase } from './testDatabase.js';
-export { OPERATOR, TEST_NOW, startTestApp } from './testApp.js';
+export { OPERATOR, TEST_NOW, TOKEN_SECRET, startTestApp } from './testApp.js';
 export {
   HOLDER_IBAN,
   addCareType,
@@ -21,3 +21,5 @@ export {
   transition,
   uploadFiles,
 } from './sendings.js';
+export { beginSignIn } from './browserSignIn.js';
+export { launch, serveEnv } from './processes.js';

@@ -2,14 +2,14 @@ import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { OPERATOR } from './testApp.js';
 
-const MAIN = fileURLToPath(new URL('../cli/main.js', import.meta.url));
+export const CLI_PATH = fileURLToPath(new URL('../cli/main.js', import.meta.url));
 
 /** Runs the real executable → `{ code, stdout, stderr }`. */
 export const runCli = (args, env) =>
   new Promise((resolve) => {
     execFile(
       process.execPath,
-      [MAIN, ...args],
+      [CLI_PATH, ...args],
       { env: { ...process.env, ...env } },
       (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
     );

@@ -1,6 +1,7 @@
 import { buildApp } from '../app.js';
 import { createAccessTokens, openSession } from '../modules/sessions/index.js';
 import { createClock } from '../shared/clock.js';
+import { signInSettings } from '../shared/settings.js';
 import { createHttpClient } from './httpClient.js';
 import { openTestDatabase } from './testDatabase.js';
 
@@ -8,9 +9,17 @@ import { openTestDatabase } from './testDatabase.js';
 export const TEST_NOW = '2027-03-15T10:00:00.000Z';
 export const OPERATOR = { name: 'ana', token: 'test-operator-token-0123456789abcdef' };
 
+export const TOKEN_SECRET = 'test-token-secret-0123456789abcdef';
+
 const TEST_SETTINGS = {
-  tokenSecret: 'test-token-secret-0123456789abcdef',
+  tokenSecret: TOKEN_SECRET,
   operators: [OPERATOR],
+  rateLimits: { perHolder: 1_000_000, perAddress: 1_000_000 },
+  // A test that signs in through the key brings its own provider.
+  signIn: signInSettings({
+    publicUrl: 'https://refunds.example',
+    mobileKey: { url: 'http://127.0.0.1:1', clientId: 'test' },
+  }),
   demo: false,
 };
 
@@ -18,12 +27,12 @@ const TEST_SETTINGS = {
  * The real app on a free loopback port, over a fresh database. `visitor`, `operator` and what `signIn` resolves
  * to are HTTP clients. Start one for a file, and give each test a household of its own.
  */
-export async function startTestApp({ now = TEST_NOW, settings: ownSettings } = {}) {
+export async function startTestApp({ now = TEST_NOW, settings: ownSettings, log } = {}) {
   let nowMs = Date.parse(now);
   const clock = createClock({ now: () => nowMs });
   const settings = { ...TEST_SETTINGS, ...ownSettings };
   const db = await openTestDatabase();
-  const app = await buildApp({ db, clock, settings });
+  const app = await buildApp({ db, clock, settings, log });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const client = (token) => createHttpClient(`${url}/api`, token);
   const tokens = createAccessTokens({ settings, clock });

@@ -1,6 +1,5 @@
 import { SESSION_IDLE_SECONDS } from '@beneficiary/rules';
 import { createSigner, createVerifier } from 'fast-jwt';
-import { unauthorized } from '../../shared/errors.js';
 
 const CACHED_TOKENS = 10_000;
 
@@ -15,19 +14,19 @@ export function createAccessTokens({ settings, clock }) {
     try {
       return verify(token);
     } catch {
-      throw unauthorized();
+      return {};
     }
   }
 
   return {
-    issue({ id, householdId, sessionId }) {
-      const iat = Math.floor(clock.now() / 1000);
-      return sign({ sub: id, hid: householdId, sid: sessionId, iat, exp: iat + SESSION_IDLE_SECONDS });
+    issue({ id, householdId, sessionId }, expiresAt = clock.now() + SESSION_IDLE_SECONDS * 1000) {
+      const [iat, exp] = [clock.now(), expiresAt].map((ms) => Math.floor(ms / 1000));
+      return sign({ sub: id, hid: householdId, sid: sessionId, iat, exp });
     },
+    /** Null for a token that is forged or has lapsed. */
     holderOf(token) {
       const { sub, hid, sid, exp } = claimsOf(token);
-      if (!(clock.now() < exp * 1000)) throw unauthorized();
-      return { id: sub, householdId: hid, sessionId: sid };
+      return clock.now() < exp * 1000 ? { id: sub, householdId: hid, sessionId: sid } : null;
     },
   };
 }

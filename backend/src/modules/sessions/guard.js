@@ -1,13 +1,11 @@
 // Gives every route the check that its `config.access` names, and refuses a route that names none.
-import { createHash } from 'node:crypto';
 import { unauthorized } from '../../shared/errors.js';
 import { createAccessTokens } from './accessTokens.js';
 import { assertLiveSession, queryInLiveSession } from './liveSessions.js';
+import { createRateLimiter } from './rateLimits.js';
+import { digest } from './secrets.js';
 
 const bearerToken = (request) => /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-
-// Tokens are looked up by digest, so the time taken says nothing about them.
-const digest = (token) => createHash('sha256').update(token).digest('hex');
 
 /**
  * A holder's route with `config.singleRead` skips the session query, and reads through `request.reader`, which
@@ -32,27 +30,36 @@ function withSessionReader(db, handler) {
   };
 }
 
-export function guardRoutes(app, { db, clock, settings }) {
+export async function guardRoutes(app, { db, clock, settings }) {
   const tokens = createAccessTokens({ settings, clock });
+  // Tokens are looked up by digest, so the time taken says nothing about them.
   const operatorNames = new Map(settings.operators.map(({ name, token }) => [digest(token), name]));
+  const limitRate = await createRateLimiter(app, settings.rateLimits);
 
+  // The rate limit comes after naming the caller, and before any refusal or query.
   const checks = {
-    public: null,
-    async holder(request) {
-      request.holder = tokens.holderOf(bearerToken(request));
-      if (!request.routeOptions.config.singleRead) await assertLiveSession(db, request.holder);
-    },
-    async operator(request) {
-      request.operator = operatorNames.get(digest(bearerToken(request)));
-      if (!request.operator) throw unauthorized();
-    },
+    public: () => limitRate,
+    holder: ({ singleRead }) =>
+      async function checkHolder(request, reply) {
+        request.holder = tokens.holderOf(bearerToken(request));
+        await limitRate(request, reply);
+        if (!request.holder) throw unauthorized();
+        if (!singleRead) await assertLiveSession(db, request.holder);
+      },
+    operator: () =>
+      async function checkOperator(request, reply) {
+        request.operator = operatorNames.get(digest(bearerToken(request))) ?? null;
+        if (request.operator) return;
+        await limitRate(request, reply);
+        throw unauthorized();
+      },
   };
 
   for (const name of ['holder', 'operator', 'reader']) app.decorateRequest(name, null);
   app.addHook('onRoute', (route) => {
-    const check = checks[route.config?.access];
-    if (check === undefined) throw new Error(`${route.method} ${route.url} must declare config.access`);
-    if (check) route.onRequest = [check, route.onRequest ?? []].flat();
+    const checkFor = checks[route.config?.access];
+    if (!checkFor) throw new Error(`${route.method} ${route.url} must declare config.access`);
+    route.onRequest = [checkFor(route.config), route.onRequest ?? []].flat();
     if (route.config.singleRead) route.handler = withSessionReader(db, route.handler);
   });
 }

@@ -1,3 +1,4 @@
+export { claimDatabase } from './claim.js';
 export { MIGRATIONS_DIR, migrate } from './migrate.js';
 
 const DEFAULT_POOL_SIZE = 10;

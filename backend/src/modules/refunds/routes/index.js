@@ -1,3 +1,4 @@
+import { repeatWhileOpen } from '../../../shared/repeat.js';
 import { sweepStagedDrafts } from '../staging.js';
 import { addOperatorRoutes } from './operator.js';
 import { addReadingRoutes } from './reading.js';
@@ -10,7 +11,5 @@ export async function refundRoutes(app, context) {
   addSendingRoutes(app, context);
   addOperatorRoutes(app, context);
 
-  const sweep = () => sweepStagedDrafts(context).catch(() => app.log.warn('staged drafts not swept'));
-  const sweeper = setInterval(sweep, SWEEP_INTERVAL_MS).unref();
-  app.addHook('onClose', async () => clearInterval(sweeper));
+  repeatWhileOpen(app, SWEEP_INTERVAL_MS, () => sweepStagedDrafts(context));
 }

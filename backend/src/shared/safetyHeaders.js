@@ -1,0 +1,26 @@
+import helmet from 'helmet';
+
+// Built once: Fastify's helmet plugin rebuilds it for every request. Headers that only retired browsers and
+// plug-ins read are off, and a page replaces the policy with its own.
+const setHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+  // The web build signs in through a pop-up, which this would cut off from its opener.
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xPoweredBy: false,
+  xXssProtection: false,
+});
+
+export function addSafetyHeaders(app) {
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.raw.setHeader('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, done);
+  });
+}

@@ -38,7 +38,11 @@ export async function guardRoutes(app, { db, clock, settings }) {
 
   // The rate limit comes after naming the caller, and before any refusal or query.
   const checks = {
-    public: () => limitRate,
+    public: () =>
+      function checkAnyone(request, reply) {
+        if (request.headers.authorization) request.holder = tokens.holderOf(bearerToken(request));
+        return limitRate(request, reply);
+      },
     holder: ({ singleRead }) =>
       async function checkHolder(request, reply) {
         request.holder = tokens.holderOf(bearerToken(request));

@@ -81,7 +81,7 @@ export async function sessionRoutes(app, context) {
     config: { access: 'public' },
     schema: {
       summary: 'Trade a refresh token for new tokens',
-      body: object({ refreshToken: text(200) }),
+      body: object({ refreshToken: text(1000) }),
       response: tokensReply,
     },
     handler: ({ body }) => tokens.renew(body.refreshToken),

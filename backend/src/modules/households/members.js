@@ -14,7 +14,7 @@ export const CONTACT_COLUMNS = {
 const ACTIVE_MEMBERS = `
   select m.id, m.role, m.full_name as "fullName", m.beneficiary_number as "beneficiaryNumber",
     m.birth_date as "birthDate", m.card_valid_until as "cardValidUntil", m.tax_id as "taxId",
-    coalesce(m.card_qr_payload, m.beneficiary_number) as "cardQrPayload",
+    m.card_qr_payload as "cardQrPayload",
     ${Object.entries(CONTACT_COLUMNS).map(([field, column]) => `m.${column} as "${field}"`)},
     (select fields from contact_changes where member_id = m.id and state = 'pending') as pending
   from members m

@@ -1,11 +1,10 @@
 import { invalid, Problem } from '../../shared/errors.js';
+import { lockAllUsage } from '../limits/index.js';
 import { fault, MAX_FAULTS } from './faults.js';
 import { KINDS } from './kinds/index.js';
 import { planChanges, writeChanges } from './merging/merge.js';
 import { crossCheck, stageRows } from './merging/stage.js';
 import { withSpooledRows } from './reading/spool.js';
-
-const UNIQUE_VIOLATION = '23505';
 
 function refusal(faults) {
   const listed = faults.toSorted((first, second) => first.row - second.row).slice(0, MAX_FAULTS);
@@ -40,7 +39,10 @@ async function mergeFile(tx, kind, file, dryRun) {
   if (kind.target.replacesAll && file.rowCount === 0) throw refusal([fault('no_rows', 1)]);
 
   const counts = await planChanges(tx, kind.target);
-  if (!dryRun) await writeChanges(tx, kind.target, counts);
+  if (!dryRun) {
+    if (kind.countsInLimits) await lockAllUsage(tx);
+    await writeChanges(tx, kind.target, counts);
+  }
   const unchanged = file.rowCount - counts.added - counts.updated;
   const warnings = [
     ...file.ignoredColumns.map((heading) => `The column "${heading}" is unknown, and was left out.`),
@@ -50,7 +52,7 @@ async function mergeFile(tx, kind, file, dryRun) {
 }
 
 function explainRace(error) {
-  if (error.code !== UNIQUE_VIOLATION) throw error;
+  if (error.constraint !== 'refunds_one_per_invoice') throw error;
   const title =
     'Nothing was imported. One of the invoices was sent from the app meanwhile: import again to see which.';
   throw new Problem(409, 'duplicate_invoice', title);

@@ -9,7 +9,7 @@ import {
 } from '@beneficiary/rules';
 import { operatorActor } from '../../shared/actors.js';
 import { assertValid, fieldProblem } from '../../shared/errors.js';
-import { usageForCare } from '../limits/index.js';
+import { lockMemberUsage, usageForCare } from '../limits/index.js';
 import { findCareType } from '../tariff/index.js';
 import { checkInvoice } from './invoiceChecks.js';
 import { readRefund } from './reading.js';
@@ -35,8 +35,7 @@ function approvalProblem(code, { tariffCents, payableCents, formulaCents, actsLe
 }
 
 async function settleApproval(tx, refund, { quantity = 1, amountRefundedCents }) {
-  // One member's approvals take turns, and each reads the limits only once it has its turn.
-  await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [refund.beneficiaryId]);
+  await lockMemberUsage(tx, refund.beneficiaryId);
   const { estimate } = await assess(tx, refund, quantity);
   const { cents, error } = approvedAmount(estimate, amountRefundedCents);
   if (error) throw approvalProblem(error, estimate, quantity);

@@ -3,8 +3,8 @@ import { busy } from '../errors.js';
 import { CONNECTION_SETUP, PARSERS } from './types.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
-// Connection faults, deadlocks, exhausted resources, shutdowns, and a server that has become a standby.
-const PASSING_FAULTS = /^(08|40|53|57|25006)/;
+// Connection faults, deadlocks, lock time-outs, exhausted resources, shutdowns, and a server that has become a standby.
+const PASSING_FAULTS = /^(08|40|53|57|25006|55P03)/;
 
 const statementNames = new Map();
 

@@ -1,16 +1,11 @@
-import { checkContactField, fieldErrors } from '@beneficiary/rules';
-import { identifier, isPhone, line, oneOf, paragraphs } from '../reading/cells.js';
+import { contactField, identifier, line, oneOf, paragraphs, phone } from '../reading/cells.js';
 import { instant } from '../reading/dateCells.js';
 import { active, optional, plainKind, required } from './columns.js';
 
 const id = required('id', 'text', identifier);
 
 // A tap calls or writes to the value, so it must be fit for that.
-const CHANNEL_CHECKS = {
-  phone: (value) => !isPhone(value) && 'phone_invalid',
-  email: (value) => checkContactField('email', value),
-  counter: () => null,
-};
+const CHANNEL_READERS = { phone, email: contactField('email'), counter: line };
 
 export const faq = plainKind('faq', {
   columns: [
@@ -25,13 +20,12 @@ export const faq = plainKind('faq', {
 export const contacts = plainKind('contacts', {
   columns: [
     id,
-    required('kind', 'text', oneOf(Object.keys(CHANNEL_CHECKS))),
+    required('kind', 'text', oneOf(Object.keys(CHANNEL_READERS))),
     required('label', 'text', line),
-    required('value', 'text', line),
+    required('value', 'text', (cell, { kind }) => (CHANNEL_READERS[kind] ?? line)(cell)),
     optional('hours', 'text', line),
     active,
   ],
-  checkRow: ({ kind, value }) => fieldErrors({ value: CHANNEL_CHECKS[kind](value) }),
 });
 
 export const news = plainKind('news', {

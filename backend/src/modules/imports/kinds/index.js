@@ -10,6 +10,7 @@ import { careTypes, categoryLimits } from './tariff.js';
  *
  * - `columns` of the file, values `derived` from them, and `checkRow(values)` for faults within one row;
  * - `prepare(tx)`, `checks` and `warnings(tx)`, which see all the staged rows;
+ * - `countsInLimits`, if approvals must wait for its rows;
  * - `target`: how they become rows of a table (see merging/merge.js).
  */
 export const KINDS = {

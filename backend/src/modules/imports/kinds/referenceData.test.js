@@ -74,7 +74,7 @@ test("a time with no zone is the scheme's", async () => {
 test('a contact must be fit to call or write to', async () => {
   const [phone, email] = sampleRows('contacts');
   const rows = [
-    { ...phone, value: '2.1E+08' },
+    { ...phone, value: 'call us' },
     { ...email, value: 'the desk' },
   ];
   assert.deepEqual(await importRows(server, 'contacts', rows), [

@@ -63,6 +63,7 @@ export const settledRefunds = {
        join refunds r on ${SAME_INVOICE} where r.source = 'app'`,
     ),
   ],
+  countsInLimits: true,
   target: {
     table: 'refunds',
     key: ['id'],
@@ -74,11 +75,6 @@ export const settledRefunds = {
         ${AS_GIVEN.map((name) => `s.${name}`)}, ${PAID_AT} as created_at, ${PAID_AT} as updated_at
       from staged s join members m using (beneficiary_number)
       left join refunds r on ${SAME_INVOICE} and r.source = 'import'`,
-    // The lock that an approval takes: one made meanwhile waits, and then counts these refunds as used.
-    before: {
-      sql: `select count(*) from (
-        select from members where id in (select member_id from changes) order by id for no key update) locked`,
-    },
     after: {
       table: 'movements',
       sql: `

@@ -1,4 +1,5 @@
-// Each reader turns a cell's trimmed text into the value that is stored, or into a Fault.
+// Each reader turns a cell's trimmed text into the value that is stored, or into a Fault. It is also given
+// the values of the columns before it.
 import {
   BASIS_POINTS_IN_WHOLE,
   checkContactField,
@@ -55,9 +56,10 @@ export const householdNumber = (cell) => identifier(cell.replace(/^0+(?=\d+$)/, 
 
 export const nationalId = (cell) => tidyNationalId(plainDigits(cell)) ?? new Fault('national_id_invalid');
 
-export const isPhone = (text) => /^\+?\d{3,15}$/.test(text.replace(/[\s().-]/g, ''));
-
-export const phone = (cell) => checked(singleSpaced(cell), !isPhone(cell) && 'phone_invalid');
+export function phone(cell) {
+  const value = singleSpaced(cell).replace(/^(\d+)[.,]0{1,2}$/, '$1');
+  return checked(value, !/^\+?\d{3,15}$/.test(value.replace(/[ ().-]/g, '')) && 'phone_invalid');
+}
 
 export function taxId(cell) {
   const value = tidyTaxId(plainDigits(cell));

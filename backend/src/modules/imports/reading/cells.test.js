@@ -24,6 +24,7 @@ const CASES = [
   [cells.beneficiaryNumber, 'beneficiary_number_invalid', ['1234567890', '1.23E+08', 'A1']],
   [cells.householdNumber, '12', ['12', '0012']],
   [cells.mobile, '910000001', ['910000001.0', '910,000,001', '+351 910 000 001']],
+  [cells.phone, '239000001', ['239000001', '239000001.0']],
   [cells.taxId, '599990015', ['PT 599 990 015', '599.990.015', '599990015.0']],
   [cells.degrees(180), -8.4266, ['-8.4266', '-8,4266', '−8.4266°']],
   [cells.degrees(90), 'coordinate_invalid', ['402.089', '40 N', '1e1']],
@@ -71,7 +72,7 @@ test('any text in any column gives a value, or a fault that has a message', () =
     fc.stringMatching(/^[\d/.,:% -]{1,12}$/),
   );
   const readEverywhere = (text) => {
-    for (const value of columns.map(({ read }) => read(text))) {
+    for (const value of columns.map(({ read }) => read(text, {}))) {
       if (value instanceof Fault) assert.ok(fault(value.code, 1).message);
       else assert.ok(value !== undefined && !Number.isNaN(value));
     }

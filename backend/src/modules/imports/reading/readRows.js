@@ -46,7 +46,7 @@ function readRow(cells, row, header, kind) {
   const faults = [];
   kind.columns.forEach(({ heading, read, whenEmpty }, index) => {
     const cell = cells[header.positions[index]]?.trim().normalize();
-    const value = cell ? read(cell) : whenEmpty;
+    const value = cell ? read(cell, values) : whenEmpty;
     values[heading] = value;
     if (value === undefined) faults.push(fault('required', row, heading));
     if (value instanceof Fault) faults.push(cellFault(value, row, heading, cell));

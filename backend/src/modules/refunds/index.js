@@ -1,2 +1,5 @@
 export { refundRoutes } from './routes/index.js';
-export { sweepStagedDrafts } from './staging.js';
+export { attachDocuments } from './attaching.js';
+export { decideRefund } from './deciding.js';
+export { stageRefund, sweepStagedDrafts } from './staging.js';
+export { submitRefund } from './submitting.js';

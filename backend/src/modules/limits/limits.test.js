@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { SENT_STATES } from '@beneficiary/rules';
+import {
+  addCareType,
+  addCategoryLimit,
+  advanceTo,
+  bodyOf,
+  sendRefund,
+  startWithTariff,
+} from '../../testing/index.js';
+
+const server = await startWithTariff();
+
+async function usageOf({ client, child }, category, year = 2027) {
+  const { items } = await bodyOf(client.get(`/limits?beneficiaryId=${child.id}&year=${year}`));
+  return items.find((usage) => usage.category === category);
+}
+
+const file = async ({ client, child }, state, fields) =>
+  advanceTo(server.operator, await sendRefund(client, child, fields), state);
+
+test('one call lists every category for every member, for the current year', async () => {
+  const { client, holder, child } = await server.family({ dependants: [{}, { active: false }] });
+  const { items } = await bodyOf(client.get('/limits'));
+  const categories = ['Consultations', 'Dental', 'Optical', 'Therapies'];
+  assert.deepEqual(
+    items.map(({ beneficiaryId, year, category }) => [beneficiaryId, year, category]),
+    [holder, child].flatMap(({ id }) => categories.map((category) => [id, 2027, category])),
+  );
+});
+
+test("used is Approved plus Paid, pending stands apart, and both count in the care date's year", async () => {
+  const family = await server.family();
+  for (const state of SENT_STATES) await file(family, state, { careTypeCode: 'DEN-FI' });
+  await file(family, 'paid', { careTypeCode: 'DEN-SC', careDate: '2026-12-31' });
+
+  assert.deepEqual(await usageOf(family, 'Dental'), {
+    beneficiaryId: family.child.id,
+    year: 2027,
+    category: 'Dental',
+    limitQty: 12,
+    usedQty: 2,
+    pendingQty: 3,
+    remainingQty: 10,
+    limitCents: 30_000,
+    usedCents: 4500,
+    pendingCents: 9000,
+    remainingCents: 25_500,
+    careTypes: [
+      { code: 'DEN-FI', limitQty: null, usedQty: 2, pendingQty: 3 },
+      { code: 'DEN-SC', limitQty: 2, usedQty: 0, pendingQty: 0 },
+    ],
+  });
+  assert.equal((await usageOf(family, 'Dental', 2026)).usedCents, 2000);
+  assert.equal((await usageOf({ ...family, child: family.holder }, 'Dental')).usedCents, 0);
+});
+
+test('a category has no limit without a row, and remaining never goes below 0', async () => {
+  await addCareType(server.db, { code: 'SPA', category: 'Spa' });
+  const family = await server.family();
+  await file(family, 'approved', { careTypeCode: 'SPA' });
+  const left = async (year) => {
+    const { remainingQty, remainingCents } = await usageOf(family, 'Spa', year);
+    return [remainingQty, remainingCents];
+  };
+  assert.deepEqual(await left(2027), [null, null]);
+  await addCategoryLimit(server.db, { category: 'Spa', year: 2027, limitQty: 0, limitCents: 500 });
+  assert.deepEqual(
+    [await left(2026), await left(2027), await left(2028)],
+    [
+      [null, null],
+      [0, 0],
+      [0, 500],
+    ],
+  );
+});
+
+test('a retired category is listed only for a member who used it', async () => {
+  await addCareType(server.db, { code: 'OLD', category: 'Old' });
+  const family = await server.family();
+  await file(family, 'paid', { careTypeCode: 'OLD' });
+  await server.db.query(`update care_types set active = false where code = 'OLD'`);
+  assert.equal((await usageOf(family, 'Old')).usedCents, 2000);
+  assert.equal(await usageOf({ ...family, child: family.holder }, 'Old'), undefined);
+});

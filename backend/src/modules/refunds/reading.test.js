@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import {
+  HOLDER_IBAN,
+  aFile,
+  advanceTo,
+  assertRefused,
+  bodyOf,
+  refundFields,
+  sendRefund,
+  stageWithFile,
+  startWithTariff,
+  uploadFiles,
+} from '../../testing/index.js';
+
+const server = await startWithTariff();
+const idsOf = (items) => items.map(({ id }) => id);
+
+async function pagesOf(client, path) {
+  const pages = [await bodyOf(client.get(path))];
+  while (pages.at(-1).next) pages.push(await bodyOf(client.get(`${path}&cursor=${pages.at(-1).next}`)));
+  return pages.map(({ items }) => items);
+}
+
+test('lists page without gaps or repeats: newest first for the holder, oldest first for the back office', async () => {
+  const { client, child } = await server.family();
+  const sent = [];
+  for (let count = 0; count < 35; count += 1) {
+    if (count % 10 === 0) server.advanceTime(1);
+    sent.push((await sendRefund(client, child)).id);
+  }
+  const newestFirst = sent.toReversed();
+  assert.deepEqual((await pagesOf(client, '/refunds?')).map(idsOf), [
+    newestFirst.slice(0, 30),
+    newestFirst.slice(30),
+  ]);
+  const movements = await pagesOf(client, '/movements?limit=5');
+  assert.deepEqual([movements.length, movements.flat().map(({ refundId }) => refundId)], [7, newestFirst]);
+  assert.deepEqual(idsOf((await pagesOf(server.operator, '/operator/refunds?')).flat()), sent);
+  await assertRefused(client.get('/refunds?cursor=1'), 422, 'invalid', 'cursor');
+});
+
+test('the list filters by state, member, category and care year', async () => {
+  const { client, child, holder } = await server.family();
+  const paid = await advanceTo(
+    server.operator,
+    await sendRefund(client, child, { careTypeCode: 'OPT' }),
+    'paid',
+  );
+  const rejected = await advanceTo(
+    server.operator,
+    await sendRefund(client, holder, { careDate: '2026-12-31' }),
+    'rejected',
+  );
+  const expected = {
+    'state=paid': [paid],
+    'state=approved': [],
+    [`beneficiaryId=${holder.id}`]: [rejected],
+    'category=Optical': [paid],
+    'year=2026': [rejected],
+    [`beneficiaryId=${child.id}&year=2026`]: [],
+  };
+  for (const [query, refunds] of Object.entries(expected)) {
+    assert.deepEqual(idsOf((await bodyOf(client.get(`/refunds?${query}`))).items), idsOf(refunds), query);
+  }
+  await assertRefused(client.get('/refunds?state=draft'), 422, 'invalid', 'state');
+});
+
+test("another household's member, request, file or limit answers exactly as one that does not exist", async () => {
+  const theirs = await server.family();
+  const ours = await server.family();
+  const draft = await stageWithFile(theirs.client, refundFields(theirs.child));
+  const sent = await sendRefund(theirs.client, theirs.child);
+  const file = await aFile();
+  const probe = async (id, documentId, memberId) => {
+    const replies = await Promise.all([
+      ours.client.get(`/refunds/${id}`),
+      ours.client.get(`/refunds/${id}/documents/${documentId}`),
+      ours.client.delete(`/refunds/${id}`),
+      ours.client.post(`/refunds/${id}/submit`, { documentIds: [documentId] }),
+      uploadFiles(ours.client, id, [file]),
+      ours.client.post('/refunds', refundFields({ id: memberId })),
+      ours.client.get(`/refunds?beneficiaryId=${memberId}`),
+      ours.client.get(`/limits?beneficiaryId=${memberId}`),
+    ]);
+    return replies.map(({ body }) => body);
+  };
+  const unknown = await probe(randomUUID(), randomUUID(), randomUUID());
+  assert.ok(unknown.every(({ status }) => status === 404));
+  assert.deepEqual(await probe(draft.id, draft.file.id, theirs.child.id), unknown);
+  assert.deepEqual(await probe(sent.id, sent.documents[0].id, theirs.holder.id), unknown);
+
+  await assertRefused(
+    ours.client.post('/refunds', refundFields(ours.child, { id: draft.id })),
+    404,
+    'not_found',
+  );
+  assert.equal((await bodyOf(draft.submit())).beneficiaryId, theirs.child.id);
+  assert.deepEqual((await bodyOf(ours.client.get('/movements'))).items, []);
+});
+
+test("a member's history follows them to another household, without the old one's IBAN", async () => {
+  const [before, after] = [await server.family(), await server.family()];
+  const { id } = await sendRefund(before.client, before.child);
+  await server.db.query('update members set household_id = $2 where id = $1', [
+    before.child.id,
+    after.holder.householdId,
+  ]);
+
+  await assertRefused(before.client.get(`/refunds/${id}`), 404, 'not_found');
+  assert.deepEqual((await bodyOf(before.client.get('/movements'))).items, []);
+  assert.equal((await bodyOf(after.client.get(`/refunds/${id}`))).iban, null);
+  assert.equal((await bodyOf(server.operator.get(`/operator/refunds/${id}`))).iban, HOLDER_IBAN);
+});
+
+test('an invoice check gives the last care type, the duplicate and the similar requests', async () => {
+  const { client, child, holder } = await server.family();
+  const childs = await sendRefund(client, child, { careTypeCode: 'PHY', invoiceNumber: 'FT 1' });
+  const holders = await sendRefund(client, holder, { careTypeCode: 'OPT', amountClaimedCents: 9900 });
+  const check = async (fields, caller = client) => {
+    const found = await bodyOf(caller.post('/invoice-checks', { providerTaxId: 'PT 599990015', ...fields }));
+    return [found.lastCareTypeCode, found.duplicate?.id, idsOf(found.similar)];
+  };
+  assert.deepEqual(await check(), ['OPT', undefined, []]);
+  assert.deepEqual(await check({ beneficiaryId: child.id, invoiceNumber: 'ft1' }), ['PHY', childs.id, []]);
+  assert.deepEqual(await check({ beneficiaryId: holder.id, invoiceNumber: 'ft1' }), [
+    'OPT',
+    undefined,
+    [childs.id],
+  ]);
+  assert.deepEqual(await check({ careDate: holders.careDate, amountClaimedCents: 9900 }), [
+    'OPT',
+    undefined,
+    [holders.id],
+  ]);
+  assert.deepEqual(await check({ id: childs.id, beneficiaryId: child.id, invoiceNumber: 'FT 1' }), [
+    'PHY',
+    undefined,
+    [],
+  ]);
+  const stranger = (await server.family()).client;
+  assert.deepEqual(await check({ beneficiaryId: child.id, invoiceNumber: 'FT 1' }, stranger), [
+    null,
+    undefined,
+    [],
+  ]);
+});

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { after, test } from 'node:test';
+import { onPostgres, openTestDatabase } from '../../testing/index.js';
+import { migrate, openDatabase } from './index.js';
+
+const db = await openTestDatabase();
+after(db.close);
+
+const needsServer = { skip: !onPostgres && 'needs a PostgreSQL server' };
+
+test('values read the same on both engines', async () => {
+  const bytes = Buffer.from([0, 92, 255]);
+  const rows = await db.query(
+    `select '2027-03-28'::date as day, 5000000000::bigint as big, 1.5::numeric as part, $1::bytea as bytes,
+       $2::jsonb as json, '2027-07-01 00:30:00+01'::timestamptz as whole,
+       '2027-01-01 00:00:00.1234Z'::timestamptz as fine, $3::text[] as list`,
+    [bytes, JSON.stringify([{ a: 1 }]), ['x,y', 'z']],
+  );
+  assert.deepEqual(rows, [
+    {
+      day: '2027-03-28',
+      big: 5e9,
+      part: 1.5,
+      bytes,
+      json: [{ a: 1 }],
+      whole: '2027-06-30T23:30:00.000Z',
+      fine: '2027-01-01T00:00:00.123Z',
+      list: ['x,y', 'z'],
+    },
+  ]);
+});
+
+test('a transaction that throws changes nothing', async () => {
+  const failing = db.transaction(async (tx) => {
+    await tx.query(`insert into households (number) values ('gone')`);
+    throw new Error('stop');
+  });
+  await assert.rejects(failing, /stop/);
+  assert.deepEqual(await db.query('select id from households'), []);
+});
+
+/** A loopback relay to the test's server, which can drop its connections and refuse new ones. */
+async function startRelay(t) {
+  const { hostname, port } = new URL(db.url);
+  const sockets = [];
+  const relay = {
+    up: true,
+    cut() {
+      relay.up = false;
+      for (const socket of sockets) socket.destroy();
+    },
+  };
+  const listener = createServer((near) => {
+    if (!relay.up) return near.destroy();
+    const far = connect(port || 5432, hostname);
+    sockets.push(
+      near.on('error', () => {}),
+      far.on('error', () => {}),
+    );
+    near.pipe(far).pipe(near);
+  }).listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  t.after(() => listener.close());
+  return Object.assign(relay, {
+    url: Object.assign(new URL(db.url), { host: `127.0.0.1:${listener.address().port}` }).href,
+  });
+}
+
+test('a lost database gives 503, and the pool recovers when it returns', needsServer, async (t) => {
+  const relay = await startRelay(t);
+  const node = await openDatabase({ url: relay.url });
+  await Promise.all([node.query('select 1'), node.query('select 1')]);
+
+  const interrupted = node.transaction(async (tx) => {
+    await tx.query(`insert into households (number) values ('cut')`);
+    relay.cut();
+  });
+  await assert.rejects(interrupted, { status: 503, code: 'busy' });
+  await assert.rejects(node.query('select 1'), { status: 503 });
+
+  relay.up = true;
+  assert.deepEqual(await node.query('select id from households'), []);
+  await node.close();
+});
+
+test('nodes that start together migrate once', needsServer, async () => {
+  const applied = () => db.query('select version from schemaversion order by version');
+  const expected = await applied();
+  await db.exec('drop schema public cascade; create schema public');
+  const nodes = await Promise.all([1, 2, 3, 4].map(() => openDatabase({ url: db.url })));
+  await Promise.all(nodes.map(migrate)).finally(() => Promise.all(nodes.map((node) => node.close())));
+  assert.deepEqual(await applied(), expected);
+});

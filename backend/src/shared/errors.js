@@ -37,7 +37,7 @@ const CLIENT_FAULT_CODES = { 404: 'not_found', 429: 'rate_limited' };
 
 function toProblem(error) {
   if (error instanceof Problem) return error;
-  if (UNSTORABLE_TEXT.includes(error.code) || error.routine === 'json_errsave_error') {
+  if (UNSTORABLE_TEXT.includes(error.code) || error.routine?.startsWith('json_')) {
     return new Problem(422, 'invalid_characters', 'The text holds characters that cannot be stored');
   }
   const { statusCode } = error;

@@ -6,7 +6,12 @@ const server = await startWithTariff();
 
 test('the household has its active members, holder first, with their cards and contact data', async () => {
   const { client, holder, child } = await server.family({
-    holder: { beneficiaryNumber: '999999999', email: 'a@example.org', idDocExpiry: '2031-05-01' },
+    holder: {
+      beneficiaryNumber: '999999999',
+      cardQrPayload: 'CARD:0',
+      email: 'a@example.org',
+      idDocExpiry: '2031-05-01',
+    },
     dependants: [{ cardQrPayload: 'CARD:1' }, { active: false }],
   });
   await server.db.query(
@@ -27,7 +32,7 @@ test('the household has its active members, holder first, with their cards and c
     beneficiaryNumber: '999999999',
     birthDate: '1980-01-01',
     cardValidUntil: '2035-12-31',
-    cardQrPayload: '999999999',
+    cardQrPayload: 'CARD:0',
     taxId: holder.taxId,
     contact: {
       beneficiaryId: holder.id,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { limitStatus, SENT_STATES } from '@beneficiary/rules';
+import { loadPlaces } from '../../modules/providers/index.js';
 import { startTestApp } from '../../testing/index.js';
 import { loadDemoData } from './index.js';
 
@@ -21,6 +22,7 @@ for (const now of ['2028-01-01T00:00:00.000Z', '2027-08-31T23:10:00.000Z']) {
   test(`the demo's data is whole at ${now}`, async (t) => {
     const server = await startTestApp({ now });
     t.after(server.close);
+    await loadPlaces(server.db);
     await loadDemoData(server);
     const { holder, client } = await signInAs(server, '90000001');
     const year = server.clock.year();

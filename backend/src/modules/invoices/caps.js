@@ -7,10 +7,12 @@ export const INSPECTION = { timeoutMs: 10_000 };
 export const DECODING = { timeoutMs: 10_000, niceIncrement: 10 };
 
 export const MAX_IMAGE_SIDE = 12_000;
-export const MAX_IMAGE_PIXELS = 52_000_000;
-/** A progressive JPEG or an interlaced PNG cannot be decoded in strips, so all of it is held at once. */
-export const MAX_PROGRESSIVE_IMAGE_PIXELS = 13_000_000;
-export const MAX_PDF_HEAP_BYTES = 96 * 1024 * 1024;
+/** A JPEG shrinks as it is decoded, and a PNG is decoded in strips. A progressive one of either is held whole. */
+export const MAX_IMAGE_PIXELS = { jpeg: 52_000_000, png: 16_000_000, progressive: 5_000_000 };
+export const MAX_PDF_HEAP_BYTES = 80 * 1024 * 1024;
+
+/** How a worker ends when a file has taken all the memory allowed. */
+export const GAVE_UP_EXIT_CODE = 70;
 
 /** The long side of the picture that is searched for a code. */
 export const PAGE_SIDE = 2400;

@@ -1,13 +1,6 @@
 // sharp works on threads of its own, which it can stop safely; ending a worker in the midst of it is not safe.
 import sharp from 'sharp';
-import {
-  DECODING,
-  ENLARGED_SIDE,
-  MAX_IMAGE_PIXELS,
-  MAX_IMAGE_SIDE,
-  MAX_PROGRESSIVE_IMAGE_PIXELS,
-  PAGE_SIDE,
-} from './caps.js';
+import { DECODING, ENLARGED_SIDE, MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE, PAGE_SIDE } from './caps.js';
 
 sharp.cache(false);
 sharp.concurrency(1);
@@ -33,7 +26,7 @@ export async function checkImage(bytes) {
     .catch(() => null);
   if (!header || !(header.format === 'png' ? pngHasEnd : jpegHasEnd)(bytes)) return { error: 'file_damaged' };
   const { width, height, isProgressive } = header;
-  const maxPixels = isProgressive ? MAX_PROGRESSIVE_IMAGE_PIXELS : MAX_IMAGE_PIXELS;
+  const maxPixels = MAX_IMAGE_PIXELS[isProgressive ? 'progressive' : header.format];
   return { decodable: width * height <= maxPixels && Math.max(width, height) <= MAX_IMAGE_SIDE };
 }
 

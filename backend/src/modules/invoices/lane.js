@@ -1,12 +1,14 @@
 import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
 import PQueue from 'p-queue';
 import { Piscina } from 'piscina';
+import { GAVE_UP_EXIT_CODE } from './caps.js';
 
 const IDLE_WORKER_MS = 60_000;
 
 /**
  * One worker thread, started by the first job, and the jobs that wait for it. A job is `(call) => promise`, where
- * `call(name, bytes, details)` runs a function of worker.js. A job that outlasts its time gives `whenLate`.
+ * `call(name, bytes, details)` runs a function of worker.js. A job that runs out of time or memory
+ * gives `pastCaps`.
  */
 export function createLane({ timeoutMs, niceIncrement = 0 }) {
   const queue = new PQueue({ concurrency: 1 });
@@ -20,7 +22,7 @@ export function createLane({ timeoutMs, niceIncrement = 0 }) {
     niceIncrement,
   });
 
-  async function runInTime(job, whenLate) {
+  async function runWithinCaps(job, pastCaps) {
     const signal = AbortSignal.timeout(timeoutMs);
     const call = (name, bytes, details) => {
       transit.set(bytes);
@@ -29,13 +31,14 @@ export function createLane({ timeoutMs, niceIncrement = 0 }) {
     try {
       return await job(call);
     } catch (error) {
-      if (error.name === 'AbortError' && signal.aborted) return whenLate;
+      const ranOutOfTime = error.name === 'AbortError' && signal.aborted;
+      if (ranOutOfTime || error.message === `worker exited with code: ${GAVE_UP_EXIT_CODE}`) return pastCaps;
       throw error;
     }
   }
 
   return {
-    run: (job, whenLate) => queue.add(() => runInTime(job, whenLate)),
+    run: (job, pastCaps) => queue.add(() => runWithinCaps(job, pastCaps)),
     async close() {
       await queue.onIdle();
       await pool.destroy();

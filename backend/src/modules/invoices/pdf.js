@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
-import { MAX_PDF_HEAP_BYTES, PAGE_SIDE } from './caps.js';
+import { GAVE_UP_EXIT_CODE, MAX_PDF_HEAP_BYTES, PAGE_SIDE } from './caps.js';
 
 const WASM_PATH = createRequire(import.meta.url).resolve('@hyzyla/pdfium/pdfium.wasm');
 
@@ -23,8 +23,8 @@ async function withDocument(bytes, use) {
     document.destroy();
     return result;
   } catch (error) {
-    // After a trap, which is how PDFium runs out of memory, its heap cannot be trusted.
-    if (error instanceof WebAssembly.RuntimeError) library = undefined;
+    // A trap is how PDFium runs out of memory. Only the thread's end gives that memory back at once.
+    if (error instanceof WebAssembly.RuntimeError) process.exit(GAVE_UP_EXIT_CODE);
     return { error: /password|security/i.test(error.message) ? 'pdf_locked' : 'file_damaged' };
   }
 }

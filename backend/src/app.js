@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { auditRoutes, recordAuditedRoutes } from './modules/audit/index.js';
+import { changeRoutes } from './modules/changes/index.js';
 import { contentRoutes } from './modules/content/index.js';
 import { globalPositionRoutes } from './modules/global-position/index.js';
 import { homeSupportRoutes } from './modules/home-support/index.js';
@@ -39,6 +40,7 @@ const MODULE_ROUTES = [
   contentRoutes,
   homeSupportRoutes,
   globalPositionRoutes,
+  changeRoutes,
 ];
 
 /**

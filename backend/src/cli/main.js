@@ -3,13 +3,21 @@
 import { createRequire } from 'node:module';
 import { Command } from 'commander';
 import { addAuditCommand } from './commands/audit.js';
+import { addChangeCommands } from './commands/changes.js';
 import { addDemoCommand } from './commands/demo.js';
 import { addImportCommand } from './commands/import.js';
 import { addRefundCommands } from './commands/refunds.js';
 import { addServeCommand } from './commands/serve.js';
 import { printFailure } from './output.js';
 
-const COMMANDS = [addDemoCommand, addServeCommand, addRefundCommands, addImportCommand, addAuditCommand];
+const COMMANDS = [
+  addDemoCommand,
+  addServeCommand,
+  addRefundCommands,
+  addChangeCommands,
+  addImportCommand,
+  addAuditCommand,
+];
 
 const { version, description } = createRequire(import.meta.url)('../../../package.json');
 const program = new Command('beneficiary').description(description).version(version).showHelpAfterError();

@@ -1,3 +1,3 @@
 export { CONTACT_COLUMNS, findContact } from './members.js';
 export { householdRoutes } from './routes.js';
-export { contactSchema } from './schemas.js';
+export { contactFields, contactSchema } from './schemas.js';

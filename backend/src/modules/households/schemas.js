@@ -1,7 +1,7 @@
 import { CONTACT_FIELDS } from '@beneficiary/rules';
 import { array, boolean, date, nullable, object, oneOf, string, uuid } from '../../shared/schemas.js';
 
-const contactFields = Object.fromEntries(CONTACT_FIELDS.map((field) => [field, nullable(string)]));
+export const contactFields = Object.fromEntries(CONTACT_FIELDS.map((field) => [field, nullable(string)]));
 
 export const contactSchema = object({
   beneficiaryId: uuid,

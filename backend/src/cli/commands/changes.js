@@ -1,0 +1,46 @@
+import { operatorAction, parseId } from '../operatorCommand.js';
+import { printLine, printTable } from '../output.js';
+
+/** A line for each changed field. Only a change's first line names it. */
+const linesOf = (change) =>
+  Object.entries(change.fields).map(([field, asked], index) => ({
+    change: index === 0 ? change : {},
+    field,
+    current: change.current[field],
+    asked,
+  }));
+
+const printChanges = (changes) =>
+  printTable(
+    changes.flatMap(linesOf),
+    {
+      Id: ({ change }) => change.id,
+      Member: ({ change }) => change.beneficiaryName,
+      Number: ({ change }) => change.beneficiaryNumber,
+      Field: ({ field }) => field,
+      Now: ({ current }) => current ?? '(empty)',
+      Asked: ({ asked }) => asked ?? '(empty)',
+    },
+    'No pending changes.',
+  );
+
+export function addChangeCommands(program) {
+  const changes = program.command('changes').description("validate changes to members' contact data");
+
+  operatorAction(changes.command('list').description('list pending changes, oldest first'), {
+    run: (client) => client.listAll('/changes', {}),
+    print: printChanges,
+  });
+
+  const decisions = { accept: 'put a pending change into force', refuse: 'drop a pending change' };
+  for (const [decision, description] of Object.entries(decisions)) {
+    operatorAction(
+      changes.command(decision).description(description).argument('<id>', "the change's id", parseId),
+      {
+        run: (client, id) => client.post(`/changes/${id}/${decision}`),
+        print: ({ id, state, beneficiaryName }) =>
+          printLine(`${id}, for ${beneficiaryName}, is now ${state}`),
+      },
+    );
+  }
+}

@@ -1,0 +1,18 @@
+// A screen's title and subtitle. They scroll with the content, which leaves room for it when text is large.
+import { StyleSheet, View } from 'react-native';
+import { space } from '../constants/theme';
+import { Text } from './Text';
+
+export function ScreenHeader({ title, subtitle }) {
+  if (!title) return null;
+  return (
+    <View style={styles.header}>
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
+      {Boolean(subtitle) && <Text tone="secondary">{subtitle}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.xs } });

@@ -1,0 +1,30 @@
+// Whatever can be tapped. It shrinks a little while pressed, or dims where motion is reduced.
+import { Pressable, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { size } from '../constants/theme';
+import { noteActivity } from '../services/session/lifecycle';
+
+export function Touchable({ role = 'button', onPress, disabled, style, ...props }) {
+  const pressedStyle = useReducedMotion() ? styles.dimmed : styles.shrunk;
+
+  function press(event) {
+    // A screen reader or a keyboard presses without a touch.
+    noteActivity();
+    onPress(event);
+  }
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target },
+  shrunk: { opacity: 0.85, transform: [{ scale: 0.98 }] },
+  dimmed: { opacity: 0.7 },
+});

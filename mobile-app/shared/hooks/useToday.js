@@ -1,0 +1,4 @@
+import { schemeToday, useSchemeStore } from '../services/schemeStore';
+
+/** Today's date in the scheme's time zone, by the server's clock. */
+export const useToday = () => useSchemeStore(schemeToday);

@@ -1,0 +1,16 @@
+/** A failed call. `status` is 0, and `code` is `no_reply`, when the server's answer never came. */
+export class ApiError extends Error {
+  constructor(status, problem = {}) {
+    const code = problem.code ?? (status === 0 ? 'no_reply' : 'unexpected');
+    super(`The backend answered ${status} ${code}`);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.field = problem.field ?? null;
+    this.errors = problem.errors ?? (problem.field ? [{ field: problem.field, code }] : []);
+  }
+}
+
+/** Whether the same call may work later: the server did not refuse it, it failed to answer. */
+export const isTemporary = (error) =>
+  error instanceof ApiError && (error.status === 0 || error.status >= 500);

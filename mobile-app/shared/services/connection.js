@@ -1,0 +1,55 @@
+// The system's word on the network is often wrong, so it only prompts a check: the backend's answer decides.
+import { onlineManager } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import { api } from './apiClient';
+import { useConnectionStore } from './connectionStore';
+import { noteServerHealth } from './schemeStore';
+
+const RECHECK_WHILE_OFFLINE_MS = 4_000;
+
+async function backendAnswers() {
+  try {
+    noteServerHealth(await api.getHealth());
+    return true;
+  } catch (error) {
+    return error.status !== 0;
+  }
+}
+
+/** Keeps the connection store and React Query true. Returns the function that stops it. */
+export function watchConnection() {
+  let checking = false;
+  let stopped = false;
+  let recheck;
+
+  async function check() {
+    if (checking) return;
+    checking = true;
+    clearTimeout(recheck);
+    const online = await backendAnswers();
+    checking = false;
+    if (stopped) return;
+    useConnectionStore.setState({ online });
+    if (!online) recheck = setTimeout(check, RECHECK_WHILE_OFFLINE_MS);
+  }
+
+  // Replaces React Query's own listener, which would take the browser's word.
+  onlineManager.setEventListener(() => undefined);
+  const unsubscribe = useConnectionStore.subscribe((now, before) => {
+    onlineManager.setOnline(now.online);
+    if (now.doubts > before.doubts) check();
+  });
+  const listeners = [
+    addNetworkStateListener(check),
+    AppState.addEventListener('change', (state) => state === 'active' && check()),
+  ];
+  check();
+
+  return () => {
+    stopped = true;
+    clearTimeout(recheck);
+    unsubscribe();
+    listeners.forEach((listener) => listener.remove());
+  };
+}

@@ -1,0 +1,26 @@
+import { createSavedStore } from '../savedStore';
+import { forgetTokens } from './tokenVault';
+
+/**
+ * - `mode`: `signedOut` (Sign-in shows), `visitor`, `signedIn`, or `saved` (reading what the phone kept).
+ * - `holderId`: whose data the phone holds. It outlives a lapsed session, but not a sign-out.
+ * - `place`: the screen, as `{ name, params }`, to come back to after a sign-in or a restart.
+ * - `notice`: why Sign-in is showing.
+ */
+export const useSessionStore = createSavedStore(
+  'session',
+  { mode: 'signedOut', holderId: null, place: null, notice: null, tokens: null, signInCount: 0 },
+  { partialize: ({ holderId, place }) => ({ holderId, place }) },
+);
+
+/** Clears the tokens only: saved cards, lists and drafts stay. */
+export function lapseSession() {
+  if (!useSessionStore.getState().tokens) return;
+  useSessionStore.setState({ mode: 'signedOut', tokens: null, notice: 'lapsed' });
+  forgetTokens();
+}
+
+export const showSignIn = (notice = null) => useSessionStore.setState({ mode: 'signedOut', notice });
+export const continueAsVisitor = () => useSessionStore.setState({ mode: 'visitor', notice: null });
+export const openSavedData = () => useSessionStore.setState({ mode: 'saved', notice: null });
+export const rememberPlace = (place) => useSessionStore.setState({ place });

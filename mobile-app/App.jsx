@@ -1,0 +1,52 @@
+// The providers around the navigators. Nothing renders until what the phone stored has been read.
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { listenForSignInLinks } from './features/auth';
+import './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ActivityWatcher } from './shared/components/ActivityWatcher';
+import { useTheme } from './shared/hooks/useTheme';
+import { watchConnection } from './shared/services/connection';
+import { keepQueryCache, queryClient, restoreQueryCache } from './shared/services/queryCache';
+import { loadSavedStores } from './shared/services/savedStore';
+import { restoreSession, watchSessionExpiry } from './shared/services/session/lifecycle';
+
+async function loadFromPhone() {
+  await loadSavedStores();
+  await Promise.all([restoreSession(), restoreQueryCache()]);
+}
+
+function useStartUp() {
+  const [loaded, setLoaded] = useState(false);
+  useEffect(() => {
+    loadFromPhone().finally(() => setLoaded(true));
+  }, []);
+  useEffect(() => {
+    if (!loaded) return undefined;
+    const stops = [watchConnection(), watchSessionExpiry(), keepQueryCache(), listenForSignInLinks()];
+    return () => stops.forEach((stop) => stop());
+  }, [loaded]);
+  return loaded;
+}
+
+export function App() {
+  const loaded = useStartUp();
+  const { dark } = useTheme();
+  if (!loaded) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style={dark ? 'light' : 'dark'} />
+          <ActivityWatcher>
+            <RootNavigator />
+          </ActivityWatcher>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export { forHolders } from './components/forHolders';
+export { SignInScreen } from './screens/SignInScreen';
+export { listenForSignInLinks } from './services/signIn';

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '../../../shared/components/Text';
+import { space } from '../../../shared/constants/theme';
+import { useBottomClearance } from '../../../shared/hooks/useBottomClearance';
+import { useGoTo } from '../../../shared/hooks/useGoTo';
+import { BenefitsMenu } from './BenefitsMenu';
+
+export function BenefitsDrawer({ navigation }) {
+  const { t } = useTranslation();
+  const goTo = useGoTo();
+  const paddingTop = useSafeAreaInsets().top + space.lg;
+  const paddingBottom = useBottomClearance() + space.lg;
+
+  function open(screen) {
+    navigation.closeDrawer();
+    goTo(screen);
+  }
+  return (
+    <ScrollView
+      role="navigation"
+      aria-label={t('screens.Benefits')}
+      contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.md, paddingTop, paddingBottom }}
+    >
+      <Text variant="heading">{t('screens.Benefits')}</Text>
+      <BenefitsMenu onOpen={open} />
+    </ScrollView>
+  );
+}

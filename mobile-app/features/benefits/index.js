@@ -1,0 +1,2 @@
+export { BenefitsDrawer } from './components/BenefitsDrawer';
+export { BenefitsHubScreen } from './screens/BenefitsHubScreen';

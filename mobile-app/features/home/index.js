@@ -1,0 +1,2 @@
+export { CardScreen } from './screens/CardScreen';
+export { HomeScreen } from './screens/HomeScreen';

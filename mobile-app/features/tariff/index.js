@@ -1,0 +1,2 @@
+export { CareTypeSelect } from './components/CareTypeSelect';
+export { useCareTypes } from './services/careTypes';

@@ -1,0 +1,30 @@
+// Every screen, by the navigator that it sits in. `path` is its address in the web build.
+import House from 'lucide-react-native/icons/house';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { forHolders } from '../features/auth';
+import { BenefitsHubScreen } from '../features/benefits';
+import { CardScreen, HomeScreen } from '../features/home';
+
+export const TAB_SCREENS = {
+  Home: { icon: House, path: '', component: forHolders(HomeScreen, { back: false }) },
+
+  Refunds: { icon: ReceiptText, path: 'refunds' },
+
+  Benefits: { icon: LayoutGrid, path: 'benefits' },
+
+  Providers: { icon: MapPin, path: 'providers' },
+
+  Profile: { icon: UserRound, path: 'profile' },
+};
+
+export const BENEFITS_SCREENS = {
+  BenefitsHub: { path: '', component: BenefitsHubScreen },
+};
+
+/** These cover the tabs. One that `resumes` opens again after a lapsed session or a restart. */
+export const STACK_SCREENS = {
+  Card: { path: 'card', component: CardScreen },
+};

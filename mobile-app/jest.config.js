@@ -1,0 +1,21 @@
+const path = require('node:path');
+
+// Packages that ship as ES modules or Flow, which Jest has to transform.
+const UNCOMPILED =
+  '(react-native|@react-native|expo|@expo|@react-navigation|@sentry|standard-navigation|lucide)';
+
+function project(platform) {
+  const { transform, watchPlugins: _onlyForTheTopLevel, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    ...preset,
+    displayName: platform,
+    transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
+    testMatch: ['<rootDir>/**/*.test.js?(x)'],
+    setupFilesAfterEnv: [path.join(__dirname, 'testing/setup.js')],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -1,0 +1,54 @@
+// Before every screen test: the stand-in for the backend, the phone's parts, and a clean phone.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { format } from 'node:util';
+import '../i18n';
+import { queryClient } from '../shared/services/queryCache';
+import { resetPhone } from './phone';
+import { resetStandIn } from './standIn';
+
+jest.mock('../shared/services/apiClient', () => ({ api: require('./standIn').standIn }));
+jest.mock('../shared/services/backendUrl', () => ({
+  ...jest.requireActual('../shared/services/backendUrl'),
+  BACKEND_URL: 'https://scheme.test',
+  isBackendUrlUsable: () => true,
+}));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('expo-crypto', () => require('./phone').crypto);
+jest.mock('expo-linking', () => require('./phone').linking);
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-network', () => require('./phone').network);
+jest.mock('expo-secure-store', () => require('./phone').secureStore);
+
+configure({ asyncUtilTimeout: 15_000 });
+
+let consoleErrors;
+
+beforeEach(async () => {
+  consoleErrors = [];
+  jest.spyOn(console, 'error').mockImplementation((...parts) => consoleErrors.push(format(...parts)));
+  resetStandIn();
+  resetPhone();
+  await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+  jest.useRealTimers();
+  // Replies and storage update screens between a test's steps, as on a phone; React's note on that is no fault.
+  expect(consoleErrors.filter((message) => !/not wrapped in act|support act/.test(message))).toEqual([]);
+});

@@ -1,0 +1,98 @@
+// The backend's local stand-in: the API client's functions, answered from fixtures, with switches for failures.
+import { contactChanges, foldText, SESSION_IDLE_SECONDS, validateContactChanges } from '@beneficiary/rules';
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../shared/services/apiError';
+import { noteNoReply } from '../shared/services/connectionStore';
+import { lapseSession } from '../shared/services/session/sessionStore';
+import { startingData, today } from './fixtures';
+import { refundCalls, refuse } from './standInRefunds';
+
+/** What the stand-in holds. */
+export const server = startingData();
+
+const switches = new Map();
+
+/**
+ * Makes one of the calls, or all of them with `*`, fail with `401`, `409`, `5xx` or `timeout` until it is
+ * switched off with null. `lost_reply` is a timeout that comes after the call has taken effect.
+ */
+export const failWith = (failure, call = '*') => switches.set(call, failure);
+
+function noReply() {
+  noteNoReply();
+  return new ApiError(0);
+}
+
+const FAILURES = {
+  401() {
+    lapseSession();
+    return new ApiError(401, { code: 'unauthorized' });
+  },
+  409: () => new ApiError(409, { code: 'duplicate_invoice', field: 'invoiceNumber' }),
+  '5xx': () => new ApiError(503, { code: 'unavailable' }),
+  timeout: noReply,
+  lost_reply: noReply,
+};
+
+export function issueTokens() {
+  const iat = Math.floor(Date.now() / 1000);
+  const claims = { sub: server.household.holderId, iat, exp: iat + SESSION_IDLE_SECONDS };
+  return {
+    accessToken: `header.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.signature`,
+    refreshToken: randomUUID(),
+  };
+}
+
+const CALLS = {
+  getHealth: () => ({ status: 'ok', now: new Date().toISOString(), utcOffsetMinutes: 0, demo: false }),
+  createSession: issueTokens,
+  refreshSession: issueTokens,
+  deleteSession() {},
+
+  getHousehold: () => server.household,
+  requestContactChange({ beneficiaryId, ...edited }) {
+    const { contact } = server.household.members.find(({ id }) => id === beneficiaryId);
+    const pending = contactChanges(contact, edited);
+    refuse(422, validateContactChanges(pending, today()));
+    return Object.assign(contact, { pendingChange: true, pending });
+  },
+
+  ...refundCalls(server),
+  downloadDocument: () => new Uint8Array(Buffer.from('%PDF-1.4')).buffer,
+  readInvoice: () => server.invoice,
+
+  listCareTypes: () => server.careTypes,
+  listSupportBrackets: () => server.supportBrackets,
+
+  searchProviders: ({ radiusKm }) => ({
+    items: server.providers.filter(({ distanceKm }) => distanceKm <= radiusKm),
+    next: null,
+    centre: null,
+  }),
+  listSpecialties: () =>
+    [...new Set(server.providers.map(({ specialty }) => specialty))].map((name) => ({ name })),
+  findPlaces: (q) => server.places.filter(({ name }) => foldText(name).startsWith(foldText(q))),
+
+  listFaq: () => server.faq,
+  listContacts: () => server.contacts,
+  listNews: () => ({ items: server.news, next: null }),
+};
+
+const asIfSent = (reply) => (reply && !reply.byteLength ? JSON.parse(JSON.stringify(reply)) : reply);
+
+async function answer(name, args) {
+  const failure = switches.get(name) ?? switches.get('*');
+  const reply = !failure || failure === 'lost_reply' ? CALLS[name](...args) : undefined;
+  if (failure) throw FAILURES[failure]();
+  return asIfSent(reply);
+}
+
+/** Each function is a Jest mock, so a test can see its calls or give it one other answer. */
+export const standIn = Object.fromEntries(Object.keys(CALLS).map((name) => [name, jest.fn()]));
+
+export function resetStandIn() {
+  Object.assign(server, startingData());
+  switches.clear();
+  for (const [name, call] of Object.entries(standIn))
+    call.mockReset().mockImplementation((...args) => answer(name, args));
+}

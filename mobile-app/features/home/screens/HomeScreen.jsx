@@ -6,6 +6,7 @@ import { QueryPlaceholder } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { useHousehold, useSavedCards } from '../../household';
+import { LatestMovements } from '../../refunds';
 import { CardCarousel } from '../components/CardCarousel';
 import { Shortcuts } from '../components/Shortcuts';
 
@@ -31,6 +32,7 @@ export function HomeScreen() {
     <Screen title={title} onRefresh={() => client.refetchQueries({ type: 'active' })}>
       <Cards />
       <Shortcuts />
+      <LatestMovements />
       <DemoLabel style={{ alignSelf: 'center' }} />
     </Screen>
   );

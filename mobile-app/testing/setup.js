@@ -6,6 +6,7 @@ import { format } from 'node:util';
 import '../i18n';
 import { queryClient } from '../shared/services/queryCache';
 import { resetPhone } from './phone';
+import { resetDisk } from './phoneFiles';
 import { resetStandIn } from './standIn';
 
 jest.mock('../shared/services/apiClient', () => ({ api: require('./standIn').standIn }));
@@ -28,6 +29,11 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: () => false,
 }));
 jest.mock('expo-crypto', () => require('./phone').crypto);
+jest.mock('expo-document-picker', () => require('./phoneFiles').documentPicker);
+jest.mock('expo-file-system', () => require('./phoneFiles').fileSystem);
+jest.mock('expo-image-manipulator', () => require('./phoneFiles').imageManipulator);
+jest.mock('expo-image-picker', () => require('./phoneFiles').imagePicker);
+jest.mock('expo-sharing', () => require('./phoneFiles').sharing);
 jest.mock('expo-linking', () => require('./phone').linking);
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-network', () => require('./phone').network);
@@ -42,6 +48,7 @@ beforeEach(async () => {
   jest.spyOn(console, 'error').mockImplementation((...parts) => consoleErrors.push(format(...parts)));
   resetStandIn();
   resetPhone();
+  resetDisk();
   await AsyncStorage.clear();
 });
 

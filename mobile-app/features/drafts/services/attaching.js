@@ -1,0 +1,74 @@
+// A record's files. None of this belongs to a screen, so a file is attached even if the session lapses meanwhile.
+import { MAX_DOCUMENTS_PER_SENDING } from '@beneficiary/rules';
+import { api } from '../../../shared/services/apiClient';
+import { unshelve, uploadPart } from './fileShelf';
+import { storedName } from './fileTypes';
+import { keepFile } from './keepFile';
+import { CameraDenied, PICKERS } from './pickers';
+import { activityOf, editRecord, isLocked, markRecord, recordOf, setActivity } from './recordStore';
+
+const filesOf = (id) => recordOf(id)?.files ?? [];
+const roomIn = (id) => MAX_DOCUMENTS_PER_SENDING - filesOf(id).length;
+const refuse = (id, refusal) => setActivity(id, { refusals: [...activityOf(id).refusals, refusal] });
+
+/** A file that cannot be deleted now is swept at the next start. */
+export const forgetFiles = (files) => Promise.allSettled(files.map((file) => unshelve(storedName(file))));
+
+/** Keeps what a picker gives, one file at a time, so that only one photo is in memory. */
+export async function attachPicked(id, pick) {
+  const attached = [];
+  try {
+    const picks = await pick();
+    setActivity(id, { preparing: true });
+    for (const picked of picks) {
+      const noRoom = { refusal: { name: picked.name, code: 'file_over_count' } };
+      const { file, refusal } = roomIn(id) > 0 ? await keepFile(picked) : noRoom;
+      if (refusal) refuse(id, refusal);
+      else {
+        attached.push(file);
+        await editRecord(id, { files: [...filesOf(id), file] });
+      }
+    }
+  } catch (error) {
+    refuse(id, { name: '', code: error instanceof CameraDenied ? 'camera_denied' : 'picker_failed' });
+  }
+  setActivity(id, { preparing: false });
+  await markRecord(id, { picking: false });
+  return attached;
+}
+
+/** `source` is `camera`, `library` or `files`. Resolves to the files that were attached. */
+export async function attachFiles(id, source) {
+  if (isLocked(id) || activityOf(id).preparing) return [];
+  setActivity(id, { refusals: [] });
+  await markRecord(id, { picking: true });
+  return attachPicked(id, () => PICKERS[source](roomIn(id)));
+}
+
+export async function removeFile(id, fileId) {
+  const files = filesOf(id);
+  const saved = await editRecord(id, { files: files.filter((file) => file.id !== fileId) });
+  if (saved) await forgetFiles(files.filter((file) => file.id === fileId));
+}
+
+export const markFile = (id, fileId, changes) =>
+  markRecord(id, { files: filesOf(id).map((file) => (file.id === fileId ? { ...file, ...changes } : file)) });
+
+/** Has the backend read a file's invoice code. It also finds what the phone cannot, such as a password. */
+export async function readFile(id, file) {
+  const others = () => activityOf(id).reading.filter((fileId) => fileId !== file.id);
+  if (activityOf(id).reading.includes(file.id)) return;
+  setActivity(id, { reading: [...others(), file.id] });
+  try {
+    const part = await uploadPart(file);
+    if (part) await markFile(id, file.id, { invoice: await api.readInvoice({ ...file, part }) });
+  } catch (error) {
+    // After any other failure the file stays, and sending checks it again.
+    if (error.field === file.id && !isLocked(id)) {
+      refuse(id, { name: file.name, code: error.code });
+      await removeFile(id, file.id);
+    }
+  } finally {
+    setActivity(id, { reading: others() });
+  }
+}

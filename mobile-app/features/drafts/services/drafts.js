@@ -1,0 +1,57 @@
+// A refund request that has not been sent. Its id becomes the request's.
+import { formatPlainAmount, parseAmount } from '@beneficiary/rules';
+import { randomUUID } from 'expo-crypto';
+import i18next from 'i18next';
+import { api } from '../../../shared/services/apiClient';
+import { forgetFiles } from './attaching';
+import { dropRecord, isLocked, openRecord, recordOf } from './recordStore';
+
+const BLANK = {
+  kind: 'request',
+  step: 'member',
+  beneficiaryId: null,
+  careTypeCode: null,
+  careDate: null,
+  providerTaxId: '',
+  invoiceNumber: '',
+  amountText: '',
+  staged: false,
+};
+
+/** Gives the id of a draft that is neither listed nor saved until it is edited. */
+export const openDraft = (fields) => openRecord({ ...BLANK, ...fields, id: randomUUID() });
+
+/** An amount as the user would have typed it. */
+export const amountTextOf = (cents) => formatPlainAmount(cents, i18next.language.slice(0, 2));
+
+/** Gives the id of a new draft with a rejected request's data. Its files are chosen anew. */
+export function startDraftFrom(refund) {
+  const { beneficiaryId, careTypeCode, careDate, providerTaxId, invoiceNumber } = refund;
+  const fields = { beneficiaryId, careTypeCode, careDate, providerTaxId, invoiceNumber };
+  const amountText = amountTextOf(refund.amountClaimedCents);
+  return openDraft({ ...fields, amountText, step: 'documents', touched: true });
+}
+
+/** The draft in the API's fields. The amount is null while what is typed is not one. */
+export function draftRequest(draft) {
+  const { id, beneficiaryId, careTypeCode, careDate, providerTaxId, invoiceNumber } = draft;
+  const amountClaimedCents = parseAmount(draft.amountText).cents ?? null;
+  return { id, beneficiaryId, careTypeCode, careDate, providerTaxId, invoiceNumber, amountClaimedCents };
+}
+
+export const draftStatus = (draft) => (draft.unconfirmed ? 'not_confirmed' : 'draft');
+
+/** The files go only once no stored record names them. */
+export async function discardRecord(id) {
+  const { files } = recordOf(id);
+  if (await dropRecord(id)) await forgetFiles(files);
+}
+
+/** Does nothing, and gives false, while the server may hold the request. */
+export function deleteDraft(id) {
+  if (!recordOf(id) || isLocked(id)) return false;
+  // If the server cannot be told, it sweeps its staged copy by itself.
+  if (recordOf(id).staged) api.deleteRefund(id).catch(() => {});
+  discardRecord(id);
+  return true;
+}

@@ -1,0 +1,45 @@
+// Attached files in the browser's IndexedDB, so that a draft keeps them over a reload.
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import { storedName } from './fileTypes';
+
+const shelf = createStore('drafts', 'files');
+const addresses = new Map();
+
+const blobAt = async (uri) => (await fetch(uri)).blob();
+
+export async function peek(uri, length) {
+  const blob = await blobAt(uri);
+  return { sizeBytes: blob.size, head: new Uint8Array(await blob.slice(0, length).arrayBuffer()) };
+}
+
+// The bytes are copied, since a picked file is only a reference to one that may change.
+export const shelve = async (uri, file) =>
+  set(storedName(file), await (await blobAt(uri)).arrayBuffer(), shelf);
+
+export const discardCopy = (uri) => URL.revokeObjectURL(uri);
+
+export async function uploadPart(file) {
+  const bytes = await get(storedName(file), shelf);
+  return bytes ? new Blob([bytes], { type: file.mimeType }) : null;
+}
+
+export async function fileUri(file) {
+  const name = storedName(file);
+  const blob = !addresses.has(name) && (await uploadPart(file));
+  if (blob) addresses.set(name, URL.createObjectURL(blob));
+  return addresses.get(name) ?? null;
+}
+
+export async function openFile(file) {
+  const uri = await fileUri(file);
+  if (!uri) throw new Error('The file is gone');
+  window.open(uri, '_blank', 'noopener');
+}
+
+export const shelvedNames = () => keys(shelf);
+
+export async function unshelve(name) {
+  URL.revokeObjectURL(addresses.get(name));
+  addresses.delete(name);
+  await del(name, shelf);
+}

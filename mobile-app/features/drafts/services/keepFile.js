@@ -1,0 +1,47 @@
+// From what a picker gave to a file on the shelf.
+import { checkDocument, MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
+import { randomUUID } from 'expo-crypto';
+import { encodePhoto } from './encodePhoto';
+import { discardCopy, peek, shelve } from './fileShelf';
+import { HEAD_LENGTH, mayBeTransparent, nameFor, PDF, typeOf } from './fileTypes';
+
+async function describe(uri) {
+  const { head, sizeBytes } = await peek(uri, HEAD_LENGTH);
+  return { uri, head, sizeBytes, mimeType: typeOf(head) };
+}
+
+async function compress({ uri, head }, copies) {
+  async function encode(format) {
+    copies.push(await encodePhoto(uri, format));
+    return describe(copies.at(-1));
+  }
+  // JPEG paints a clear background black, which would hide black print.
+  const lossless = mayBeTransparent(head) && (await encode('png'));
+  return lossless && lossless.sizeBytes <= MAX_DOCUMENT_BYTES ? lossless : encode('jpeg');
+}
+
+async function keep({ uri, name }, copies) {
+  const picked = await describe(uri);
+  const asItIs = picked.mimeType === PDF || picked.sizeBytes === 0;
+  const ready = asItIs ? picked : await compress(picked, copies).catch(() => null);
+  if (!ready) return { refusal: { name, code: picked.mimeType ? 'file_damaged' : 'file_type' } };
+  const code = checkDocument(ready);
+  if (code) return { refusal: { name, code } };
+
+  const { mimeType, sizeBytes } = ready;
+  const file = { id: randomUUID(), name: nameFor(name, mimeType), mimeType, sizeBytes };
+  await shelve(ready.uri, file);
+  return { file };
+}
+
+/** Takes `{ uri, name }`. Resolves to `{ file }`, or to `{ refusal: { name, code } }`. */
+export async function keepFile(picked) {
+  const copies = [picked.uri];
+  try {
+    return await keep(picked, copies);
+  } catch {
+    return { refusal: { name: picked.name, code: 'file_not_kept' } };
+  } finally {
+    await Promise.allSettled(copies.map(async (uri) => discardCopy(uri)));
+  }
+}

@@ -1,0 +1,127 @@
+// The phone's file system, pickers and image encoder, behaving as their documentation says.
+import { randomUUID } from 'node:crypto';
+
+const CACHE = 'file:///cache/';
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+/** `files` maps a URI to its bytes. `picks` is what the next picker gives; `pending`, what Android kept. */
+export const disk = {};
+
+export const resetDisk = () =>
+  Object.assign(disk, {
+    files: new Map(),
+    appFolder: 'file:///app-1/',
+    full: false,
+    cameraAllowed: true,
+    picks: [],
+    pending: [],
+  });
+
+export const aPdf = (name = 'invoice.pdf') => ({ name, bytes: Buffer.from(`%PDF-1.4 ${name}`) });
+
+/** A photo that only the encoder below can decode. `start` is its format's first bytes. */
+export const aPhoto = (name = 'photo.jpg', { start = JPEG_START, width = 3000, height = 4000 } = {}) => ({
+  name,
+  bytes: Buffer.concat([start, Buffer.from(JSON.stringify({ width, height }))]),
+});
+
+/** The next picker that opens gives these `{ name, bytes }` files. */
+export const willPick = (...files) => (disk.picks = files);
+
+function cached(bytes) {
+  const uri = CACHE + randomUUID();
+  disk.files.set(uri, bytes);
+  return uri;
+}
+
+function take(list) {
+  const assets = disk[list].map(({ name, bytes }) => ({ name, fileName: name, uri: cached(bytes) }));
+  disk[list] = [];
+  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+}
+
+const join = (parts) => parts.map((part) => part.uri ?? part).join('');
+
+class File {
+  constructor(...parts) {
+    this.uri = join(parts);
+    this.name = this.uri.split('/').at(-1);
+  }
+  get exists() {
+    return disk.files.has(this.uri);
+  }
+  get size() {
+    return disk.files.get(this.uri)?.length ?? 0;
+  }
+  open() {
+    return { readBytes: (length) => disk.files.get(this.uri).subarray(0, length), close() {} };
+  }
+  create() {
+    this.write([]);
+  }
+  write(bytes) {
+    if (disk.full) throw new Error('No space left on device');
+    disk.files.set(this.uri, Buffer.from(bytes));
+  }
+  async copy(destination) {
+    destination.write(disk.files.get(this.uri));
+  }
+  delete() {
+    if (!disk.files.delete(this.uri)) throw new Error('No such file');
+  }
+}
+
+class Directory {
+  constructor(...parts) {
+    this.uri = `${join(parts)}/`;
+  }
+  get exists() {
+    return this.list().length > 0;
+  }
+  create() {}
+  list() {
+    return [...disk.files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
+  }
+  delete() {
+    this.list().forEach((file) => file.delete());
+  }
+}
+
+const Paths = {
+  cache: { uri: CACHE },
+  get document() {
+    return { uri: disk.appFolder };
+  },
+};
+
+export const fileSystem = { File, Directory, Paths };
+
+export const documentPicker = { getDocumentAsync: jest.fn(async () => take('picks')) };
+
+export const imagePicker = {
+  requestCameraPermissionsAsync: async () => ({ granted: disk.cameraAllowed }),
+  launchCameraAsync: jest.fn(async () => take('picks')),
+  launchImageLibraryAsync: jest.fn(async () => take('picks')),
+  getPendingResultAsync: async () => (disk.pending.length > 0 ? take('pending') : null),
+};
+
+export const sizeOfPhoto = (bytes) => JSON.parse(bytes.subarray(bytes.indexOf('{"width"')));
+
+function manipulate(uri) {
+  let wanted;
+  const context = {
+    release() {},
+    resize: (side) => (wanted = side) && context,
+    async renderAsync() {
+      const source = sizeOfPhoto(disk.files.get(uri));
+      const scale = wanted ? (wanted.width ?? 0) / source.width + (wanted.height ?? 0) / source.height : 1;
+      const size = { width: Math.round(source.width * scale), height: Math.round(source.height * scale) };
+      return { ...size, release() {}, saveAsync: async () => ({ uri: cached(aPhoto('', size).bytes) }) };
+    },
+  };
+  return context;
+}
+
+export const imageManipulator = { ImageManipulator: { manipulate } };
+
+export const sharing = { shareAsync: jest.fn(async () => {}) };

@@ -64,8 +64,8 @@ function toUploadProblem(error) {
   return invalid([{ field: 'documents', code: 'invalid' }], 'The body is not whole multipart/form-data');
 }
 
-export function createUploads({ maxOpen = MAX_OPEN_UPLOADS } = {}) {
-  const inMemory = new PQueue({ concurrency: UPLOADS_IN_MEMORY });
+export function createUploads({ maxOpen = MAX_OPEN_UPLOADS, maxInMemory = UPLOADS_IN_MEMORY } = {}) {
+  const inMemory = new PQueue({ concurrency: maxInMemory });
   let openUploads = 0;
 
   /** Takes in 1 to `maxFiles` files, then gives `work` its turn with `[{ field, fileName, read() }]`. */

@@ -1,5 +1,4 @@
 // Synthetic invoices on which to measure the reader. The same seed gives the same files.
-import { isDeepStrictEqual } from 'node:util';
 import { addDays, taxIdCheckDigit } from '@beneficiary/rules';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { addNoise, blur, layOnTable, light, toImage, toPicture } from './distortions.js';
@@ -112,10 +111,4 @@ export async function* invoiceCorpus({ seed, perKind }) {
   for (let round = 0; round < perKind; round += 1) {
     for (const kind of CORPUS_KINDS) yield makeSample(kind, random);
   }
-}
-
-/** `right`, `unread` or `wrong`. */
-export function judgeReading(invoice, expected) {
-  if (!invoice) return 'unread';
-  return isDeepStrictEqual(invoice, expected) ? 'right' : 'wrong';
 }

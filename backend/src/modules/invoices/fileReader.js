@@ -10,7 +10,10 @@ const PDF = 'application/pdf';
 const SIGNATURE_BYTES = 4100;
 
 async function mimeTypeOf(bytes) {
-  const type = await fileTypeFromBuffer(bytes.subarray(0, SIGNATURE_BYTES)).catch(() => undefined);
+  const start = bytes.subarray(0, SIGNATURE_BYTES);
+  // Some invoicing sites send blank lines ahead of the PDF, and every viewer opens it all the same.
+  if (/^\s+%PDF-/.test(start.toString('latin1'))) return PDF;
+  const type = await fileTypeFromBuffer(start).catch(() => undefined);
   return type?.mime;
 }
 

@@ -3,6 +3,7 @@ import { after, describe, test } from 'node:test';
 import { crc32, deflateSync } from 'node:zlib';
 import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import fc from 'fast-check';
 import sharp from 'sharp';
 import {
   SAMPLE_INVOICE,
@@ -33,6 +34,10 @@ describe('inspect', () => {
   const accepted = {
     'a PDF': [makePlainPdf, 'application/pdf'],
     'a PDF with only print and copy limits': [makePrintRestrictedPdf, 'application/pdf'],
+    'a PDF after blank lines': [
+      async () => Buffer.concat([Buffer.from('\r\n\n'), await makePlainPdf()]),
+      'application/pdf',
+    ],
     'a JPEG': [makeInvoicePhoto, 'image/jpeg'],
     'a JPEG with data after its end': [
       async () => Buffer.concat([await makeInvoicePhoto(), Buffer.alloc(999, 1)]),
@@ -142,6 +147,19 @@ describe('caps', () => {
     document.getPage(0).node.addContentStream(document.context.register(spaces));
     assert.equal(await read(Buffer.from(await document.save())), null);
     assert.deepEqual(await read(makeInvoicePdf()), SAMPLE_READING);
+  });
+
+  test('files with bytes spoiled at random are refused, unread or read right', async () => {
+    const spoilings = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1, maxLength: 8 });
+    for (const original of [await makeInvoicePdf(), await makeInvoicePhoto(), await makePng()]) {
+      for (const spoiling of fc.sample(spoilings, { seed: 3, numRuns: 6, unbiased: true })) {
+        const bytes = Buffer.from(original);
+        for (const [at, value] of spoiling) bytes[at % bytes.length] = value;
+        const { error, invoice } = await reader.readInvoice(bytes);
+        if (error) assert.match(error, /^file_(damaged|type)$/);
+        else if (invoice !== null) assert.deepEqual(invoice, SAMPLE_READING);
+      }
+    }
   });
 
   test('a reading that runs out of time is null', async (t) => {

@@ -14,7 +14,7 @@ const invoice = object({
 
 export async function invoiceRoutes(app, { fileReader }) {
   // A queue apart from the sendings', so that slow readings cannot take their turns.
-  const uploads = createUploads({ maxOpen: MAX_OPEN_READINGS });
+  const uploads = createUploads({ maxOpen: MAX_OPEN_READINGS, maxInMemory: 1 });
 
   app.post('/invoice-readings', {
     config: { access: 'holder', documentedBody: filesBody('One PDF, JPEG or PNG, under any field name') },

@@ -7,6 +7,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { forHolders } from '../features/auth';
 import { BenefitsHubScreen } from '../features/benefits';
 import { CardScreen, HomeScreen } from '../features/home';
+import { LimitCategoryScreen, LimitsScreen } from '../features/limits';
+import { GlobalPositionScreen } from '../features/position';
+import { HomeSupportSimulatorScreen, RefundSimulatorScreen } from '../features/simulators';
 
 export const TAB_SCREENS = {
   Home: { icon: House, path: '', component: forHolders(HomeScreen, { back: false }) },
@@ -22,9 +25,14 @@ export const TAB_SCREENS = {
 
 export const BENEFITS_SCREENS = {
   BenefitsHub: { path: '', component: BenefitsHubScreen },
+  Limits: { path: 'limits', component: forHolders(LimitsScreen) },
+  GlobalPosition: { path: 'global-position', component: forHolders(GlobalPositionScreen) },
 };
 
 /** These cover the tabs. One that `resumes` opens again after a lapsed session or a restart. */
 export const STACK_SCREENS = {
   Card: { path: 'card', component: CardScreen },
+  LimitCategory: { path: 'limit-category', component: forHolders(LimitCategoryScreen) },
+  RefundSimulator: { path: 'refund-simulator', component: RefundSimulatorScreen },
+  HomeSupportSimulator: { path: 'home-support-simulator', component: HomeSupportSimulatorScreen },
 };

@@ -1,13 +1,10 @@
 // What `useEstimate` gave: the refund to expect, what stays out of pocket, and what decided it.
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card } from '../../../shared/components/Card';
 import { Fact } from '../../../shared/components/Fact';
+import { FigureCard } from '../../../shared/components/FigureCard';
 import { Notice } from '../../../shared/components/Notice';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Staleness } from '../../../shared/components/QueryView';
 import { Text } from '../../../shared/components/Text';
-import { space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { explainEstimate } from '../services/estimateWords';
 
@@ -19,16 +16,7 @@ export function EstimateCard({ estimate }) {
   const { payableCents, formulaCents, tariffCents, outOfPocketCents, priceCents, usage } = estimate;
   const reason = explainEstimate(estimate, t, format);
   return (
-    <Card style={{ gap: 12 }}>
-      <View accessible style={{ gap: space.xs }}>
-        <Text variant="label" tone="secondary">
-          {t('limits.estimate.title')}
-        </Text>
-        <Text variant="title" tone={payableCents > 0 ? 'primary' : 'text'}>
-          {format.money(payableCents)}
-        </Text>
-      </View>
-      <ProgressBar done={payableCents / priceCents} />
+    <FigureCard label={t('limits.estimate.title')} cents={payableCents} ofCents={priceCents}>
       <Fact label={t('limits.estimate.outOfPocket')} value={format.money(outOfPocketCents)} />
       {payableCents < formulaCents && (
         <Fact label={t('limits.estimate.formula')} value={format.money(formulaCents)} variant="body" />
@@ -42,6 +30,6 @@ export function EstimateCard({ estimate }) {
       <Text variant="small" tone="secondary">
         {t('limits.estimate.caveat')}
       </Text>
-    </Card>
+    </FigureCard>
   );
 }

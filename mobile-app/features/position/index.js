@@ -1,0 +1,1 @@
+export { GlobalPositionScreen } from './screens/GlobalPositionScreen';

@@ -1,0 +1,2 @@
+export { HomeSupportSimulatorScreen } from './screens/HomeSupportSimulatorScreen';
+export { RefundSimulatorScreen } from './screens/RefundSimulatorScreen';

@@ -1,0 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../../../shared/services/apiClient';
+
+export const useSupportBrackets = () =>
+  useQuery({ queryKey: ['supportBrackets'], queryFn: () => api.listSupportBrackets() });

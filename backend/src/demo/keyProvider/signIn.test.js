@@ -44,8 +44,8 @@ test('a holder signs in, and the app gets a code and nothing else', async () => 
 test('a foreign resident is found by tax number, and a national id despite its leading zeros', async () => {
   const foreign = await addHousehold(server.db, { holder: { nationalId: null } });
   assert.equal(await holderIdOf(await signInAs({ holder: foreign.holder.id })), foreign.holder.id);
-  const elder = await addHousehold(server.db, { holder: { nationalId: '1234567' } });
-  assert.equal(await holderIdOf(await signInAs({ nationalId: '01234567' })), elder.holder.id);
+  const elder = await addHousehold(server.db, { holder: { nationalId: '01234567' } });
+  assert.equal(await holderIdOf(await signInAs({ nationalId: '1234567' })), elder.holder.id);
 });
 
 test('a dependant, a stranger, a retired holder, an empty id and a shared tax number are refused', async () => {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { importRows, sampleRows } from '../../../testing/imports.js';
-import { startTestApp } from '../../../testing/index.js';
+import { addTariff, onPostgres, sendRefund, startTestApp } from '../../../testing/index.js';
+import { importCsv, toCsv } from '../index.js';
 
 let server;
 before(async () => (server = await startTestApp()));
@@ -116,4 +117,24 @@ test("faults of cells and of rows come together, and a bad holder's row is not a
   });
   assert.deepEqual(faults, ['2 iban iban_invalid', '4 beneficiaryNumber duplicate_key']);
   assert.equal(await stored(child), undefined);
+});
+
+const interleaving = { skip: !onPostgres && 'the embedded database never interleaves' };
+
+test('a member whom an import is changing still signs in, reads and sends', interleaving, async () => {
+  const [holder] = family();
+  await addTariff(server.db);
+  await importMembers(holder);
+  const { id, household_id: householdId } = await stored(holder);
+
+  await importCsv(server, {
+    kind: 'members',
+    source: [toCsv([{ ...holder, fullName: 'Inês Nova' }])],
+    actor: 'operator:ana',
+    async onMerged() {
+      const client = await server.signIn({ id, householdId });
+      assert.equal((await sendRefund(client, { id })).beneficiaryName, holder.fullName);
+    },
+  });
+  assert.equal((await stored(holder)).full_name, 'Inês Nova');
 });

@@ -87,7 +87,7 @@ export function claimedEuros(cell) {
 
 /** In basis points. Without its sign, 0.8 or 1 may be a fraction or a percentage. */
 export function percentage(cell) {
-  const number = cell.replace(/\s*%$/, '');
+  const number = cell.replace(/%$/, '').trimEnd();
   const { cents: basisPoints, error } = parseAmount(number);
   if (/^0?[.,]\d*[1-9]/.test(cell) && number === cell) return new Fault('rate_ambiguous');
   if (error || /[^\d.,]/.test(number) || basisPoints > BASIS_POINTS_IN_WHOLE)
@@ -106,7 +106,7 @@ export const year = wholeNumber(1900, 2200, 'year_invalid');
 
 export const degrees = (most) => (cell) => {
   const text = cell.replace('−', '-').replace(',', '.').replace(/°$/, '');
-  const isCoordinate = /^[+-]?(\d+\.?\d*|\.\d+)$/.test(text) && Math.abs(Number(text)) <= most;
+  const isCoordinate = /^[+-]?(\d{1,3}(\.\d*)?|\.\d+)$/.test(text) && Math.abs(Number(text)) <= most;
   return isCoordinate ? Number(text) : new Fault('coordinate_invalid');
 };
 

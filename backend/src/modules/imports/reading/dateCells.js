@@ -6,7 +6,7 @@ const MONTHS_BY_LANGUAGE = [
   'janeiro fevereiro marco abril maio junho julho agosto setembro outubro novembro dezembro'.split(' '),
 ];
 const TIME =
-  /(?:T|,? +)(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?([ap]m)? ?(Z|UTC|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/i;
+  /[T ](\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.\d+)?)? ?([ap]m)? ?(Z|UTC|[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/i;
 
 const monthNamed = (word) =>
   word.length < 3
@@ -25,7 +25,8 @@ function calendarDay(text) {
   if (/^\d{5}([.,]\d+)?$/.test(text)) return new Fault('date_serial');
   const parts = foldText(text)
     .replace(/^((?:19|20)\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
-    .split(/ de |[-/., ]+/);
+    .split(/ de |[-/., ]+/)
+    .filter(Boolean);
   if (parts.length !== 3) return new Fault('date_invalid');
 
   const [year, month, day] = orderParts(parts);

@@ -12,26 +12,19 @@ export const CONTACT_COLUMNS = {
 };
 
 const ACTIVE_MEMBERS = `
-  select m.id, m.role, m.full_name as "fullName", m.beneficiary_number as "beneficiaryNumber",
-    m.birth_date as "birthDate", m.card_valid_until as "cardValidUntil", m.tax_id as "taxId",
-    m.card_qr_payload as "cardQrPayload",
-    ${Object.entries(CONTACT_COLUMNS).map(([field, column]) => `m.${column} as "${field}"`)},
-    (select fields from contact_changes where member_id = m.id and state = 'pending') as pending
-  from members m
+  select m.id, m.household_id as "householdId", m.role, m.full_name as "fullName",
+    m.beneficiary_number as "beneficiaryNumber", m.birth_date as "birthDate", m.tax_id as "taxId",
+    m.card_valid_until as "cardValidUntil", m.card_qr_payload as "cardQrPayload",
+    json_build_object(
+      'beneficiaryId', m.id, 'pendingChange', p.id is not null, 'pending', p.fields,
+      ${Object.entries(CONTACT_COLUMNS).map(([field, column]) => `'${field}', m.${column}`)}
+    ) as contact
+  from members m left join contact_changes p on p.member_id = m.id and p.state = 'pending'
   where m.household_id = $1 and m.active
   order by m.role desc, m.beneficiary_number`;
 
-/** One row holds both a member and their contact data; the reply's schema picks each one's fields. */
-function toMember(row, householdId) {
-  const contact = { ...row, beneficiaryId: row.id, pendingChange: row.pending !== null };
-  return Object.assign(row, { householdId, contact });
-}
-
 /** The active members, holder first. */
-export async function listMembers(db, householdId) {
-  const rows = await db.query(ACTIVE_MEMBERS, [householdId]);
-  return rows.map((row) => toMember(row, householdId));
-}
+export const listMembers = (db, householdId) => db.query(ACTIVE_MEMBERS, [householdId]);
 
 /** An active member's contact data, or undefined if the household has no such member. */
 export async function findContact(db, householdId, memberId) {

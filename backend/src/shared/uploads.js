@@ -8,7 +8,9 @@ import PQueue from 'p-queue';
 import { Problem, busy, fieldProblem, invalid } from './errors.js';
 
 const MAX_OPEN_UPLOADS = 200;
+export const MAX_OPEN_UPLOADS_OF_HOLDER = 50;
 const UPLOADS_IN_MEMORY = 3;
+const MAX_SILENCE_MS = 60_000;
 
 const FILE_FAULTS = {
   file_empty: 'is empty',
@@ -64,24 +66,49 @@ function toUploadProblem(error) {
   return invalid([{ field: 'documents', code: 'invalid' }], 'The body is not whole multipart/form-data');
 }
 
-export function createUploads({ maxOpen = MAX_OPEN_UPLOADS, maxInMemory = UPLOADS_IN_MEMORY } = {}) {
-  const inMemory = new PQueue({ concurrency: maxInMemory });
-  let openUploads = 0;
+/** Drops a sender that goes silent, which would otherwise keep its place for as long as it liked. */
+async function spoolInTime(request, maxFiles, handles, silenceMs) {
+  const { raw } = request;
+  try {
+    // The parser would wait for ever on a sender that left before its turn.
+    if (raw.destroyed) throw new Error('The sender has gone');
+    raw.socket.setTimeout(silenceMs);
+    return await spoolFiles(request, maxFiles, handles);
+  } catch (error) {
+    // A sender reads the refusal only once it has finished sending, so the rest is taken and dropped.
+    raw.unpipe().resume();
+    throw toUploadProblem(error);
+  } finally {
+    raw.socket?.setTimeout(0);
+  }
+}
 
-  /** Takes in 1 to `maxFiles` files, then gives `work` its turn with `[{ field, fileName, read() }]`. */
+export function createUploads({
+  maxOpen = MAX_OPEN_UPLOADS,
+  maxInMemory = UPLOADS_IN_MEMORY,
+  silenceMs = MAX_SILENCE_MS,
+} = {}) {
+  const inMemory = new PQueue({ concurrency: maxInMemory });
+  const underWay = new Set();
+
+  function assertRoomFor({ holder }) {
+    if (underWay.size >= maxOpen) throw busy();
+    const own = [...underWay].filter((other) => other.holder.id === holder.id);
+    if (own.length >= MAX_OPEN_UPLOADS_OF_HOLDER) {
+      throw new Problem(429, 'rate_limited', 'Too many uploads at once');
+    }
+  }
+
+  /** Takes in a holder's 1 to `maxFiles` files, then gives `work` its turn with `[{ field, fileName, read() }]`. */
   async function receive(request, maxFiles, work) {
-    if (openUploads >= maxOpen) throw busy();
-    openUploads += 1;
+    assertRoomFor(request);
+    underWay.add(request);
     const handles = [];
     try {
-      const files = await spoolFiles(request, maxFiles, handles).catch((error) => {
-        // A sender reads the refusal only once it has finished sending, so the rest is taken and dropped.
-        request.raw.unpipe().resume();
-        throw toUploadProblem(error);
-      });
+      const files = await spoolInTime(request, maxFiles, handles, silenceMs);
       return await inMemory.add(() => work(files));
     } finally {
-      openUploads -= 1;
+      underWay.delete(request);
       await Promise.all(handles.map((handle) => handle.close()));
     }
   }

@@ -34,10 +34,11 @@ function approvalProblem(code, { tariffCents, payableCents, formulaCents, actsLe
     : fieldProblem(409, code, 'amountRefundedCents', `The limits leave ${formatEuros(payableCents)} to pay`);
 }
 
-async function settleApproval(tx, refund, { quantity = 1, amountRefundedCents }) {
+async function settleApproval(tx, refund, decision) {
+  const quantity = decision.quantity ?? 1;
   await lockMemberUsage(tx, refund.beneficiaryId);
   const { estimate } = await assess(tx, refund, quantity);
-  const { cents, error } = approvedAmount(estimate, amountRefundedCents);
+  const { cents, error } = approvedAmount(estimate, decision.amountRefundedCents);
   if (error) throw approvalProblem(error, estimate, quantity);
   return { quantity, amountRefundedCents: cents };
 }

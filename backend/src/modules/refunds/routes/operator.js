@@ -66,10 +66,10 @@ const decision = object(
   { to: oneOf(REFUND_STATES) },
   {
     message: nullable(text(2000)),
-    quantity: { ...integer, minimum: 1, maximum: 1000 },
+    quantity: nullable({ ...integer, minimum: 1, maximum: 1000 }),
     amountRefundedCents: nullable(integer),
     rejectionReason: nullable(text(2000)),
-    resendable: boolean,
+    resendable: nullable(boolean),
   },
 );
 

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
+import { request as httpRequest } from 'node:http';
+import { test } from 'node:test';
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+import { MAX_OPEN_UPLOADS_OF_HOLDER, createUploads } from './uploads.js';
+
+const part = (name) =>
+  `--b\r\ncontent-disposition: form-data; name="${name}"; filename="a.pdf"\r\n\r\n%PDF\r\n`;
+const BODY = `${part('first')}${part('second')}--b--\r\n`;
+
+/** `events` emits `arrived` before each upload is taken in, and `ended` with its outcome. */
+async function startReceiver(t, { beforeReceiving, ...limits }) {
+  const events = new EventEmitter();
+  const uploads = createUploads(limits);
+  const app = Fastify({ forceCloseConnections: true }).register(multipart);
+  app.post('/:id', async (request) => {
+    request.holder = request.params;
+    events.emit('arrived');
+    await beforeReceiving?.(request);
+    const outcome = await uploads.receive(request, 2, () => 'received').catch(({ code }) => code);
+    events.emit('ended', outcome);
+    return outcome;
+  });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  t.after(() => app.close());
+
+  const headers = { 'content-type': 'multipart/form-data; boundary=b' };
+  return {
+    ended: async () => (await once(events, 'ended'))[0],
+    send: async (holder) => (await fetch(`${url}/${holder}`, { method: 'POST', headers, body: BODY })).text(),
+    async begin(holder, length) {
+      const upload = httpRequest(`${url}/${holder}`, { method: 'POST', headers }).on('error', () => {});
+      upload.write(BODY.slice(0, length));
+      await once(events, 'arrived');
+      return upload;
+    },
+  };
+}
+
+test('a sender that drops at any byte frees its place', async (t) => {
+  const receiver = await startReceiver(t, { maxOpen: 1 });
+  for (let length = 1; length < BODY.length; length += 1) {
+    const upload = await receiver.begin('ana', length);
+    upload.destroy();
+    await receiver.ended();
+  }
+  assert.equal(await receiver.send('ana'), 'received');
+});
+
+test('so does one that dropped before its turn', async (t) => {
+  const beforeReceiving = ({ raw }) => new Promise((resolve) => raw.once('close', resolve));
+  const receiver = await startReceiver(t, { beforeReceiving });
+  (await receiver.begin('ana', 10)).destroy();
+  assert.equal(await receiver.ended(), 'invalid');
+});
+
+test('a silent sender is dropped', async (t) => {
+  const receiver = await startReceiver(t, { silenceMs: 100 });
+  await receiver.begin('ana', 80);
+  assert.equal(await receiver.ended(), 'invalid');
+});
+
+test('one holder cannot take every place, and a full server refuses at once', async (t) => {
+  const receiver = await startReceiver(t, { maxOpen: MAX_OPEN_UPLOADS_OF_HOLDER + 1 });
+  for (let count = 0; count < MAX_OPEN_UPLOADS_OF_HOLDER; count += 1) await receiver.begin('ana', 10);
+  assert.equal(await receiver.send('ana'), 'rate_limited');
+  assert.equal(await receiver.send('rui'), 'received');
+  await receiver.begin('rui', 10);
+  assert.equal(await receiver.send('eva'), 'busy');
+});

@@ -13,6 +13,8 @@ function project(platform) {
     displayName: platform,
     transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
+    // StatusBar clears its last immediate on the next mount, and Node hangs if that one was a fake.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
     testMatch: ['<rootDir>/**/*.test.js?(x)'],
     setupFilesAfterEnv: [path.join(__dirname, 'testing/setup.js')],
   };

@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { isTemporary } from './apiError';
 import { useSessionStore } from './session/sessionStore';
 
+const KEY = 'replies';
 const FRESH_MS = 5_000;
 // Android reads at most 2 MB under one storage key.
 const SAVED_PAGES = 5;
@@ -38,19 +39,15 @@ const asLastSuccess = ({ queryKey, queryHash, queryType, state }) => ({
   state: { ...state, data: firstPages(state.data), status: 'success', error: null, fetchFailureReason: null },
 });
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'replies',
-  serialize: (saved) =>
-    JSON.stringify({
-      ...saved,
-      clientState: { mutations: [], queries: saved.clientState.queries.map(asLastSuccess) },
-    }),
-});
+const serialize = (saved) =>
+  JSON.stringify({
+    ...saved,
+    clientState: { mutations: [], queries: saved.clientState.queries.map(asLastSuccess) },
+  });
 
-const persistence = {
+const persistenceIn = (storage) => ({
   queryClient,
-  persister,
+  persister: createAsyncStoragePersister({ storage, key: KEY, serialize }),
   maxAge: Infinity,
   get buster() {
     return `${CACHE_FORMAT}:${useSessionStore.getState().holderId}`;
@@ -58,23 +55,27 @@ const persistence = {
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) => Boolean(state.data) && meta?.saved !== false,
   },
-};
+});
 
 /** An unreadable cache is discarded, and filled again from the server. */
-export const restoreQueryCache = () => persistQueryClientRestore(persistence).catch(() => {});
+export const restoreQueryCache = () => persistQueryClientRestore(persistenceIn(AsyncStorage)).catch(() => {});
 
 /** Saves each change, and forgets everything when the holder changes. Returns the function that stops it. */
 export function keepQueryCache() {
-  const stopSaving = persistQueryClientSubscribe(persistence);
+  let saving = true;
+  // Saves are throttled, so one may still be waiting when this stops.
+  const storage = { setItem: (key, value) => saving && AsyncStorage.setItem(key, value) };
+  const stopSaving = persistQueryClientSubscribe(persistenceIn(storage));
   const stopWatchingHolder = useSessionStore.subscribe((now, before) => {
     if (now.holderId === before.holderId) return;
     queryClient.clear();
-    persister.removeClient();
+    AsyncStorage.removeItem(KEY);
   });
   const foreground = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
   return () => {
+    saving = false;
     stopSaving();
     stopWatchingHolder();
     foreground.remove();

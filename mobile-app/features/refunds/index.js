@@ -1,5 +1,9 @@
 export { LatestMovements } from './components/LatestMovements';
+export { pagingOf } from './components/paging';
 export { RefundRow } from './components/RefundRow';
 export { StateBadge } from './components/StateBadge';
+export { AddDocumentsScreen } from './screens/AddDocumentsScreen';
+export { RefundDetailScreen } from './screens/RefundDetailScreen';
+export { RefundsScreen } from './screens/RefundsScreen';
 export { refundsIn, useSaveRefund } from './services/refundCache';
 export { useRefundPages } from './services/refunds';

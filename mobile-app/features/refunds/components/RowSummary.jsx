@@ -1,15 +1,24 @@
 // What a row says of a request or a draft: the care, whose and when, the amount and the state.
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
 import { space } from '../../../shared/constants/theme';
+import { useFormat } from '../../../shared/hooks/useFormat';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { StateBadge } from './StateBadge';
 
-/** `note` is `{ text, tone }`. */
-export function RowSummary({ title, member, date, amount, state, note }) {
+/** `note` is `{ text, tone }`. A draft's `request` may lack any field but its state and its care's name. */
+export function RowSummary({ request, note, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
   const stacked = useLargeText();
+  const { careTypeName: title, beneficiaryName: member, state } = request;
+  const date = request.careDate && format.date(request.careDate);
+  const amount = request.amountClaimedCents && format.money(request.amountClaimedCents);
+  const spoken = [title, member, date, amount, t(`refunds.states.${state}`), note?.text];
   return (
-    <View style={styles.summary}>
+    <Touchable aria-label={spoken.filter(Boolean).join(', ')} style={styles.summary} onPress={onPress}>
       <View style={!stacked && styles.head}>
         <Text variant="strong" style={!stacked && styles.title}>
           {title}
@@ -29,16 +38,12 @@ export function RowSummary({ title, member, date, amount, state, note }) {
           </Text>
         )}
       </View>
-    </View>
+    </Touchable>
   );
 }
 
-/** The same, as one sentence for a screen reader. */
-export const spokenSummary = (t, { title, member, date, amount, state, note }) =>
-  [title, member, date, amount, t(`refunds.states.${state}`), note?.text].filter(Boolean).join(', ');
-
 const styles = StyleSheet.create({
-  summary: { gap: 2 },
+  summary: { gap: 2, padding: space.md },
   head: { flexDirection: 'row', gap: 12 },
   title: { flex: 1 },
   foot: {

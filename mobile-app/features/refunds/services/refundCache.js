@@ -2,6 +2,7 @@
 import { yearOf } from '@beneficiary/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { noteJustSent } from './justSent';
 
 const LISTS = ['refunds'];
 const CHANGED_WITH_A_REQUEST = [LISTS, ['movements'], ['limits'], ['globalPosition']];
@@ -44,11 +45,12 @@ function withRefund(list, refund, filters) {
   return { ...list, pages };
 }
 
-/** Gives `saveRefund(refund)`, which shows a reply's request everywhere at once and refreshes what it affects. */
+/** Gives `saveRefund(refund)`, which shows a request just sent everywhere at once and refreshes what it affects. */
 export function useSaveRefund() {
   const client = useQueryClient();
   return useCallback(
     (refund) => {
+      noteJustSent(refund.id);
       client.setQueryData(refundKey(refund.id), refund);
       for (const { queryKey, state } of client.getQueryCache().findAll({ queryKey: LISTS })) {
         const patch = (list) => list && withRefund(list, refund, queryKey[1]);

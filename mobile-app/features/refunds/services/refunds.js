@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useHolderPages, useHolderQuery } from '../../../shared/hooks/useHolderQuery';
 import { api } from '../../../shared/services/apiClient';
-import { knownList, listKey } from './refundCache';
+import { knownList, knownRow, listKey, refundKey } from './refundCache';
 
 const LATEST_MOVEMENTS = 5;
 
@@ -19,6 +19,14 @@ export function useRefundPages(filters = {}) {
     // Rows taken from the unfiltered list may not be all there are, so the server is always asked.
     staleTime: 0,
   });
+}
+
+/** `refund` is the newest that the phone knows. From a list's row alone, it lacks the timeline and the files. */
+export function useRefund(id) {
+  const row = knownRow(useQueryClient(), id);
+  const query = useHolderQuery({ queryKey: refundKey(id), queryFn: () => api.getRefund(id), staleTime: 0 });
+  const rowIsNewer = row && (!query.data || row.updatedAt > query.data.updatedAt);
+  return { query, refund: rowIsNewer ? { ...query.data, ...row } : query.data };
 }
 
 export const useLatestMovements = () =>

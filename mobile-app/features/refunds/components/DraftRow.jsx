@@ -1,0 +1,48 @@
+// A draft in the list. A tap takes it up where it was left.
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+import { Card } from '../../../shared/components/Card';
+import { space } from '../../../shared/constants/theme';
+import { useGoTo } from '../../../shared/hooks/useGoTo';
+import { themedStyles } from '../../../shared/hooks/useTheme';
+import { useDraftFacts } from '../services/draftFacts';
+import { DeleteDraftButton } from './DeleteDraftButton';
+import { RowSummary } from './RowSummary';
+
+export function DraftRow({ draft }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const goTo = useGoTo();
+  const facts = useDraftFacts(draft);
+  const { id } = draft;
+  // Every draft has these two buttons, so a screen reader also says whose they are.
+  const named = (label) => ({
+    label,
+    'aria-label': [label, facts.careTypeName, facts.beneficiaryName].filter(Boolean).join(', '),
+  });
+  return (
+    <Card flush>
+      <RowSummary request={facts} note={facts.note} onPress={() => goTo('RefundWizard', { draftId: id })} />
+      <View style={styles.actions}>
+        <Button
+          variant="plain"
+          {...named(t('refunds.draft.details'))}
+          onPress={() => goTo('RefundDetail', { id })}
+        />
+        <DeleteDraftButton id={id} variant="plain" {...named(t('refunds.draft.deleteDraft'))} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

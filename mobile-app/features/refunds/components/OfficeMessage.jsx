@@ -1,0 +1,26 @@
+// What the back office wrote with a request's present state: what is missing, or why it was rejected.
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../shared/components/Notice';
+import { latestMessage } from '../services/timeline';
+
+export function OfficeMessage({ refund }) {
+  const { t } = useTranslation();
+  const { state, rejectionReason } = refund;
+  const message = latestMessage(refund);
+  return (
+    <>
+      {state === 'rejected' && (
+        <Notice tone="error" announced={false} title={t('refunds.detail.reason')} text={rejectionReason} />
+      )}
+      {Boolean(message) && message !== rejectionReason && (
+        <Notice
+          tone={state === 'awaiting_documents' ? 'warning' : 'info'}
+          icon={MessageSquareText}
+          title={t('refunds.detail.message')}
+          text={message}
+        />
+      )}
+    </>
+  );
+}

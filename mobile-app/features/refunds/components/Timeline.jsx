@@ -1,0 +1,84 @@
+// The states that a request has entered, with their dates, and the steps still ahead of it.
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../shared/components/Card';
+import { IconCircle } from '../../../shared/components/Icon';
+import { Section } from '../../../shared/components/Section';
+import { Text } from '../../../shared/components/Text';
+import { radius, space } from '../../../shared/constants/theme';
+import { useFormat } from '../../../shared/hooks/useFormat';
+import { pickStyles, themedStyles } from '../../../shared/hooks/useTheme';
+import { statesEntered, stepsAhead } from '../services/timeline';
+import { STATE_LOOKS } from './stateLooks';
+
+const MARK = 32;
+
+function Step({ title, when, message, look, travelled, last }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const spoken = [title, when ?? t('refunds.timeline.toCome'), message].filter(Boolean).join(', ');
+  return (
+    <View accessible role="listitem" aria-label={spoken} style={styles.step}>
+      <View style={styles.rail}>
+        {look ? <IconCircle glyph={look.icon} tone={look.tone} size={MARK} /> : <View style={styles.ring} />}
+        {!last && <View style={pickStyles(styles, 'line', { travelled })} />}
+      </View>
+      <View style={pickStyles(styles, 'words', { spaced: !last })}>
+        <Text variant={look ? 'strong' : 'body'} tone={look ? 'text' : 'secondary'}>
+          {title}
+        </Text>
+        {when && (
+          <Text variant="small" tone="secondary">
+            {when}
+          </Text>
+        )}
+        {Boolean(message) && <Text variant="small">{message}</Text>}
+      </View>
+    </View>
+  );
+}
+
+export function Timeline({ refund }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  // An import knows the day of its payment, but not the hour.
+  const stamp = refund.source === 'import' ? format.day : format.dayAndTime;
+  const entered = statesEntered(refund);
+  const steps = [
+    ...entered.map(({ state, at, message }, index) => {
+      const travelled = index < entered.length - 1;
+      const title = t(`refunds.states.${state}`);
+      // The present state's message stands at the top of the screen.
+      return { title, when: stamp(at), message: travelled && message, look: STATE_LOOKS[state], travelled };
+    }),
+    ...stepsAhead(refund.state).map((step) => ({ title: t(`refunds.timeline.${step}`) })),
+  ];
+  return (
+    <Section title={t('refunds.timeline.title')}>
+      <Card role="list" style={styles.steps}>
+        {steps.map((step, index) => (
+          <Step key={index} {...step} last={index === steps.length - 1} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  steps: { gap: 0 },
+  step: { flexDirection: 'row', gap: 12 },
+  rail: { width: MARK, alignItems: 'center' },
+  ring: {
+    width: 16,
+    height: 16,
+    marginVertical: space.sm,
+    borderColor: colors.inputBorder,
+    borderRadius: radius.round,
+    borderWidth: 2,
+  },
+  line: { flex: 1, width: 2, backgroundColor: colors.track },
+  travelled: { backgroundColor: colors.brand },
+  words: { flex: 1, paddingTop: 5 },
+  spaced: { paddingBottom: space.md },
+}));

@@ -1,0 +1,12 @@
+import { useDraft, useSettling } from '../../drafts';
+import { useSaveRefund } from '../services/refundCache';
+import { DraftRequest } from './DraftRequest';
+import { SentRequest } from './SentRequest';
+
+/** A draft keeps its id when it is sent, so one address serves it before and after. */
+export function RefundDetailScreen({ route }) {
+  const { id } = route.params;
+  const draft = useDraft(id);
+  useSettling(useSaveRefund());
+  return draft ? <DraftRequest draft={draft} /> : <SentRequest key={id} id={id} />;
+}

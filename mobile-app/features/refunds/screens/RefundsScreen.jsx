@@ -1,0 +1,62 @@
+import { SENT_STATES } from '@beneficiary/rules';
+import Plus from 'lucide-react-native/icons/plus';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips } from '../../../shared/components/Chips';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { Staleness } from '../../../shared/components/QueryView';
+import { ListScreen } from '../../../shared/components/Screen';
+import { useGoTo } from '../../../shared/hooks/useGoTo';
+import { StorageNotices, useDrafts, useSettling } from '../../drafts';
+import { DraftRow } from '../components/DraftRow';
+import { NewRefundButton } from '../components/NewRefundButton';
+import { pagingOf } from '../components/paging';
+import { RefundRow } from '../components/RefundRow';
+import { refundsIn, useSaveRefund } from '../services/refundCache';
+import { useRefundPages } from '../services/refunds';
+
+// Only a sent request has a state; a draft has a step.
+const renderRow = ({ item }) => (item.state ? <RefundRow refund={item} /> : <DraftRow draft={item} />);
+
+export function RefundsScreen() {
+  const { t } = useTranslation();
+  const goTo = useGoTo();
+  const [state, setState] = useState(null);
+  const query = useRefundPages(state ? { state } : {});
+  const drafts = useDrafts();
+  useSettling(useSaveRefund());
+
+  const sent = refundsIn(query.data);
+  // The list may show a request before its draft has heard that it arrived.
+  const unsent = state ? [] : drafts.filter((draft) => !sent.some(({ id }) => id === draft.id));
+  const rows = [...unsent, ...sent];
+  const empty = rows.length === 0 && query.data !== undefined;
+
+  const startRefund = () => goTo('RefundWizard');
+  const filters = [null, ...SENT_STATES].map((value) => ({
+    value,
+    label: t(value ? `refunds.states.${value}` : 'refunds.list.all'),
+  }));
+
+  return (
+    <ListScreen
+      title={t('screens.Refunds')}
+      onRefresh={query.refetch}
+      floating={!empty && <NewRefundButton onPress={startRefund} />}
+      list={{ data: rows, renderItem: renderRow, ...pagingOf(query) }}
+    >
+      <Chips oneLine label={t('refunds.list.filter')} options={filters} value={state} onChange={setState} />
+      <Staleness query={query} />
+      <StorageNotices />
+      {empty && (
+        <EmptyState
+          icon={ReceiptText}
+          title={t('refunds.list.none')}
+          text={t(state ? 'refunds.list.noneInState' : 'refunds.list.noneHelp')}
+          action={{ icon: Plus, label: t('screens.RefundWizard'), onPress: startRefund }}
+        />
+      )}
+    </ListScreen>
+  );
+}

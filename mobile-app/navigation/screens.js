@@ -9,12 +9,13 @@ import { BenefitsHubScreen } from '../features/benefits';
 import { CardScreen, HomeScreen } from '../features/home';
 import { LimitCategoryScreen, LimitsScreen } from '../features/limits';
 import { GlobalPositionScreen } from '../features/position';
+import { AddDocumentsScreen, RefundDetailScreen, RefundsScreen } from '../features/refunds';
 import { HomeSupportSimulatorScreen, RefundSimulatorScreen } from '../features/simulators';
 
 export const TAB_SCREENS = {
   Home: { icon: House, path: '', component: forHolders(HomeScreen, { back: false }) },
 
-  Refunds: { icon: ReceiptText, path: 'refunds' },
+  Refunds: { icon: ReceiptText, path: 'refunds', component: forHolders(RefundsScreen, { back: false }) },
 
   Benefits: { icon: LayoutGrid, path: 'benefits' },
 
@@ -32,6 +33,8 @@ export const BENEFITS_SCREENS = {
 /** These cover the tabs. One that `resumes` opens again after a lapsed session or a restart. */
 export const STACK_SCREENS = {
   Card: { path: 'card', component: CardScreen },
+  RefundDetail: { path: 'refund/:id', component: forHolders(RefundDetailScreen) },
+  AddDocuments: { path: 'refund/:id/documents', component: forHolders(AddDocumentsScreen), resumes: true },
   LimitCategory: { path: 'limit-category', component: forHolders(LimitCategoryScreen) },
   RefundSimulator: { path: 'refund-simulator', component: RefundSimulatorScreen },
   HomeSupportSimulator: { path: 'home-support-simulator', component: HomeSupportSimulatorScreen },

@@ -46,13 +46,17 @@ const IMPORT_DIRECTIONS = [
   },
   ...features.zones,
   { target: 'backend', from: ['mobile-app', 'backend/src/testing'] },
-  { target: 'backend/src/shared', from: ['backend/src/modules', 'backend/src/cli', 'backend/src/demo'] },
-  { target: 'backend/src/modules', from: ['backend/src/cli', 'backend/src/demo'] },
   {
-    target: ['backend/src/cli', 'backend/src/demo', 'backend/src/app.js'],
+    target: 'backend/src/shared',
+    from: ['backend/src/modules', 'backend/src/cli', 'backend/src/demo', 'backend/src/serve'],
+  },
+  { target: 'backend/src/modules', from: ['backend/src/cli', 'backend/src/demo', 'backend/src/serve'] },
+  {
+    target: ['backend/src/cli', 'backend/src/demo', 'backend/src/serve', 'backend/src/app.js'],
     from: 'backend/src/modules',
     except: modules.indexes,
   },
+  { target: 'backend/src/serve', from: 'backend/src/demo' },
   ...modules.zones,
 ];
 

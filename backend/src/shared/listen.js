@@ -4,6 +4,7 @@ const IDLE_CHECK_MS = 100;
 /** Serves `app` → `{ port, stop }`. Stopping lets the requests under way finish, then closes `db`. */
 export async function listen(app, db, { host, port }) {
   async function stop() {
+    app.log.info('stopping');
     // A kept-alive connection would otherwise stay open after its last reply.
     const closingIdle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
     const givingUp = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);

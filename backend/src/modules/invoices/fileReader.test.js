@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { crc32, deflateSync } from 'node:zlib';
 import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
-import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import fc from 'fast-check';
 import sharp from 'sharp';
+import { makeUnpackingPdf, withClaimedSide } from '../../testing/hostileFiles.js';
 import {
   SAMPLE_INVOICE,
   invoiceCodeText,
@@ -132,20 +131,12 @@ describe('readInvoice', () => {
 
 describe('caps', () => {
   test('a PNG of huge dimensions is not decoded', async () => {
-    const png = await makePng();
-    png.writeUInt32BE(60_000, 16);
-    png.writeUInt32BE(60_000, 20);
-    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    const png = withClaimedSide(await makePng(), 60_000);
     assert.deepEqual(await reader.readInvoice(png), { mimeType: 'image/png', invoice: null });
   });
 
   test('a PDF that unpacks past the memory cap gives null, and the next file is read', async () => {
-    const document = await PDFDocument.load(await makeInvoicePdf());
-    const spaces = document.context.stream(deflateSync(Buffer.alloc(120_000_000, ' ')), {
-      Filter: PDFName.of('FlateDecode'),
-    });
-    document.getPage(0).node.addContentStream(document.context.register(spaces));
-    assert.equal(await read(Buffer.from(await document.save())), null);
+    assert.equal(await read(makeUnpackingPdf(120_000_000)), null);
     assert.deepEqual(await read(makeInvoicePdf()), SAMPLE_READING);
   });
 

@@ -1,0 +1,104 @@
+// Every route of `serve`: who may call it, and a good call to it. The access test and the bad-request drill read it.
+import { APP_RETURN_ADDRESS } from '../shared/settings.js';
+import { addHousehold } from './fixtures.js';
+import { aFile, bodyOf, refundFields, sendRefund, stageWithFile, transition } from './sendings.js';
+
+/** A signed-in household with a request in review, a staged draft and a pending change. It needs the small tariff. */
+export async function setScene({ db, clock, signIn, operator }) {
+  const { holder } = await addHousehold(db);
+  const client = await signIn(holder);
+  const newRequest = refundFields(holder, { careDate: clock.today() });
+  const sent = await sendRefund(client, holder, { careDate: clock.today() });
+  await bodyOf(transition(operator, sent.id, 'under_review'));
+  const draft = await stageWithFile(client, refundFields(holder, { careDate: clock.today() }));
+  await bodyOf(client.post('/contact-changes', { beneficiaryId: holder.id, email: 'new@example.org' }));
+  const [change] = await db.query('select id from contact_changes where member_id = $1', [holder.id]);
+  return { holder, client, newRequest, sent, draft, change, file: await aFile(), year: clock.year() };
+}
+
+const none = () => ({});
+const theRequest = ({ sent }) => ({ params: { id: sent.id } });
+const itsDocument = ({ sent }) => ({ params: { id: sent.id, documentId: sent.documents[0].id } });
+const theChange = ({ change }) => ({ params: { id: change.id }, body: {} });
+
+// `status` is what the rightful caller gets. A call that names a household's things is 404 for any other household.
+const anyone = (call = none, status = 200) => ({ access: 'public', call, status });
+const anyHolder = (call = none, status = 200) => ({ access: 'holder', call, status });
+const itsHolder = (call, status = 200) => ({ access: 'holder', call, status, namesHousehold: true });
+const operator = (call = none) => ({ access: 'operator', call, status: 200 });
+
+export const ROUTE_TABLE = {
+  'GET /health': anyone(),
+  'GET /openapi.json': anyone(),
+  'GET /auth/start': anyone(
+    () => ({ query: { codeChallenge: 'c'.repeat(43), returnTo: APP_RETURN_ADDRESS } }),
+    302,
+  ),
+  'GET /auth/callback': anyone(),
+  'POST /auth/callback': anyone(() => ({ body: { accessToken: 'unknown', state: 'unknown' } }), 409),
+  'POST /auth/session': anyone(() => ({ body: { code: 'unknown', codeVerifier: 'unknown' } }), 401),
+  'POST /auth/refresh': anyone(() => ({ body: { refreshToken: 'unknown' } }), 401),
+  'GET /care-types': anyone(({ year }) => ({ query: { year } })),
+  'GET /support-brackets': anyone(),
+  'GET /faq': anyone(),
+  'GET /contacts': anyone(),
+  'GET /news': anyone(),
+  'GET /providers': anyone(() => ({ query: { lat: 40.2, lng: -8.4, radiusKm: 10, q: 'clinic' } })),
+  'GET /specialties': anyone(),
+  'GET /places': anyone(() => ({ query: { q: 'Coimbra' } })),
+
+  'DELETE /auth/session': anyHolder(none, 204),
+  'GET /household': anyHolder(),
+  'GET /refunds': anyHolder(({ year }) => ({ query: { state: 'under_review', year } })),
+  'GET /movements': anyHolder(() => ({ query: { limit: 5 } })),
+  'GET /global-position': anyHolder(({ year }) => ({ query: { year } })),
+  'POST /invoice-readings': anyHolder(({ file }) => ({ files: [file] })),
+  'POST /invoice-checks': anyHolder(({ sent: { providerTaxId, invoiceNumber } }) => ({
+    body: { providerTaxId, invoiceNumber },
+  })),
+
+  'GET /limits': itsHolder(({ holder, year }) => ({ query: { beneficiaryId: holder.id, year } })),
+  'POST /contact-changes': itsHolder(({ holder }) => ({
+    body: { beneficiaryId: holder.id, mobile: '910000009' },
+  })),
+  'POST /refunds': itsHolder(({ newRequest }) => ({ body: newRequest })),
+  'GET /refunds/:id': itsHolder(theRequest),
+  'GET /refunds/:id/documents/:documentId': itsHolder(itsDocument),
+  'POST /refunds/:id/documents': itsHolder(({ draft, file }) => ({
+    params: { id: draft.id },
+    files: [file],
+  })),
+  'POST /refunds/:id/submit': itsHolder(({ draft }) => ({
+    params: { id: draft.id },
+    body: { documentIds: [draft.file.id] },
+  })),
+  'DELETE /refunds/:id': itsHolder(({ draft }) => ({ params: { id: draft.id } }), 204),
+
+  'GET /operator/audit': operator(),
+  'GET /operator/refunds': operator(() => ({ query: { state: 'under_review' } })),
+  'GET /operator/refunds/:id': operator(theRequest),
+  'GET /operator/refunds/:id/documents/:documentId': operator(itsDocument),
+  'POST /operator/refunds/:id/transitions': operator((scene) => ({
+    ...theRequest(scene),
+    body: { to: 'approved', quantity: 1 },
+  })),
+  'GET /operator/changes': operator(),
+  'POST /operator/changes/:id/accept': operator(theChange),
+  'POST /operator/changes/:id/refuse': operator(theChange),
+  'POST /operator/imports/:kind': operator(() => ({
+    params: { kind: 'category-limits' },
+    query: { dryRun: true },
+    type: 'text/csv',
+    body: 'year,category,limitQty,limitAmount\n2026,Dental,10,250\n',
+  })),
+};
+
+/** Makes a call of the table's form. A `type` goes with a body that is sent as it is. */
+export function callRoute(client, route, { params, query, body, files, type }) {
+  const [method, pattern] = route.split(' ');
+  const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
+  const search = typeof query === 'string' ? query : new URLSearchParams(query);
+  const form = files && new FormData();
+  for (const { id, name, bytes } of files ?? []) form.append(id, new Blob([bytes]), name);
+  return client.send(method, `${path}?${search}`, form ?? body, type && { 'content-type': type });
+}

@@ -35,3 +35,13 @@ test('refusals are problem documents', async () => {
   assert.equal((await server.operator.get('/operator/audit?actor=%00')).status, 422);
   assert.equal((await server.visitor.get('/operator/audit')).status, 401);
 });
+
+test('an infinite number in an address is out of range', async () => {
+  for (const path of [
+    '/care-types?year=1e309',
+    '/care-types?year=-Infinity',
+    '/providers?lat=40&lng=Infinity',
+  ]) {
+    assert.equal((await server.visitor.get(path)).status, 422, path);
+  }
+});

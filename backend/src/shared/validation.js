@@ -15,7 +15,8 @@ const OPTIONS = {
 /** An address holds only text, so its values are converted. A body's are not: `true` is not one cent. */
 export function createValidatorCompiler() {
   const forBodies = new Ajv(OPTIONS);
-  const forAddresses = new Ajv({ ...OPTIONS, coerceTypes: true });
+  // With strict numbers, text that converts to Infinity would skip the minimum and the maximum.
+  const forAddresses = new Ajv({ ...OPTIONS, coerceTypes: true, strictNumbers: false });
   return ({ schema, httpPart }) => (httpPart === 'body' ? forBodies : forAddresses).compile(schema);
 }
 

@@ -3,7 +3,8 @@ import { busy } from '../errors.js';
 import { CONNECTION_SETUP, PARSERS } from './types.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
-// Connection faults, deadlocks, lock time-outs, exhausted resources, shutdowns, and a server that has become a standby.
+// Connection faults, deadlocks, lock time-outs, exhausted resources, shutdowns, a server that has become a standby, and a
+// transaction that was left idle.
 const PASSING_FAULTS = /^(08|40|53|57|25006|55P03)/;
 
 const statementNames = new Map();
@@ -31,6 +32,8 @@ export function connectPostgres(url, poolSize) {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    // A node whose machine vanishes in mid-transaction would otherwise keep its locks for hours.
+    idle_in_transaction_session_timeout: 60_000,
     types: new pg.TypeOverrides({ getTypeParser: (id) => PARSERS[id] ?? pg.types.getTypeParser(id) }),
     onConnect: (client) => client.query(CONNECTION_SETUP),
   });

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { bodyOf } from '../../backend/src/testing/index.js';
+import { sha256 } from './load.js';
+
+// Worked out from the stored rows alone, with none of the code that enforces the limits.
+const LIMITS_EXCEEDED = `
+  with used as (
+    select r.*, c.category, c.annual_qty_limit from refunds r join care_types c on c.code = r.care_type_code
+    where r.state in ('approved', 'paid')
+  )
+  select member_id from used group by member_id, care_year, care_type_code, annual_qty_limit
+  having sum(quantity) > annual_qty_limit
+  union all
+  select member_id from used join category_limits l using (category)
+  group by member_id, care_year, category, l.limit_qty, l.limit_cents
+  having sum(quantity) > l.limit_qty or sum(amount_refunded_cents) > l.limit_cents`;
+
+/** Everything in the ledger is there, exactly once, with nothing else beside it and no limit exceeded → its counts. */
+export async function assertMatchesLedger({ db, node }, ledger) {
+  for (const { id, token, files, states, amountRefundedCents } of ledger) {
+    const client = node.client(token);
+    const refund = await bodyOf(client.get(`/refunds/${id}`));
+    assert.deepEqual(
+      refund.timeline.map(({ state }) => state),
+      states,
+    );
+    assert.deepEqual([refund.state, refund.amountRefundedCents], [states.at(-1), amountRefundedCents]);
+    const stored = {};
+    for (const document of refund.documents) {
+      stored[document.id] = sha256(await bodyOf(client.get(`/refunds/${id}/documents/${document.id}`)));
+    }
+    assert.deepEqual(stored, files);
+  }
+
+  const [counts] = await db.query(`
+    select (select count(*) from refunds) as requests, (select count(*) from documents) as files,
+      (select count(*) from movements) as transitions`);
+  assert.deepEqual(counts, {
+    requests: ledger.length,
+    files: ledger.flatMap(({ files }) => Object.keys(files)).length,
+    transitions: ledger.flatMap(({ states }) => states).length,
+  });
+  assert.deepEqual(await db.query(LIMITS_EXCEEDED), []);
+  return counts;
+}

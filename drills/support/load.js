@@ -1,0 +1,128 @@
+// Holders who send requests and operators who decide them, with a ledger of all that the server acknowledged.
+import assert from 'node:assert/strict';
+import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
+import {
+  OPERATOR,
+  aFile,
+  addHousehold,
+  bodyOf,
+  refundFields,
+  transition,
+  uploadFiles,
+} from '../../backend/src/testing/index.js';
+
+const SENDERS = 3;
+/** Each member sends this many at once, which is more than these care types' limits allow. */
+const RIVALS = 3;
+const SCARCE_CARE = [
+  { careTypeCode: 'DEN-SC', amountClaimedCents: 3000 },
+  { careTypeCode: 'OPT', amountClaimedCents: 12_000 },
+];
+const REST_MS = 100;
+const RETRY_MS = 50;
+
+export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
+const pick = (items) => items[randomInt(items.length)];
+
+/** A real PDF, unlike any other. */
+async function distinctFile() {
+  const file = await aFile();
+  const comment = `\n%${randomBytes(randomInt(1000, 100_000)).toString('hex')}\n%%EOF\n`;
+  return { ...file, bytes: Buffer.concat([file.bytes, Buffer.from(comment)]) };
+}
+
+export function startLoad({ db, clock, nodes, tokenOf }) {
+  const ledger = [];
+  const counts = { repeated: 0, repliesLost: 0, stoppedByLimit: 0 };
+
+  async function newHolder() {
+    try {
+      const { holder } = await addHousehold(db, { dependants: [] });
+      return { ...holder, token: await tokenOf(holder) };
+    } catch (error) {
+      if (error.status !== 503) throw error;
+      return pause(RETRY_MS).then(newHolder);
+    }
+  }
+
+  /** Repeats a call, on any node, until it is answered. Only a 503 or no reply at all is tried again. */
+  async function insist(token, call) {
+    for (let repeated = false; ; repeated = true) {
+      const reply = await call(pick(nodes).client(token)).catch(({ cause }) => ({ status: 503, cause }));
+      if (reply.status !== 503) return { ...reply, repeated };
+      if (reply.cause?.code !== 'ECONNREFUSED') counts.repeated += 1;
+      await pause(RETRY_MS);
+    }
+  }
+
+  async function attach(entry) {
+    const file = await distinctFile();
+    await bodyOf(insist(entry.token, (client) => uploadFiles(client, entry.id, [file])));
+    entry.files[file.id] = sha256(file.bytes);
+  }
+
+  /** False if a limit stopped it. */
+  async function decide(entry, to, decision) {
+    let { status, body, repeated } = await insist(OPERATOR.token, (client) =>
+      transition(client, entry.id, to, decision),
+    );
+    if (body.code === 'limit_exceeded') return false;
+    if (repeated && body.code === 'wrong_state') {
+      ({ status, body } = await insist(OPERATOR.token, (client) =>
+        client.get(`/operator/refunds/${entry.id}`),
+      ));
+      counts.repliesLost += 1;
+    }
+    assert.deepEqual([status, body.state], [200, to], JSON.stringify(body));
+    entry.states.push(to);
+    entry.amountRefundedCents = body.amountRefundedCents;
+    return true;
+  }
+
+  async function send(holder, care) {
+    const fields = refundFields(holder, { ...care, careDate: clock.today() });
+    const entry = { id: fields.id, token: holder.token, files: {}, states: ['submitted'] };
+    await bodyOf(insist(holder.token, (client) => client.post('/refunds', fields)));
+    await attach(entry);
+    const documentIds = Object.keys(entry.files);
+    await bodyOf(
+      insist(holder.token, (client) => client.post(`/refunds/${entry.id}/submit`, { documentIds })),
+    );
+    ledger.push(entry);
+
+    await decide(entry, 'under_review');
+    if (randomInt(4) === 0) {
+      await decide(entry, 'awaiting_documents', { message: 'Send the prescription' });
+      await attach(entry);
+      entry.states.push('under_review');
+    }
+    return entry;
+  }
+
+  async function settle(entry) {
+    if (await decide(entry, 'approved')) return decide(entry, 'paid');
+    counts.stoppedByLimit += 1;
+    return decide(entry, 'rejected', { rejectionReason: 'The limit is used up' });
+  }
+
+  let stopping = false;
+  async function work() {
+    while (!stopping) {
+      const [holder, care] = [await newHolder(), pick(SCARCE_CARE)];
+      const rivals = await Promise.all(Array.from({ length: RIVALS }, () => send(holder, care)));
+      await Promise.all(rivals.map(settle));
+      await pause(randomInt(REST_MS));
+    }
+  }
+  const working = Promise.all(Array.from({ length: SENDERS }, work));
+
+  return {
+    ledger,
+    counts,
+    async stop() {
+      stopping = true;
+      await working;
+    },
+  };
+}

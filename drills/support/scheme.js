@@ -1,0 +1,60 @@
+// What every drill starts from: a throwaway PostgreSQL, real `serve` nodes on it, and a small tariff.
+import { createSessionTokens } from '../../backend/src/modules/sessions/index.js';
+import { createClock } from '../../backend/src/shared/clock.js';
+import { openDatabase } from '../../backend/src/shared/database/index.js';
+import { createHttpClient } from '../../backend/src/testing/httpClient.js';
+import { OPERATOR, TOKEN_SECRET, addTariff, launch, serveEnv } from '../../backend/src/testing/index.js';
+import { freePort, startPostgres } from '../../scripts/postgres.js';
+
+// An access token lasts 15 minutes, and the drills never renew one.
+const TIME_LIMIT_MS = 14 * 60_000;
+const NO_RATE_LIMIT = { RATE_LIMIT_PER_HOLDER: '1000000', RATE_LIMIT_PER_ADDRESS: '1000000' };
+
+/** A node that comes back on the same port. */
+export async function startNode(databaseUrl, env) {
+  const PORT = String(await freePort());
+  const node = {
+    client: (token) => createHttpClient(`http://127.0.0.1:${PORT}/api`, token),
+    async start() {
+      node.process = launch(
+        ['serve'],
+        serveEnv(databaseUrl, { PORT, LOG_LEVEL: 'warn', ...NO_RATE_LIMIT, ...env }),
+      );
+      await node.process.ready();
+    },
+  };
+  await node.start();
+  return node;
+}
+
+/** Runs `drill(scheme)`, prints the facts that it resolves to, and exits: non-zero if it failed or ran too long. */
+export async function runDrill({ nodeCount, env }, drill) {
+  setTimeout(() => {
+    throw new Error('The drill ran out of time');
+  }, TIME_LIMIT_MS);
+  // Exiting is what ends the nodes and removes the cluster.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+
+  const cluster = await startPostgres();
+  const databaseUrl = await cluster.createDatabase('scheme');
+  const nodes = await Promise.all(Array.from({ length: nodeCount }, () => startNode(databaseUrl, env)));
+  const db = await openDatabase({ url: databaseUrl });
+  await addTariff(db);
+  const clock = createClock();
+  const sessions = createSessionTokens({ db, clock, settings: { tokenSecret: TOKEN_SECRET } });
+  const tokenOf = async (holder) => (await sessions.start(holder.id)).accessToken;
+
+  const facts = await drill({
+    cluster,
+    databaseUrl,
+    nodes,
+    db,
+    clock,
+    tokenOf,
+    signIn: async (holder) => nodes[0].client(await tokenOf(holder)),
+    operator: nodes[0].client(OPERATOR.token),
+  });
+  for (const [name, value] of Object.entries(facts)) console.log(`${name}: ${value}`);
+  console.log(`Passed in ${Math.round(process.uptime())} s.`);
+  process.exit();
+}

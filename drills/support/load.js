@@ -64,16 +64,13 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
 
   /** False if a limit stopped it. */
   async function decide(entry, to, decision) {
-    let { status, body, repeated } = await insist(OPERATOR.token, (client) =>
-      transition(client, entry.id, to, decision),
-    );
-    if (body.code === 'limit_exceeded') return false;
-    if (repeated && body.code === 'wrong_state') {
-      ({ status, body } = await insist(OPERATOR.token, (client) =>
-        client.get(`/operator/refunds/${entry.id}`),
-      ));
+    let reply = await insist(OPERATOR.token, (client) => transition(client, entry.id, to, decision));
+    if (reply.body.code === 'limit_exceeded') return false;
+    if (reply.repeated && reply.body.code === 'wrong_state') {
+      reply = await insist(OPERATOR.token, (client) => client.get(`/operator/refunds/${entry.id}`));
       counts.repliesLost += 1;
     }
+    const { status, body } = reply;
     assert.deepEqual([status, body.state], [200, to], JSON.stringify(body));
     entry.states.push(to);
     entry.amountRefundedCents = body.amountRefundedCents;

@@ -17,12 +17,13 @@ import { STATUS_TONES } from '../services/standing';
 function OwnLimit({ careType: { limitQty, usedQty, pendingQty, status } }) {
   const { t } = useTranslation();
   const tone = STATUS_TONES[status];
+  const wording = status === 'nearly_used' ? 'available' : status;
   const values = { count: limitQty, left: remaining(limitQty, usedQty) };
   return (
     <>
       <Fact
         label={t('limits.careType.ownLimit')}
-        value={t(`limits.careType.own.${status === 'nearly_used' ? 'available' : status}`, values)}
+        value={t(`limits.careType.own.${wording}`, values)}
         tone={tone}
       />
       {limitQty > 0 && <ProgressBar done={usedQty / limitQty} expected={pendingQty / limitQty} tone={tone} />}

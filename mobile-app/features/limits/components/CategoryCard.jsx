@@ -21,7 +21,7 @@ export function CategoryCard({ usage, tariff, onPress }) {
   const { remarks, sentence } = useStandingWords(usage, standing, tariff);
   const { measures, status, closed, hasFigures } = standing;
   const badge = BADGED.includes(status) && (
-    <Badge label={t(`limits.status.${status}`)} tone={STATUS_TONES[status]} style={styles.badge} />
+    <Badge label={t(`limits.status.${status}`)} tone={STATUS_TONES[status]} />
   );
 
   return (
@@ -43,7 +43,7 @@ export function CategoryCard({ usage, tariff, onPress }) {
           <Icon glyph={ChevronRight} size={20} />
         </View>
       ) : (
-        badge
+        badge && <View style={styles.badge}>{badge}</View>
       )}
       {hasFigures && (
         <View style={stacked ? styles.stack : styles.columns}>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   name: { flexShrink: 1 },
-  badge: { alignSelf: 'flex-start' },
+  badge: { flexDirection: 'row' },
   stack: { gap: space.md },
   columns: { flexDirection: 'row', gap: space.lg },
   money: { flex: 4 },

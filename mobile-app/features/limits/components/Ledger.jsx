@@ -10,13 +10,15 @@ import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { StateBadge } from '../../refunds';
 
-function CountedRow({ counted, kind, about, ...row }) {
+function CountedRow({ counted, kind, about, tone, ...row }) {
   const { t } = useTranslation();
   const amount = useFormat().money(counted.cents);
   const acts = t('limits.acts', { count: counted.acts });
   const figures = (
     <>
-      <Text variant="strong">{amount}</Text>
+      <Text variant={tone ? 'subheading' : 'strong'} tone={tone}>
+        {amount}
+      </Text>
       <Text variant="small" tone="secondary">
         {acts}
       </Text>
@@ -63,6 +65,7 @@ export function Ledger({ kind, ledger }) {
             accessible
             role="group"
             kind={kind}
+            tone="primary"
             counted={ledger}
             title={t(`limits.ledger.${kind}.total`)}
             subtitle={t(`limits.ledger.${kind}.about`)}

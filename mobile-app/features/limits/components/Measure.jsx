@@ -9,6 +9,9 @@ import { themedStyles } from '../../../shared/hooks/useTheme';
 import { STATUS_TONES } from '../services/standing';
 import { Swatch } from './Swatch';
 
+// Characters, in a column of the smallest phone.
+const FITS_AS_TITLE = 8;
+
 /** In a `closed` category nothing more is refunded, so what the other limit has left must not stand out. */
 export function Measure({ measure, closed, style }) {
   const { t } = useTranslation();
@@ -27,7 +30,7 @@ export function Measure({ measure, closed, style }) {
         </Text>
         <View style={styles.headline}>
           {limit > 0 ? (
-            <Text variant="title" tone={tone}>
+            <Text variant={show(left).length > FITS_AS_TITLE ? 'heading' : 'title'} tone={tone}>
               {show(left)}
             </Text>
           ) : (

@@ -8,6 +8,7 @@ import { QueryPlaceholder, QueryView, Staleness } from '../../../shared/componen
 import { Screen } from '../../../shared/components/Screen';
 import { YearChips } from '../../../shared/components/YearChips';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useThisYear } from '../../../shared/hooks/useToday';
 import { MemberChips, useHousehold } from '../../household';
 import { useCareTypes } from '../../tariff';
@@ -23,6 +24,8 @@ const useYear = (year) => ({ year, limits: useLimits(year), tariff: useCareTypes
 function Categories({ usages, tariff, year }) {
   const { t } = useTranslation();
   const goTo = useGoTo();
+  // In large text the note alone would fill the first screen.
+  const figuresFirst = useLargeText();
   if (usages.length === 0) {
     return (
       <EmptyState icon={Gauge} title={t('limits.empty.title', { year })} text={t('limits.empty.text')} />
@@ -32,10 +35,11 @@ function Categories({ usages, tariff, year }) {
     goTo('LimitCategory', { beneficiaryId, category, year: String(year) });
   return (
     <>
-      <YearNote year={year} />
+      {!figuresFirst && <YearNote year={year} />}
       {usages.map((usage) => (
         <CategoryCard key={usage.category} usage={usage} tariff={tariff} onPress={() => open(usage)} />
       ))}
+      {figuresFirst && <YearNote year={year} />}
       <Legend />
     </>
   );

@@ -5,6 +5,7 @@ import { refundsIn, useRefundPages } from '../../refunds';
 function ledger(refunds, states, amountField) {
   const entries = refunds
     .filter(({ state }) => states.includes(state))
+    .sort((first, second) => second.careDate.localeCompare(first.careDate))
     .map((refund) => ({ refund, cents: refund[amountField], acts: refund.quantity }));
   const total = (field) => entries.reduce((sum, entry) => sum + entry[field], 0);
   return { entries, cents: total('cents'), acts: total('acts') };

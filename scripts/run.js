@@ -6,6 +6,7 @@ import { fileURLToPath } from 'node:url';
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const APP_FOLDER = join(ROOT, 'mobile-app');
 export const EXPO = join(ROOT, 'node_modules/expo/bin/cli');
+export const PLAYWRIGHT = join(ROOT, 'node_modules/@playwright/test/cli.js');
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export const step = (text) => console.error(`\n▸ ${text}`);
@@ -23,6 +24,9 @@ export function run(program, args, { cwd = ROOT, env, ...options } = {}) {
 }
 
 export const runNode = (args, options) => run(process.execPath, args, options);
+
+/** The npm that started this script. */
+export const runNpm = (args, options) => runNode([process.env.npm_execpath, ...args], options);
 
 /** Expo's progress goes to standard error, since `npm pack` prints its result on standard output. */
 export const runExpo = (args, env) =>

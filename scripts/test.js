@@ -1,0 +1,48 @@
+// Runs the linter and every suite, or those named: `npm test -- backend screens`.
+import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { join } from 'node:path';
+import { installChromium, installedChromium } from './chromium.js';
+import { APP_FOLDER, PLAYWRIGHT, ROOT, runNode, step } from './run.js';
+
+const tool = (path) => join(ROOT, 'node_modules', path);
+
+function runNodeTests(folder) {
+  const files = readdirSync(join(ROOT, folder), { recursive: true }).filter((name) =>
+    name.endsWith('.test.js'),
+  );
+  runNode(['--test', '--test-reporter=spec', ...files.map((name) => join(folder, name))]);
+}
+
+const buildWeb = () => runNode(['scripts/buildWeb.js']);
+
+const SUITES = {
+  lint() {
+    runNode([tool('eslint/bin/eslint.js'), '--max-warnings=0', '.']);
+    runNode([tool('prettier/bin/prettier.cjs'), '--check', '.']);
+  },
+  rules: () => runNodeTests('rules'),
+  backend: () => runNodeTests('backend'),
+  screens() {
+    runNode([tool('jest/bin/jest.js'), `--maxWorkers=${Math.min(availableParallelism(), 4)}`], {
+      cwd: APP_FOLDER,
+    });
+  },
+  browser() {
+    if (!installedChromium()) installChromium();
+    buildWeb();
+    runNode([PLAYWRIGHT, 'test']);
+  },
+};
+
+const asked = process.argv.slice(2);
+const unknown = asked.find((name) => !Object.hasOwn(SUITES, name));
+if (unknown) {
+  console.error(`There is no suite called ${unknown}. Choose from: ${Object.keys(SUITES).join(', ')}.`);
+  process.exit(2);
+}
+
+for (const name of asked.length > 0 ? asked : Object.keys(SUITES)) {
+  step(`Checking: ${name}`);
+  SUITES[name]();
+}

@@ -33,6 +33,10 @@ export async function chooseFiles(page, control, files) {
   await chooser.setFiles(files);
 }
 
+/** Airplane mode, but for the app's own files, which a phone has installed. It lets the page be reloaded. */
+export const cutOffBackend = (page) =>
+  page.route('**/api/**', (route) => route.abort('internetdisconnected'));
+
 /** Sets the browser's text size, as 2 for 200%. It takes effect when the page loads. */
 export async function setTextScale(page, scale) {
   const browser = await page.context().newCDPSession(page);

@@ -1,34 +1,15 @@
-// The real `beneficiary demo`, as a process of its own.
-import { spawn } from 'node:child_process';
+// The real `beneficiary demo`, as a process of its own. BENEFICIARY_CLI names an installed copy to run instead.
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
+import { launch } from '../../backend/src/testing/processes.js';
 
-const CLI = fileURLToPath(new URL('../../backend/src/cli/main.js', import.meta.url));
-
-/** It runs in `folder`, and keeps its data there. */
-export async function startDemoProcess(folder, { port = 0, cli = CLI } = {}) {
+/** Everything that it writes goes into `folder`. */
+export async function startDemoProcess(folder, { port = 0 } = {}) {
   const operatorToken = randomUUID();
-  const child = spawn(process.execPath, [cli, 'demo', '--port', String(port)], {
-    cwd: folder,
-    env: { ...process.env, OPERATOR_TOKENS: `tests:${operatorToken}` },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const ended = once(child, 'exit');
-
-  for await (const line of createInterface(child.stdout)) {
-    const url = /ready at (\S+)/.exec(line)?.[1];
-    if (!url) continue;
-    child.stdout.resume();
-    return {
-      url,
-      operatorToken,
-      async stop(signal = 'SIGTERM') {
-        child.kill(signal);
-        await ended;
-      },
-    };
-  }
-  throw new Error('The demo ended before it was ready');
+  const demo = launch(
+    ['demo', '--port', String(port), '--data', join(folder, 'data')],
+    { OPERATOR_TOKENS: `tests:${operatorToken}`, BENEFICIARY_HOME: folder },
+    process.env.BENEFICIARY_CLI,
+  );
+  return { url: await demo.ready(), operatorToken, stop: demo.stop, kill: demo.kill };
 }

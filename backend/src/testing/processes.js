@@ -21,8 +21,8 @@ export const serveEnv = (databaseUrl, env) => ({
 });
 
 /** Starts the executable in a process group of its own. `ready()` resolves to its address. */
-export function launch(args, env) {
-  const child = spawn(process.execPath, [CLI_PATH, ...args], {
+export function launch(args, env, executable = CLI_PATH) {
+  const child = spawn(process.execPath, [executable, ...args], {
     env: { ...process.env, ...env },
     detached: true,
   });

@@ -11,6 +11,7 @@ import { LimitCategoryScreen, LimitsScreen } from '../features/limits';
 import { GlobalPositionScreen } from '../features/position';
 import { AddDocumentsScreen, RefundDetailScreen, RefundsScreen } from '../features/refunds';
 import { HomeSupportSimulatorScreen, RefundSimulatorScreen } from '../features/simulators';
+import { RefundWizardScreen } from '../features/wizard';
 
 export const TAB_SCREENS = {
   Home: { icon: House, path: '', component: forHolders(HomeScreen, { back: false }) },
@@ -33,6 +34,7 @@ export const BENEFITS_SCREENS = {
 /** These cover the tabs. One that `resumes` opens again after a lapsed session or a restart. */
 export const STACK_SCREENS = {
   Card: { path: 'card', component: CardScreen },
+  RefundWizard: { path: 'new-refund', component: forHolders(RefundWizardScreen), resumes: true },
   RefundDetail: { path: 'refund/:id', component: forHolders(RefundDetailScreen) },
   AddDocuments: { path: 'refund/:id/documents', component: forHolders(AddDocumentsScreen), resumes: true },
   LimitCategory: { path: 'limit-category', component: forHolders(LimitCategoryScreen) },

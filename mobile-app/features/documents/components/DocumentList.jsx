@@ -1,11 +1,10 @@
 // The files attached to a draft or an answer, and why any that were picked were refused.
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../shared/components/ListRow';
-import { Notice } from '../../../shared/components/Notice';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { AttachedFile } from './AttachedFile';
+import { Refusals } from './Refusals';
 
 /**
  * `attachments` is what `useAttachments` or `useAnswer` gives. Of `errors`, a list of `{ field, code }`, each one
@@ -13,16 +12,12 @@ import { AttachedFile } from './AttachedFile';
  */
 export function DocumentList({ attachments, errors = [], readOnly = false }) {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { files, refusals, preparing, progress, sending, locked, remove } = attachments;
   useAnnouncement(!readOnly && files.length > 0 && t('refunds.files.attached', { count: files.length }));
 
   return (
     <>
-      {!readOnly &&
-        refusals.map(({ name, code }, index) => (
-          <Notice key={index} tone="error" text={errorText(code, { name })} />
-        ))}
+      {!readOnly && <Refusals refusals={refusals} />}
       {files.length > 0 && (
         <RowGroup>
           {files.map((file) => (

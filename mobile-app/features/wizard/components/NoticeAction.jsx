@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../shared/components/Button';
+
+/** A link at the foot of a Notice, in line with its text. */
+export const NoticeAction = (props) => <Button variant="plain" style={styles.action} {...props} />;
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
+});

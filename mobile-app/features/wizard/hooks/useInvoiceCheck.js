@@ -1,0 +1,42 @@
+import { checkInvoiceNumber, checkTaxId, checkClaimedAmount, isDate, tidyTaxId } from '@beneficiary/rules';
+import { useEffect, useState } from 'react';
+import { useHolderQuery } from '../../../shared/hooks/useHolderQuery';
+import { api } from '../../../shared/services/apiClient';
+import { draftRequest } from '../../drafts';
+
+const TYPING_PAUSE_MS = 400;
+const KEPT_BETWEEN_STEPS_MS = 60_000;
+const UNKNOWN = { lastCareTypeCode: null, duplicate: null, similar: [] };
+
+function questionOf(draft) {
+  const { id, beneficiaryId, careDate, providerTaxId, invoiceNumber, amountClaimedCents } =
+    draftRequest(draft);
+  if (checkTaxId(providerTaxId)) return null;
+  return JSON.stringify({
+    id,
+    providerTaxId: tidyTaxId(providerTaxId),
+    ...(beneficiaryId && { beneficiaryId }),
+    ...(isDate(careDate) && { careDate }),
+    ...(!checkInvoiceNumber(invoiceNumber) && { invoiceNumber }),
+    ...(!checkClaimedAmount(amountClaimedCents) && { amountClaimedCents }),
+  });
+}
+
+/** What the household's earlier requests say about this invoice. No step waits for it. */
+export function useInvoiceCheck(draft) {
+  const question = questionOf(draft);
+  const [asked, setAsked] = useState(question);
+  useEffect(() => {
+    const pause = setTimeout(setAsked, TYPING_PAUSE_MS, question);
+    return () => clearTimeout(pause);
+  }, [question]);
+
+  const { data } = useHolderQuery({
+    queryKey: ['invoiceCheck', asked],
+    queryFn: () => api.checkInvoice(JSON.parse(asked)),
+    enabled: Boolean(asked),
+    gcTime: KEPT_BETWEEN_STEPS_MS,
+    meta: { saved: false },
+  });
+  return (asked === question && data) || UNKNOWN;
+}

@@ -1,0 +1,60 @@
+// What a step works with. Only the step that is showing reads the whole draft, so a key renders nothing else.
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { buzzError } from '../../../shared/services/device/haptics';
+import { editDraft, markDraft, useDraft } from '../../drafts';
+import { firstStepAtFault, isBefore, stepOf } from '../services/steps';
+import { useDraftFacts } from './useDraftFacts';
+
+const UNANSWERED = ['required', 'no_documents'];
+const GONE_STALE = ['unknown_member', 'unknown_care_type', 'care_date_too_old'];
+
+/** Brings a field into view, which at a large text size it may well not be. */
+function useFieldScrolling() {
+  const scrollRef = useRef(null);
+  const fields = useRef({});
+  return {
+    scrollRef,
+    fieldRef: (field) => (view) => void (fields.current[field] = view),
+    scrollToField: (field) =>
+      fields.current[field]?.measureLayout(scrollRef.current.getInnerViewRef(), (_x, y) =>
+        scrollRef.current?.scrollTo({ y }),
+      ),
+  };
+}
+
+export function useStep(name, wizard) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { id, locked } = wizard;
+  const draft = useDraft(id);
+  const facts = useDraftFacts(draft, wizard);
+  const { scrollToField, ...scrolling } = useFieldScrolling();
+  const [tried, setTried] = useState(false);
+
+  const staleStep = firstStepAtFault(facts.faults.filter(({ code }) => GONE_STALE.includes(code)));
+  useEffect(() => {
+    if (staleStep && isBefore(staleStep, name) && !locked) markDraft(id, { step: staleStep });
+  }, [id, name, staleStep, locked]);
+
+  /** An empty field is at fault only once the user has tried to go on. */
+  function errorOf(field) {
+    const fault = facts.faults.find((candidate) => candidate.field === field);
+    if (!UNANSWERED.includes(fault?.code)) return errorText(fault?.code);
+    return tried ? t(`wizard.required.${field}`) : undefined;
+  }
+
+  /** Goes on to `to`, or to the first step still incomplete. Gives the field at fault if this step holds it up. */
+  function next(to) {
+    const fault = facts.faults.find((candidate) => stepOf(candidate) === name);
+    if (!fault) return void editDraft(id, { step: to ?? firstStepAtFault(facts.faults) ?? 'review' });
+    setTried(true);
+    buzzError();
+    scrollToField(fault.field);
+    return fault.field;
+  }
+
+  const edit = (changes) => editDraft(id, changes);
+  return { ...wizard, ...facts, ...scrolling, name, draft, tried, edit, errorOf, next };
+}

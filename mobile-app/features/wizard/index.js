@@ -1,0 +1,1 @@
+export { RefundWizardScreen } from './screens/RefundWizardScreen';

@@ -1,3 +1,4 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import { BenefitsMenu } from './BenefitsMenu';
 export function BenefitsDrawer({ navigation }) {
   const { t } = useTranslation();
   const goTo = useGoTo();
+  const closed = useDrawerStatus() === 'closed';
   const paddingTop = useSafeAreaInsets().top + space.lg;
   const paddingBottom = useBottomClearance() + space.lg;
 
@@ -19,6 +21,9 @@ export function BenefitsDrawer({ navigation }) {
   }
   return (
     <ScrollView
+      // Off the screen, it would still take the keyboard's and the screen reader's focus.
+      aria-hidden={closed}
+      inert={closed}
       role="navigation"
       aria-label={t('screens.Benefits')}
       contentContainerStyle={{ gap: space.sm, paddingHorizontal: space.md, paddingTop, paddingBottom }}

@@ -1,6 +1,5 @@
 // The providers around the navigators. Nothing renders until what the phone stored has been read.
 import { QueryClientProvider } from '@tanstack/react-query';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,7 +7,7 @@ import { listenForSignInLinks } from './features/auth';
 import './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ActivityWatcher } from './shared/components/ActivityWatcher';
-import { useTheme } from './shared/hooks/useTheme';
+import { SystemTheme } from './shared/components/SystemTheme';
 import { watchConnection } from './shared/services/connection';
 import { keepQueryCache, queryClient, restoreQueryCache } from './shared/services/queryCache';
 import { loadSavedStores } from './shared/services/savedStore';
@@ -34,14 +33,13 @@ function useStartUp() {
 
 export function App() {
   const loaded = useStartUp();
-  const { dark } = useTheme();
   if (!loaded) return null;
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          <StatusBar style={dark ? 'light' : 'dark'} />
+          <SystemTheme />
           <ActivityWatcher>
             <RootNavigator />
           </ActivityWatcher>

@@ -1,8 +1,9 @@
 // A scheme that builds the app gives it its own identity and keys through these variables.
 const {
   APP_ID = 'org.example.beneficiary',
-  GOOGLE_MAPS_ANDROID_KEY: androidMapsKey,
-  GOOGLE_MAPS_IOS_KEY: iosMapsKey,
+  // Public, so that the app's own code knows whether it was built with a map.
+  EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY: androidMapsKey,
+  EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY: iosMapsKey,
 } = process.env;
 
 module.exports = {

@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { BenefitsDrawer } from '../features/benefits';
+import { withCrashBoundary } from '../shared/components/CrashBoundary';
 import { radius } from '../shared/constants/theme';
 import { useTheme } from '../shared/hooks/useTheme';
 import { BENEFITS_SCREENS } from './screens';
@@ -20,7 +21,11 @@ export function BenefitsNavigator() {
     },
   };
   return (
-    <Drawer.Navigator screenOptions={screenOptions} drawerContent={(props) => <BenefitsDrawer {...props} />}>
+    <Drawer.Navigator
+      screenLayout={withCrashBoundary}
+      screenOptions={screenOptions}
+      drawerContent={(props) => <BenefitsDrawer {...props} />}
+    >
       {Object.entries(BENEFITS_SCREENS).map(([name, { component }]) => (
         <Drawer.Screen key={name} name={name} component={component} />
       ))}

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInScreen } from '../features/auth';
 import { CardScreen } from '../features/home';
+import { withCrashBoundary } from '../shared/components/CrashBoundary';
 import { rootRouteTo } from '../shared/constants/routes';
 import { useTheme } from '../shared/hooks/useTheme';
 import { rememberPlace, useSessionStore } from '../shared/services/session/sessionStore';
@@ -32,7 +33,7 @@ function Navigator({ screens, ...container }) {
       documentTitle={{ formatter: () => t('common.appName') }}
       {...container}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={withCrashBoundary} screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, { component, options }]) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}

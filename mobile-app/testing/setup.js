@@ -28,6 +28,12 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  PROVIDER_GOOGLE: 'google',
+}));
 jest.mock('expo-crypto', () => require('./phone').crypto);
 jest.mock('expo-document-picker', () => require('./phoneFiles').documentPicker);
 jest.mock('expo-file-system', () => require('./phoneFiles').fileSystem);

@@ -43,6 +43,12 @@ export function issueTokens() {
   };
 }
 
+function placeNamed(town) {
+  const [place, other] = server.places.filter(({ name }) => foldText(name) === foldText(town));
+  if (!place || other) refuse(422, [{ field: 'town', code: place ? 'ambiguous_town' : 'unknown_town' }]);
+  return place;
+}
+
 const CALLS = {
   getHealth: () => ({ status: 'ok', now: new Date().toISOString(), utcOffsetMinutes: 0, demo: false }),
   createSession: issueTokens,
@@ -64,10 +70,15 @@ const CALLS = {
   listCareTypes: () => server.careTypes,
   listSupportBrackets: () => server.supportBrackets,
 
-  searchProviders: ({ radiusKm }) => ({
-    items: server.providers.filter(({ distanceKm }) => distanceKm <= radiusKm),
+  searchProviders: ({ town, radiusKm, specialty, q = '' }) => ({
+    items: server.providers.filter(
+      (provider) =>
+        provider.distanceKm <= radiusKm &&
+        (!specialty || provider.specialty === specialty) &&
+        foldText(provider.name).includes(foldText(q)),
+    ),
     next: null,
-    centre: null,
+    centre: town ? placeNamed(town) : null,
   }),
   listSpecialties: () =>
     [...new Set(server.providers.map(({ specialty }) => specialty))].map((name) => ({ name })),

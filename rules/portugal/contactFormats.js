@@ -7,6 +7,9 @@ export const tidyMobile = (text) =>
 
 export const isMobile = (mobile) => /^\d{9}$/.test(mobile);
 
+/** A national number to read, in groups of three. Any other stays as it was written. */
+export const formatPhone = (number) => number.replace(/^(\d{3})(\d{3})(\d{3})$/, '$1 $2 $3');
+
 export const tidyPostcode = (text) => withoutSpaces(text).replace(/^(\d{4})[-–]?(\d{3})$/, '$1-$2');
 
 export const isPostcode = (postcode) => /^\d{4}-\d{3}$/.test(postcode);

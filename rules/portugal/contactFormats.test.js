@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isMobile, isPostcode, postcodeArea, tidyMobile, tidyPostcode } from './contactFormats.js';
+import {
+  formatPhone,
+  isMobile,
+  isPostcode,
+  postcodeArea,
+  tidyMobile,
+  tidyPostcode,
+} from './contactFormats.js';
 
 test("a mobile number loses its spacing and the country's prefix", () => {
   for (const text of [
@@ -28,5 +35,13 @@ test("a postcode's area is its first four digits", () => {
     '3000',
     null,
     null,
+  ]);
+});
+
+test('a national number is read in groups of three, and any other as it was written', () => {
+  assert.deepEqual(['239000001', '+351 239000001', '1400'].map(formatPhone), [
+    '239 000 001',
+    '+351 239000001',
+    '1400',
   ]);
 });

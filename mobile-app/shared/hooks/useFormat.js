@@ -1,4 +1,4 @@
-// Money, rates and dates in the user's language.
+// Money, rates, distances and dates in the user's language.
 import { dateParts, formatEuros, formatPlainAmount, formatRate } from '@beneficiary/rules';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -16,6 +16,7 @@ const formatsFor = (language, locale) => ({
   /** As it stands in an input. */
   amount: (cents) => formatPlainAmount(cents, language),
   rate: (rate) => formatRate(rate, language),
+  distance: (km) => `${km.toFixed(1).replace('.', language === 'pt' ? ',' : '.')} km`,
   /** Of a `YYYY-MM-DD` date. */
   date: (date) => format(atLocalNoon(date), 'd MMM yyyy', { locale }),
   /** Of an instant: an ISO string or milliseconds. */

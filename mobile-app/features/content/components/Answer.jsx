@@ -1,0 +1,56 @@
+// An answer's Markdown. It loads nothing from elsewhere, and links only to secure pages, e-mail and phones.
+import { Text as NativeText } from 'react-native';
+import Markdown, { MarkdownIt } from 'react-native-markdown-display';
+import { radius, space, type } from '../../../shared/constants/theme';
+import { useOpenLink } from '../../../shared/hooks/useOpenLink';
+import { themedStyles } from '../../../shared/hooks/useTheme';
+
+const parser = MarkdownIt();
+parser.validateLink = (url) => /^(https:\/\/|mailto:|tel:)/i.test(url);
+
+const link = (node, children, _parents, styles, open) => (
+  <NativeText key={node.key} role="link" style={styles.link} onPress={() => open(node.attributes.href)}>
+    {children}
+  </NativeText>
+);
+
+const RULES = {
+  link,
+  blocklink: link,
+  // Its description stands in for an image, which would tell another server who is reading what.
+  image: (node, _children, _parents, styles) => (
+    <NativeText key={node.key} style={styles.body}>
+      {node.attributes.alt}
+    </NativeText>
+  ),
+};
+
+export function Answer({ markdown }) {
+  const { open, failure } = useOpenLink();
+  return (
+    <>
+      <Markdown markdownit={parser} rules={RULES} style={useStyles()} onLinkPress={open}>
+        {markdown}
+      </Markdown>
+      {failure}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => {
+  const boxed = { backgroundColor: colors.raised, borderColor: colors.border, borderRadius: radius.sm };
+  const { fontWeight: _inherited, ...body } = type.body;
+  return {
+    body: { ...body, color: colors.text, gap: space.sm },
+    paragraph: { marginTop: 0, marginBottom: 0 },
+    link: { color: colors.primary },
+    ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, type.strong])),
+    blockquote: { ...boxed, padding: space.sm },
+    code_inline: { ...boxed, padding: 0 },
+    code_block: boxed,
+    fence: boxed,
+    hr: { backgroundColor: colors.border },
+    table: { borderColor: colors.border },
+    tr: { borderColor: colors.border },
+  };
+});

@@ -1,0 +1,4 @@
+export { ContactsScreen } from './screens/ContactsScreen';
+export { FaqScreen } from './screens/FaqScreen';
+export { NewsArticleScreen } from './screens/NewsArticleScreen';
+export { NewsScreen } from './screens/NewsScreen';

@@ -1,0 +1,62 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { Notice } from '../../../shared/components/Notice';
+import { Screen } from '../../../shared/components/Screen';
+import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { useCanSend } from '../../../shared/hooks/useSession';
+import { useContactForm } from '../services/useContactForm';
+import { ContactFields } from './ContactFields';
+
+export function ContactForm({ member }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const navigation = useNavigation();
+  const canSend = useCanSend();
+  const form = useContactForm(member);
+  const inputs = useRef({});
+  const scroller = useRef(null);
+  const [wayOut, setWayOut] = useState(null);
+
+  usePreventRemove(form.edited && !form.saved, ({ data }) => setWayOut(data.action));
+  useEffect(() => {
+    if (form.saved) navigation.goBack();
+  }, [form.saved, navigation]);
+
+  function save() {
+    const atFault = form.save();
+    if (inputs.current[atFault]) inputs.current[atFault].focus();
+    else if (atFault) scroller.current.scrollToEnd();
+  }
+  const footer = (
+    <>
+      {form.failure && <Notice tone="error" text={errorText(form.failure)} />}
+      <Button label={t('profile.save')} busy={form.saving} disabled={!canSend} onPress={save} />
+    </>
+  );
+
+  return (
+    <Screen
+      back
+      title={t('screens.EditContact')}
+      subtitle={member.fullName}
+      footer={footer}
+      scrollRef={scroller}
+    >
+      <Notice text={t(member.contact.pending ? 'profile.replacesPending' : 'profile.checkedFirst')} />
+      <ContactFields form={form} inputs={inputs} />
+      {wayOut && (
+        <ConfirmDialog
+          title={t('profile.discardTitle')}
+          text={t('profile.discardText')}
+          confirmLabel={t('profile.discard')}
+          cancelLabel={t('profile.keepEditing')}
+          onConfirm={() => navigation.dispatch(wayOut)}
+          onCancel={() => setWayOut(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { ThemeSetting } from './components/ThemeSetting';
+export { EditContactScreen } from './screens/EditContactScreen';
+export { ProfileScreen } from './screens/ProfileScreen';

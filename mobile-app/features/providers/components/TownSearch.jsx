@@ -1,0 +1,58 @@
+// A town or a postcode, typed in full or picked from the places that it may mean.
+import { singleSpaced } from '@beneficiary/rules';
+import { useMutation } from '@tanstack/react-query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup } from '../../../shared/components/ListRow';
+import { Text } from '../../../shared/components/Text';
+import { SearchField } from '../../../shared/components/TextField';
+import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { useSettled } from '../../../shared/hooks/useSettled';
+import { findTown, usePlaces } from '../services/providers';
+
+const whereItLies = ({ name, municipality, district }) =>
+  [name, district].includes(municipality) ? district : `${municipality}, ${district}`;
+
+export function TownSearch({ onChoose }) {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const [typed, setTyped] = useState('');
+  const text = singleSpaced(typed);
+  const settled = useSettled(text);
+  const places = usePlaces(settled);
+  const lookUp = useMutation({ mutationFn: findTown, onSuccess: onChoose, gcTime: 0 });
+  const nothingMatches = settled === text && !places.isFetching && places.data?.length === 0;
+
+  return (
+    <>
+      <SearchField
+        icon={MapPin}
+        label={t('providers.town')}
+        hint={t('providers.townHint')}
+        error={errorText(lookUp.error ?? places.error ?? (nothingMatches && 'unknown_town'))}
+        value={typed}
+        onChangeText={(next) => {
+          lookUp.reset();
+          setTyped(next);
+        }}
+        onSubmitEditing={() => text && lookUp.mutate(text)}
+      />
+      {places.data?.length > 0 && (
+        <RowGroup>
+          {places.data.map((place, index) => (
+            <ListRow
+              key={index}
+              title={place.name}
+              subtitle={whereItLies(place)}
+              onPress={() => onChoose(place)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <Text variant="caption" tone="secondary">
+        {t('providers.placesCredit')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { ProviderDetailScreen } from './screens/ProviderDetailScreen';
+export { ProvidersScreen } from './screens/ProvidersScreen';

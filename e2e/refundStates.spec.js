@@ -59,6 +59,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
 
       await rows.last().click();
       await button(page, /Send again|Enviar de novo/).click();
+      await expect(button(page, /Choose a file|Escolher ficheiro/)).toBeVisible();
       await page.goto('/refunds');
       await expect(rows).toHaveCount(SENT_STATES.length + 1);
       await inspect('draft-row');

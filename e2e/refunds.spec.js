@@ -11,11 +11,23 @@ import {
   shown,
   signIn,
 } from './support/app.js';
+import { PROVIDER_TAX_ID } from './support/scheme.js';
 import { expect, test } from './support/test.js';
 
 const rows = (page) => button(page, /Duarte Ensaio/);
 const pdf = (name, buffer) => ({ name, mimeType: 'application/pdf', buffer: Buffer.from(buffer) });
 const attach = (page, ...files) => chooseFiles(page, button(page, 'Choose a file'), files);
+
+const settledRefund = ({ dependant }, today, index) => ({
+  beneficiaryNumber: dependant.beneficiaryNumber,
+  careTypeCode: 'CON-GP',
+  careDate: today,
+  providerTaxId: PROVIDER_TAX_ID,
+  invoiceNumber: `FT ${index}`,
+  amountClaimed: '30.00',
+  amountRefunded: '20.00',
+  paidOn: today,
+});
 
 async function openRefunds(page, { holder }) {
   await signIn(page, holder);
@@ -145,4 +157,50 @@ test('an answer whose reply is lost arrives once', async ({ page, household, exp
     'awaiting_documents',
     'under_review',
   ]);
+});
+
+test('2,000 imported refunds page to the end with a bounded number of rows mounted', async ({
+  page,
+  scheme,
+  household,
+}) => {
+  const refunds = Array.from({ length: 2000 }, (_, index) => settledRefund(household, scheme.today, index));
+  await scheme.importRows('settled-refunds', refunds);
+  await openRefunds(page, household);
+
+  let mostMounted = 0;
+  let pagesLoaded = 0;
+  page.on('response', (response) => (pagesLoaded += Number(response.url().includes('/refunds?cursor='))));
+  await expect(rows(page).first()).toBeVisible();
+  await page.mouse.move(195, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    mostMounted = Math.max(mostMounted, await page.locator('[aria-label*="Paid, Refund"]').count());
+    expect(pagesLoaded).toBe(Math.ceil(2000 / 30) - 1);
+  }).toPass({ intervals: [50], timeout: 150_000 });
+  expect(mostMounted).toBeGreaterThan(0);
+  expect(mostMounted).toBeLessThan(150);
+  console.log(mostMounted);
+});
+
+test('an imported refund has no files, and it stays readable offline', async ({
+  page,
+  context,
+  scheme,
+  household,
+  expectedErrors,
+}) => {
+  expectedErrors.push(NO_CONNECTION);
+  await scheme.importRows('settled-refunds', [settledRefund(household, scheme.today, 0)]);
+  await openRefunds(page, household);
+  await rows(page).click();
+  await expect(shown(page, 'This request has no files in the app.')).toBeVisible();
+  await context.setOffline(true);
+  await expect(shown(page, /^Last updated/)).toBeVisible();
+  await expectAccessible(page);
+  await picture(page, 'refund-imported-offline');
+  await button(page, 'Back').click();
+  await page.getByRole('radio', { name: 'Paid' }).click();
+  await expect(rows(page)).toHaveText([/Paid/]);
+  await picture(page, 'refunds-offline');
 });

@@ -1,5 +1,4 @@
 export { LatestMovements } from './components/LatestMovements';
-export { pagingOf } from './components/paging';
 export { RefundRow } from './components/RefundRow';
 export { StateBadge } from './components/StateBadge';
 export { AddDocumentsScreen } from './screens/AddDocumentsScreen';

@@ -147,6 +147,13 @@ describe('a draft', () => {
     await expectRows(/Draft, The last day to send has passed$/);
   });
 
+  test('opens at the step where it was left, in one tap', async () => {
+    const user = await launchApp({ at: 'Refunds' });
+    await saveDraft({ step: 'invoice' });
+    await user.press(await button(/Draft$/));
+    expect(await screen.findByDisplayValue('12,85')).toBeVisible();
+  });
+
   test('is deleted from the list only after a confirmation', async () => {
     const user = await launchApp({ at: 'Refunds' });
     const id = await saveDraft();

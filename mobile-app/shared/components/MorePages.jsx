@@ -19,7 +19,7 @@ export function MorePages({ query }) {
         variant="secondary"
         label={t('common.showMore')}
         busy={query.isFetchingNextPage}
-        disabled={!online}
+        disabled={!online || !query.isEnabled}
         onPress={() => query.fetchNextPage()}
       />
     </View>

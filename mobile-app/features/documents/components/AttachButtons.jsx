@@ -54,7 +54,7 @@ const useStyles = themedStyles(({ tints }) => ({
   group: { gap: space.sm },
   sideBySide: { flexDirection: 'row' },
   source: { alignItems: 'center', gap: space.sm, borderRadius: radius.md, backgroundColor: tints.primary },
-  tile: { flex: 1, paddingHorizontal: space.xs, paddingVertical: space.md },
+  tile: { flex: 1, paddingHorizontal: 10, paddingVertical: space.md },
   wide: { flexDirection: 'row', padding: 12 },
   disabled: { backgroundColor: tints.secondary },
   label: { flexShrink: 1 },

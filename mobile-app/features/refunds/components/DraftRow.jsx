@@ -19,6 +19,7 @@ export function DraftRow({ draft }) {
   // Every draft has these two buttons, so a screen reader also says whose they are.
   const named = (label) => ({
     label,
+    style: styles.action,
     'aria-label': [label, facts.careTypeName, facts.beneficiaryName].filter(Boolean).join(', '),
   });
   return (
@@ -37,6 +38,7 @@ export function DraftRow({ draft }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  action: { maxWidth: '100%' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -22,7 +22,7 @@ function MovementRow({ movement: { refundId, state, careTypeName, beneficiaryNam
     <ListRow
       {...STATE_LOOKS[state]}
       title={title}
-      subtitle={`${careTypeName} · ${beneficiaryName}`}
+      subtitle={`${beneficiaryName}\n${careTypeName}`}
       aria-label={[title, careTypeName, beneficiaryName, amount, day].filter(Boolean).join(', ')}
       trailing={
         <>

@@ -5,16 +5,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../../shared/components/Chips';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { Staleness } from '../../../shared/components/QueryView';
+import { MorePages } from '../../../shared/components/MorePages';
+import { QueryPlaceholder, Staleness } from '../../../shared/components/QueryView';
 import { ListScreen } from '../../../shared/components/Screen';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
+import { useCanSend } from '../../../shared/hooks/useSession';
 import { StorageNotices, useDrafts, useSettling } from '../../drafts';
 import { DraftRow } from '../components/DraftRow';
 import { NewRefundButton } from '../components/NewRefundButton';
-import { pagingOf } from '../components/paging';
 import { RefundRow } from '../components/RefundRow';
 import { refundsIn, useSaveRefund } from '../services/refundCache';
 import { useRefundPages } from '../services/refunds';
+
+const ROW_SKELETON = { height: 110 };
 
 // Only a sent request has a state; a draft has a step.
 const renderRow = ({ item }) => (item.state ? <RefundRow refund={item} /> : <DraftRow draft={item} />);
@@ -24,6 +27,7 @@ export function RefundsScreen() {
   const goTo = useGoTo();
   const [state, setState] = useState(null);
   const query = useRefundPages(state ? { state } : {});
+  const canLoad = useCanSend();
   const drafts = useDrafts();
   useSettling(useSaveRefund());
 
@@ -33,6 +37,17 @@ export function RefundsScreen() {
   const rows = [...unsent, ...sent];
   const empty = rows.length === 0 && query.data !== undefined;
 
+  const foot = query.data ? (
+    <MorePages query={query} />
+  ) : (
+    <QueryPlaceholder query={query} skeleton={ROW_SKELETON} />
+  );
+
+  function loadMore() {
+    // After a failure it waits for a tap, or the list's end would ask again and again.
+    if (canLoad && query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+      query.fetchNextPage();
+  }
   const startRefund = () => goTo('RefundWizard');
   const filters = [null, ...SENT_STATES].map((value) => ({
     value,
@@ -44,7 +59,7 @@ export function RefundsScreen() {
       title={t('screens.Refunds')}
       onRefresh={query.refetch}
       floating={!empty && <NewRefundButton onPress={startRefund} />}
-      list={{ data: rows, renderItem: renderRow, ...pagingOf(query) }}
+      list={{ data: rows, renderItem: renderRow, onEndReached: loadMore, ListFooterComponent: foot }}
     >
       <Chips oneLine label={t('refunds.list.filter')} options={filters} value={state} onChange={setState} />
       <Staleness query={query} />

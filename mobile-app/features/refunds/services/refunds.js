@@ -4,6 +4,8 @@ import { api } from '../../../shared/services/apiClient';
 import { knownList, knownRow, listKey, refundKey } from './refundCache';
 
 const LATEST_MOVEMENTS = 5;
+const SHORT_LIST_PAGES = 5;
+const LONG_LIST_FRESH_MS = 5 * 60_000;
 
 /**
  * The paged query of sent requests, newest first, by `state`, `beneficiaryId`, `category` and `year`.
@@ -16,8 +18,9 @@ export function useRefundPages(filters = {}) {
     queryFn: ({ pageParam }) => api.listRefunds({ ...filters, cursor: pageParam ?? undefined }),
     initialData: () => knownList(client, filters),
     initialDataUpdatedAt: () => client.getQueryState(listKey({}))?.dataUpdatedAt,
-    // Rows taken from the unfiltered list may not be all there are, so the server is always asked.
-    staleTime: 0,
+    // Rows taken from the unfiltered list may not be all there are, so the server is asked at once. But a refresh
+    // reads every page again, which is too much for each return to a list scrolled far back.
+    staleTime: ({ state }) => (state.data?.pages.length > SHORT_LIST_PAGES ? LONG_LIST_FRESH_MS : 0),
   });
 }
 

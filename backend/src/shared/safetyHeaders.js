@@ -18,9 +18,11 @@ const setHeaders = helmet({
   xXssProtection: false,
 });
 
+export function setSafetyHeaders(request, response, done) {
+  response.setHeader('cache-control', 'no-store');
+  setHeaders(request, response, done);
+}
+
 export function addSafetyHeaders(app) {
-  app.addHook('onRequest', (request, reply, done) => {
-    reply.raw.setHeader('cache-control', 'no-store');
-    setHeaders(request.raw, reply.raw, done);
-  });
+  app.addHook('onRequest', (request, reply, done) => setSafetyHeaders(request.raw, reply.raw, done));
 }

@@ -34,6 +34,7 @@ jest.mock('react-native-maps', () => ({
   Marker: 'Marker',
   PROVIDER_GOOGLE: 'google',
 }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => require('./phone').crypto);
 jest.mock('expo-document-picker', () => require('./phoneFiles').documentPicker);
 jest.mock('expo-file-system', () => require('./phoneFiles').fileSystem);

@@ -5,7 +5,7 @@ import { signOut } from '../../shared/services/session/lifecycle';
 import { rememberPlace } from '../../shared/services/session/sessionStore';
 import { makeRefund, today } from '../../testing/fixtures';
 import { launchApp, restartApp, setOffline } from '../../testing/launchApp';
-import { disk } from '../../testing/phoneFiles';
+import { aPdf, disk, willPick } from '../../testing/phoneFiles';
 import { failWith, server, standIn } from '../../testing/standIn';
 
 const button = (name) => screen.findByRole('button', { name });
@@ -93,6 +93,23 @@ describe('a rejection that may be sent again', () => {
     await user.press(await button('Send again'));
     await restartAtList(user);
     expect(await screen.findAllByRole('button', { name: /João Exemplo, .*€30.00, Draft$/ })).toHaveLength(1);
+  });
+
+  test('is sent as a new request, which its detail confirms once', async () => {
+    const user = await openDetail(resendable);
+    await user.press(await button('Send again'));
+    willPick(aPdf());
+    await user.press(await button('Choose a file'));
+    await button('Remove invoice.pdf');
+    await user.press(await button('Next'));
+    await user.press(await button(/^Submit/));
+    expect(await screen.findByText('Request sent')).toBeVisible();
+    expect(server.refunds.map(({ state }) => state)).toEqual(['submitted', 'rejected']);
+
+    await user.press(await button('Back'));
+    await user.press(await button(/^Submitted, /));
+    await screen.findByText(/will review your request/);
+    expect(screen.queryByText('Request sent')).toBeNull();
   });
 
   test('says when the care has grown too old for that', async () => {

@@ -8,6 +8,6 @@ export const noteJustSent = (id) => useJustSentStore.setState({ id });
 
 /** True until the screen that asks is left. */
 export function useJustSent(id) {
-  useEffect(() => () => noteJustSent(null), []);
+  useEffect(() => () => useJustSentStore.setState((sent) => (sent.id === id ? { id: null } : sent)), [id]);
   return useJustSentStore((sent) => sent.id === id);
 }

@@ -7,9 +7,9 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 const ROOT = import.meta.dirname;
-const APP_TESTS = ['mobile-app/**/*.test.{js,jsx}', 'mobile-app/testing/**'];
+const APP_TESTS = ['mobile-app/**/*.{test,faults}.{js,jsx}', 'mobile-app/testing/**'];
 const APP_TOOLING = ['mobile-app/*.config.js'];
-const TESTS = ['**/*.test.{js,jsx}', '**/testing/**'];
+const TESTS = ['**/*.{test,faults}.{js,jsx}', '**/testing/**'];
 
 const readonly = (names) => Object.fromEntries(names.map((name) => [name, 'readonly']));
 

@@ -20,4 +20,7 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+// The sending code against the real backend. No screen is drawn, so it runs once, in plain Node.
+const faults = { displayName: 'faults', testMatch: ['<rootDir>/**/*.faults.js'] };
+
+module.exports = { projects: [project('ios'), project('android'), faults], testTimeout: 120_000 };

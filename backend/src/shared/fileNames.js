@@ -4,8 +4,17 @@ const MAX_FILE_NAME_LENGTH = 200;
 
 export const FILE_EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
 
+/** React Native percent-encodes the name of every file that it uploads. */
+function decoded(name) {
+  try {
+    return /\s/.test(name) ? name : decodeURIComponent(name).replace(/[/\\]/g, '_');
+  } catch {
+    return name;
+  }
+}
+
 export function tidyFileName(name) {
-  const characters = [...singleSpaced(name.replace(/\p{Cc}/gu, ' ')).toWellFormed()];
+  const characters = [...singleSpaced(decoded(name).replace(/\p{Cc}/gu, ' ')).toWellFormed()];
   return characters.slice(0, MAX_FILE_NAME_LENGTH).join('') || 'document';
 }
 

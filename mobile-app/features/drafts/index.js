@@ -7,14 +7,7 @@ export { StorageNotices } from './components/StorageNotices';
 export { useAnswer, useAttachments, useFileReading, useFileUri } from './hooks/useAttachments';
 export { useDraft, useDraftField, useDrafts, useSendingState, useSettling } from './hooks/useDrafts';
 export { markFile } from './services/attaching';
-export {
-  amountTextOf,
-  deleteDraft,
-  draftRequest,
-  draftStatus,
-  openDraft,
-  startDraftFrom,
-} from './services/drafts';
+export { amountTextOf, deleteDraft, draftRequest, openDraft, startDraftFrom } from './services/drafts';
 export { openFile } from './services/fileShelf';
 export {
   editRecord as editDraft,

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useCanSend, useHolderId } from '../../../shared/hooks/useSession';
-import { activityOf, isLocked, useRecordStore } from '../services/recordStore';
-import { settleRecord } from '../services/sending';
+import { activityOf, isLocked, recordOf, useRecordStore } from '../services/recordStore';
+import { mayHaveArrived, settleRecord } from '../services/sending';
 
 const ASK_AGAIN_MS = 5_000;
 
@@ -46,9 +46,9 @@ export function useDraftField(id, field) {
 export const useSendingState = (id) =>
   useRecordStore(
     useShallow((state) => {
-      const { sending, sent } = activityOf(id, state);
+      const { sending, sent, continuedAs } = activityOf(id, state);
       const locked = isLocked(id, state);
-      return { sending, sent, locked, unconfirmed: locked && !sending };
+      return { sending, sent, continuedAs, locked, unconfirmed: locked && !sending };
     }),
   );
 
@@ -60,16 +60,15 @@ export function useSettling(onConfirmed) {
   latest.current = onConfirmed;
   const ids = useRecordStore(
     useShallow(({ records }) =>
-      Object.keys(records).filter((id) => records[id].unconfirmed && records[id].holderId === holder),
+      Object.keys(records).filter((id) => mayHaveArrived(records[id]) && records[id].holderId === holder),
     ),
   );
 
   useEffect(() => {
     if (!canAsk || ids.length === 0) return undefined;
-    const ask = () =>
-      ids.forEach((id) => settleRecord(id).then((refund) => refund && latest.current(refund)));
-    const timer = setInterval(ask, ASK_AGAIN_MS);
-    ask();
+    const ask = (id) => settleRecord(id).then((refund) => refund && latest.current(refund));
+    const timer = setInterval(() => ids.filter((id) => recordOf(id)?.unconfirmed).forEach(ask), ASK_AGAIN_MS);
+    ids.forEach(ask);
     return () => clearInterval(timer);
   }, [canAsk, ids]);
 }

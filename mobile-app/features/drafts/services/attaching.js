@@ -16,33 +16,27 @@ export const forgetFiles = (files) => Promise.allSettled(files.map((file) => uns
 
 /** Keeps what a picker gives, one file at a time, so that only one photo is in memory. */
 export async function attachPicked(id, pick) {
-  const attached = [];
   try {
     const picks = await pick();
     setActivity(id, { preparing: true });
     for (const picked of picks) {
-      const noRoom = { refusal: { name: picked.name, code: 'file_over_count' } };
-      const { file, refusal } = roomIn(id) > 0 ? await keepFile(picked) : noRoom;
+      const { file, refusal } = await keepFile(picked, roomIn(id));
       if (refusal) refuse(id, refusal);
-      else {
-        attached.push(file);
-        await editRecord(id, { files: [...filesOf(id), file] });
-      }
+      else await editRecord(id, { files: [...filesOf(id), file] });
     }
   } catch (error) {
     refuse(id, { name: '', code: error instanceof CameraDenied ? 'camera_denied' : 'picker_failed' });
   }
   setActivity(id, { preparing: false });
   await markRecord(id, { picking: false });
-  return attached;
 }
 
-/** `source` is `camera`, `library` or `files`. Resolves to the files that were attached. */
+/** `source` is `camera`, `library` or `files`. */
 export async function attachFiles(id, source) {
-  if (isLocked(id) || activityOf(id).preparing) return [];
+  if (isLocked(id) || activityOf(id).preparing) return;
   setActivity(id, { refusals: [] });
   await markRecord(id, { picking: true });
-  return attachPicked(id, () => PICKERS[source](roomIn(id)));
+  await attachPicked(id, () => PICKERS[source](roomIn(id)));
 }
 
 export async function removeFile(id, fileId) {

@@ -1,10 +1,10 @@
 // A refund request that has not been sent. Its id becomes the request's.
-import { formatPlainAmount, parseAmount } from '@beneficiary/rules';
+import { formatPlainAmount, parseAmount, tidyRefundRequest } from '@beneficiary/rules';
 import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
 import { api } from '../../../shared/services/apiClient';
 import { forgetFiles } from './attaching';
-import { dropRecord, isLocked, openRecord, recordOf } from './recordStore';
+import { dropRecord, isLocked, openRecord, recordOf, setActivity } from './recordStore';
 
 const BLANK = {
   kind: 'request',
@@ -16,6 +16,7 @@ const BLANK = {
   invoiceNumber: '',
   amountText: '',
   staged: false,
+  overtaken: false,
 };
 
 /** Gives the id of a draft that is neither listed nor saved until it is edited. */
@@ -39,7 +40,18 @@ export function draftRequest(draft) {
   return { id, beneficiaryId, careTypeCode, careDate, providerTaxId, invoiceNumber, amountClaimedCents };
 }
 
-export const draftStatus = (draft) => (draft.unconfirmed ? 'not_confirmed' : 'draft');
+export const hasFile = (refund, file) => refund.documents.some(({ id }) => id === file.id);
+
+export const isWhatWasSent = (draft, refund) =>
+  Object.entries(tidyRefundRequest(draftRequest(draft))).every(([field, value]) => refund[field] === value) &&
+  draft.files.every((file) => hasFile(refund, file));
+
+/** An earlier attempt arrived after the draft had been changed. The changes go on as a draft of their own. */
+export function keepLaterChanges(draft) {
+  const continuedAs = openDraft({ ...draft, staged: false, unconfirmed: false, overtaken: true });
+  setActivity(draft.id, { continuedAs });
+  return dropRecord(draft.id);
+}
 
 /** The files go only once no stored record names them. */
 export async function discardRecord(id) {

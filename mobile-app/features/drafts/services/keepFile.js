@@ -34,10 +34,11 @@ async function keep({ uri, name }, copies) {
   return { file };
 }
 
-/** Takes `{ uri, name }`. Resolves to `{ file }`, or to `{ refusal: { name, code } }`. */
-export async function keepFile(picked) {
+/** Takes `{ uri, name }`, and the number of files still allowed. Resolves to `{ file }`, or to `{ refusal: { name, code } }`. */
+export async function keepFile(picked, room) {
   const copies = [picked.uri];
   try {
+    if (room < 1) return { refusal: { name: picked.name, code: 'file_over_count' } };
     return await keep(picked, copies);
   } catch {
     return { refusal: { name: picked.name, code: 'file_not_kept' } };

@@ -4,21 +4,27 @@ import { api } from '../../../shared/services/apiClient';
 import { ApiError, isTemporary } from '../../../shared/services/apiError';
 import { noteActivity } from '../../../shared/services/session/lifecycle';
 import { useSessionStore } from '../../../shared/services/session/sessionStore';
-import { discardRecord, draftRequest } from './drafts';
+import { discardRecord, draftRequest, hasFile, isWhatWasSent, keepLaterChanges } from './drafts';
 import { uploadPart } from './fileShelf';
 import { activityOf, markRecord, recordOf, setActivity } from './recordStore';
 
 export const answerId = (refundId) => `answer-${refundId}`;
 
-const hasFile = (refund, file) => refund.documents.some(({ id }) => id === file.id);
+/** A submit that was held up on its way can arrive even after the server has said that it had none. */
+export const mayHaveArrived = (record) => Boolean(record?.unconfirmed || record?.staged);
+
 const isTheirs = (record) => record.holderId === useSessionStore.getState().holderId;
 
 const hasArrived = (record, refund) =>
   record.kind === 'answer' ? record.files.every((file) => hasFile(refund, file)) : refund.state !== 'draft';
 
 async function confirm(record, refund) {
-  setActivity(record.id, { sent: true });
-  if (recordOf(record.id)) await discardRecord(record.id);
+  const present = recordOf(record.id);
+  if (present?.kind === 'request' && !isWhatWasSent(present, refund)) await keepLaterChanges(present);
+  else if (present) {
+    setActivity(record.id, { sent: true });
+    await discardRecord(record.id);
+  }
   // A reply that outlived its holder's sign-out must not reach the next one's screens.
   return isTheirs(record) ? refund : null;
 }
@@ -30,14 +36,15 @@ async function askServer(record) {
   });
   if (refund && hasArrived(record, refund)) return confirm(record, refund);
   // The answer is stale if the record was sent again while it was on its way.
-  if (recordOf(record.id) === record && isTheirs(record)) await markRecord(record.id, { unconfirmed: false });
+  const settles = record.unconfirmed && recordOf(record.id) === record && isTheirs(record);
+  if (settles) await markRecord(record.id, { unconfirmed: false });
   return null;
 }
 
-/** Settles a record that reads "Not confirmed", if the server can be asked. It sends nothing. */
+/** Finds out whether a record has arrived, if the server can be asked. It sends nothing. */
 export async function settleRecord(id) {
   const record = recordOf(id);
-  return record?.unconfirmed && !activityOf(id).sending ? askServer(record).catch(() => null) : null;
+  return mayHaveArrived(record) && !activityOf(id).sending ? askServer(record).catch(() => null) : null;
 }
 
 async function upload(record, files) {

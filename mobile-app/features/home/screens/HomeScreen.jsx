@@ -1,3 +1,4 @@
+import { yearOf } from '@beneficiary/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { DemoLabel } from '../../../shared/components/DemoLabel';
@@ -5,8 +6,10 @@ import { Notice } from '../../../shared/components/Notice';
 import { QueryPlaceholder } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { useCanSend } from '../../../shared/hooks/useSession';
+import { useToday } from '../../../shared/hooks/useToday';
 import { useHousehold, useSavedCards } from '../../household';
 import { LatestMovements } from '../../refunds';
+import { useCareTypes } from '../../tariff';
 import { CardCarousel } from '../components/CardCarousel';
 import { Shortcuts } from '../components/Shortcuts';
 
@@ -25,6 +28,8 @@ function Cards() {
 export function HomeScreen() {
   const { t } = useTranslation();
   const client = useQueryClient();
+  // Saved now, so that a refund can be drafted later with no signal.
+  useCareTypes(yearOf(useToday()));
   const holder = useSavedCards().cards.find(({ role }) => role === 'holder');
   const title = holder ? t('home.greeting', { name: holder.fullName.split(' ')[0] }) : t('screens.Home');
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../shared/components/Button';
 import { Dots } from '../../../shared/components/Dots';
+import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Text } from '../../../shared/components/Text';
@@ -38,6 +39,9 @@ export function StepFrame({ step, action, children }) {
         <ScreenHeader title={title} subtitle={t(`wizard.${step.name}.subtitle`)} />
       </View>
       <StorageNotices />
+      {step.draft.overtaken && (
+        <Notice tone="warning" title={t('wizard.overtaken')} text={t('wizard.overtakenHelp')} />
+      )}
       {children}
     </Screen>
   );

@@ -41,7 +41,7 @@ export function RefundWizardScreen({ route, navigation }) {
   const { draftId, beneficiaryId, careTypeCode } = route.params ?? {};
   const household = useHousehold();
   const members = household.data?.members;
-  const { sent } = useSendingState(draftId);
+  const { sent, continuedAs } = useSendingState(draftId);
   const found = useDraftField(draftId, 'kind') === 'request' || sent;
 
   useEffect(() => {
@@ -49,8 +49,8 @@ export function RefundWizardScreen({ route, navigation }) {
     const onlyMember = members.length === 1 ? members[0].id : null;
     const known = { beneficiaryId: beneficiaryId ?? onlyMember, careTypeCode: careTypeCode ?? null };
     // In the route, the id is what brings the user back here after a lapsed session or a restart.
-    navigation.setParams({ draftId: openDraft(known) });
-  }, [found, members, beneficiaryId, careTypeCode, navigation]);
+    navigation.setParams({ draftId: continuedAs ?? openDraft(known) });
+  }, [found, continuedAs, members, beneficiaryId, careTypeCode, navigation]);
 
   if (found && members) return <Wizard key={draftId} id={draftId} household={household.data} />;
   return (

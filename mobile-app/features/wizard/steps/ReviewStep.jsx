@@ -17,13 +17,14 @@ import { firstStepAtFault } from '../services/steps';
 
 const SIMILAR_SHOWN = 3;
 
-function SendingStatus({ step: { sending, unconfirmed, refusal }, attachments, canSend }) {
+function SendingStatus({ step: { sending, unconfirmed, refusal }, attachments, canSend, iban }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   if (sending) return <DocumentList attachments={attachments} readOnly />;
 
   // A refusal with faults is shown beside their fields, and a missing IBAN by its own note.
-  const failure = refusal?.faults.length === 0 && refusal.error.code !== 'no_iban' && refusal.error;
+  const saidElsewhere = refusal?.faults.length > 0 || (refusal?.error.code === 'no_iban' && !iban);
+  const failure = !saidElsewhere && refusal?.error;
   const name = failure && attachments.files.find(({ id }) => id === failure.field)?.name;
   return (
     <>
@@ -78,7 +79,7 @@ export function ReviewStep({ wizard }) {
   };
   return (
     <StepFrame step={step} action={action}>
-      <SendingStatus step={step} attachments={attachments} canSend={canSend} />
+      <SendingStatus step={step} attachments={attachments} canSend={canSend} iban={payout.iban} />
       <Refusals refusals={attachments.refusals} />
       {!payout.iban && <NoIbanNote payout={payout} />}
       <EarlierRequestNote kind="duplicate" refund={check.duplicate} />

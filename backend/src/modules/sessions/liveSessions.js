@@ -17,7 +17,7 @@ const liveSession = (offset) => `
 const LIVE_SESSION = liveSession(0);
 
 export async function assertLiveSession(db, { sessionId, householdId }) {
-  const rows = await db.query(LIVE_SESSION, [sessionId, householdId]);
+  const rows = await db.read(LIVE_SESSION, [sessionId, householdId]);
   if (rows.length === 0) throw unauthorized();
 }
 
@@ -38,7 +38,7 @@ function guardedText(text, valueCount) {
  * one row of nulls for a live session with an empty result.
  */
 export async function queryInLiveSession(db, { sessionId, householdId }, text, values) {
-  const rows = await db.query(guardedText(text, values.length), [...values, sessionId, householdId]);
+  const rows = await db.read(guardedText(text, values.length), [...values, sessionId, householdId]);
   if (rows.length === 0) throw unauthorized();
   return rows.length === 1 && Object.values(rows[0]).every((value) => value === null) ? [] : rows;
 }

@@ -41,6 +41,17 @@ test('a transaction that throws changes nothing', async () => {
   assert.deepEqual(await db.query('select id from households'), []);
 });
 
+test('reads made together each get their own rows, or their own fault', async () => {
+  const texts = Array.from({ length: 100 }, (_, index) => (index % 7 === 0 ? 'no number' : String(index)));
+  const outcomes = await Promise.allSettled(
+    texts.map((text) => db.read('select $1::text::integer as n', [text])),
+  );
+  assert.deepEqual(
+    outcomes.map(({ value, reason }) => value?.[0].n ?? reason.code),
+    texts.map((text) => Number(text) || '22P02'),
+  );
+});
+
 /** A loopback relay to the test's server, which can drop its connections and refuse new ones. */
 async function startRelay(t) {
   const { hostname, port } = new URL(db.url);
@@ -79,11 +90,29 @@ test('a lost database gives 503, and the pool recovers when it returns', needsSe
   });
   await assert.rejects(interrupted, { status: 503, code: 'busy' });
   await assert.rejects(node.query('select 1'), { status: 503 });
+  await Promise.all([1, 2].map(() => assert.rejects(node.read('select 1'), { status: 503 })));
 
   relay.up = true;
   assert.deepEqual(await node.query('select id from households'), []);
   await node.close();
 });
+
+test(
+  'every read of a batch fails when its connection is lost, and later ones succeed',
+  needsServer,
+  async (t) => {
+    const relay = await startRelay(t);
+    const node = await openDatabase({ url: relay.url });
+    await node.read('select 1');
+    const reads = [1, 2, 3].map(() => node.read('select pg_sleep(1)'));
+    setImmediate(relay.cut);
+    await Promise.all(reads.map((read) => assert.rejects(read, { status: 503 })));
+
+    relay.up = true;
+    assert.deepEqual(await node.read('select 1 as n'), [{ n: 1 }]);
+    await node.close();
+  },
+);
 
 test('nodes that start together migrate once', needsServer, async () => {
   const applied = () => db.query('select version from schemaversion order by version');

@@ -19,6 +19,7 @@ export async function startEmbedded({ dataDir, snapshot }) {
   await engine.exec(CONNECTION_SETUP);
   return {
     ...connectionOver(engine),
+    read: connectionOver(engine).query,
     transaction: (work) => engine.transaction((client) => work(connectionOver(client))),
     snapshot: () => engine.dumpDataDir('none'),
     close: () => engine.close(),

@@ -8,6 +8,7 @@ const DEFAULT_POOL_SIZE = 10;
  *
  * - `query(text, values)` → rows. Each distinct text is prepared once, so values never go into it. Dates and
  *   instants come back as ISO strings, bigints as numbers, and bytea as a Buffer. Pass JSON as a string.
+ * - `read(text, values)`: the same, for a short SELECT that waits for no lock. It may share a round trip.
  * - `exec(script)`: statements without values, not prepared.
  * - `transaction(work)`: `work` gets its own `{ query, exec }`, and must use nothing else until it ends.
  * - `close()`.

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { busy } from '../errors.js';
+import { batchReads } from './readBatches.js';
 import { CONNECTION_SETUP, PARSERS } from './types.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
@@ -19,9 +20,11 @@ function rethrow(error) {
   throw error instanceof pg.DatabaseError && !PASSING_FAULTS.test(error.code) ? error : busy(error);
 }
 
+const rowsFrom = (run) => (text, values) =>
+  run({ name: statementName(text), text, values }).then(({ rows }) => rows, rethrow);
+
 const connectionOver = (client) => ({
-  query: (text, values) =>
-    client.query({ name: statementName(text), text, values }).then(({ rows }) => rows, rethrow),
+  query: rowsFrom((statement) => client.query(statement)),
   exec: (script) => client.query(script).then(() => {}, rethrow),
 });
 
@@ -32,6 +35,7 @@ export function connectPostgres(url, poolSize) {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idleTimeoutMillis: 300_000,
     keepAlive: true,
+    pipeline: true,
     // A node whose machine vanishes in mid-transaction would otherwise keep its locks for hours.
     idle_in_transaction_session_timeout: 60_000,
     types: new pg.TypeOverrides({ getTypeParser: (id) => PARSERS[id] ?? pg.types.getTypeParser(id) }),
@@ -58,5 +62,5 @@ export function connectPostgres(url, poolSize) {
     }
   }
 
-  return { ...connectionOver(pool), transaction, close: () => pool.end() };
+  return { ...connectionOver(pool), read: rowsFrom(batchReads(pool)), transaction, close: () => pool.end() };
 }

@@ -1,15 +1,15 @@
 // Uploads wait on disk, and only a few are in memory at once. So a slow sender holds up nobody else.
-import { randomUUID } from 'node:crypto';
-import { open, unlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+// The usual upload, one small file, skips the disk and the queue while the server is not crowded.
 import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
 import PQueue from 'p-queue';
 import { Problem, busy, fieldProblem, invalid } from './errors.js';
+import { holdInMemory, holdOnDisk } from './holds.js';
 
 const MAX_OPEN_UPLOADS = 200;
 export const MAX_OPEN_UPLOADS_OF_HOLDER = 50;
 const UPLOADS_IN_MEMORY = 3;
+const MAX_SMALL_BYTES = 1024 * 1024;
+const UNCROWDED_UPLOADS = 24;
 const MAX_SILENCE_MS = 60_000;
 
 const FILE_FAULTS = {
@@ -25,35 +25,17 @@ export const fileProblem = (code, { field, fileName }) =>
 
 const countProblem = (code) => invalid([{ field: 'documents', code }]);
 
-/** A file with no name: nothing else can open it, and it is gone even if the process is killed. */
-export async function openNamelessFile() {
-  const path = join(tmpdir(), `beneficiary-${randomUUID()}`);
-  const handle = await open(path, 'wx+', 0o600);
-  await unlink(path);
-  return handle;
-}
-
-async function readWhole(handle, sizeBytes) {
-  const { buffer } = await handle.read(Buffer.allocUnsafe(sizeBytes), 0, sizeBytes, 0);
-  return buffer;
-}
-
-async function spoolFiles(request, maxFiles, handles) {
+async function spoolFiles(request, maxFiles, newHold) {
   const files = [];
   const limits = { fileSize: MAX_DOCUMENT_BYTES, files: maxFiles + 1, fields: 10, fieldSize: 1024 };
   for await (const part of request.files({ limits, throwFileSizeLimit: false })) {
     if (files.length === maxFiles) throw countProblem('too_many_documents');
     const file = { field: part.fieldname, fileName: part.filename || 'document' };
-    const handle = await openNamelessFile();
-    handles.push(handle);
-    let sizeBytes = 0;
+    const hold = await newHold();
     part.file.once('limit', () => part.file.destroy(fileProblem('file_too_large', file)));
     if (part.file.truncated) throw fileProblem('file_too_large', file);
-    for await (const chunk of part.file) {
-      await handle.appendFile(chunk);
-      sizeBytes += chunk.length;
-    }
-    files.push({ ...file, read: () => readWhole(handle, sizeBytes) });
+    for await (const chunk of part.file) await hold.append(chunk);
+    files.push({ ...file, read: hold.read });
   }
   if (files.length === 0) throw countProblem('no_documents');
   return files;
@@ -67,13 +49,13 @@ function toUploadProblem(error) {
 }
 
 /** Drops a sender that goes silent, which would otherwise keep its place for as long as it liked. */
-async function spoolInTime(request, maxFiles, handles, silenceMs) {
+async function spoolInTime(request, maxFiles, newHold, silenceMs) {
   const { raw } = request;
   try {
     // The parser would wait for ever on a sender that left before its turn.
     if (raw.destroyed) throw new Error('The sender has gone');
     raw.socket.setTimeout(silenceMs);
-    return await spoolFiles(request, maxFiles, handles);
+    return await spoolFiles(request, maxFiles, newHold);
   } catch (error) {
     // A sender reads the refusal only once it has finished sending, so the rest is taken and dropped.
     raw.unpipe().resume();
@@ -103,13 +85,19 @@ export function createUploads({
   async function receive(request, maxFiles, work) {
     assertRoomFor(request);
     underWay.add(request);
-    const handles = [];
+    const length = Number(request.headers['content-length']);
+    const isSmall = length <= MAX_SMALL_BYTES && underWay.size <= UNCROWDED_UPLOADS;
+    const holds = [];
+    async function newHold() {
+      holds.push(isSmall && holds.length === 0 ? holdInMemory(length) : await holdOnDisk());
+      return holds.at(-1);
+    }
     try {
-      const files = await spoolInTime(request, maxFiles, handles, silenceMs);
-      return await inMemory.add(() => work(files));
+      const files = await spoolInTime(request, maxFiles, newHold, silenceMs);
+      return await (isSmall ? work(files) : inMemory.add(() => work(files)));
     } finally {
       underWay.delete(request);
-      await Promise.all(handles.map((handle) => handle.close()));
+      await Promise.all(holds.map((hold) => hold.close()));
     }
   }
 

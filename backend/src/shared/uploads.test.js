@@ -11,7 +11,7 @@ const part = (name) =>
 const BODY = `${part('first')}${part('second')}--b--\r\n`;
 
 /** `events` emits `arrived` before each upload is taken in, and `ended` with its outcome. */
-async function startReceiver(t, { beforeReceiving, ...limits }) {
+async function startReceiver(t, { beforeReceiving, work = () => 'received', ...limits }) {
   const events = new EventEmitter();
   const uploads = createUploads(limits);
   const app = Fastify({ forceCloseConnections: true }).register(multipart);
@@ -19,7 +19,7 @@ async function startReceiver(t, { beforeReceiving, ...limits }) {
     request.holder = request.params;
     events.emit('arrived');
     await beforeReceiving?.(request);
-    const outcome = await uploads.receive(request, 2, () => 'received').catch(({ code }) => code);
+    const outcome = await uploads.receive(request, 2, work).catch(({ code }) => code);
     events.emit('ended', outcome);
     return outcome;
   });
@@ -38,6 +38,12 @@ async function startReceiver(t, { beforeReceiving, ...limits }) {
     },
   };
 }
+
+test('files read the same from memory and from disk', async (t) => {
+  const work = (files) => Promise.all(files.map(async ({ read }) => String(await read())));
+  const receiver = await startReceiver(t, { work });
+  assert.equal(await receiver.send('ana'), '["%PDF","%PDF"]');
+});
 
 test('a sender that drops at any byte frees its place', async (t) => {
   const receiver = await startReceiver(t, { maxOpen: 1 });

@@ -1,7 +1,7 @@
 // A file is read on a thread of its own and waits on disk, so a slow sender holds no database connection.
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { openNamelessFile } from '../../../shared/uploads.js';
+import { openNamelessFile } from '../../../shared/holds.js';
 
 const WORKER_URL = new URL('worker.js', import.meta.url);
 const WORKER_MEMORY = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 12 };

@@ -52,20 +52,22 @@ create table providers (
 create index providers_by_location on providers using gist (location) where active;
 create index providers_by_specialty on providers (specialty_folded) where active;
 
--- Every three letters of a text, and a specialty whole. A provider that matches a search has all of the search's
--- terms, so an index of them finds rare matches, with no extension to install.
-create function search_terms(folded_text text, folded_specialty text) returns text[]
+-- Every run of `shortest` to three letters in a text, and a specialty whole. A provider that matches a search has
+-- all of the search's terms, so an index of them finds rare matches, with no extension to install.
+create function search_terms(folded_text text, folded_specialty text, shortest integer) returns text[]
 language plpgsql immutable parallel safe as $$
 declare
   terms text[] := case when folded_specialty = '' then '{}' else array['is ' || folded_specialty] end;
 begin
-  for at in 1 .. length(folded_text) - 2 loop
-    terms := terms || substr(folded_text, at, 3);
+  for size in greatest(shortest, 1) .. 3 loop
+    for at in 1 .. length(folded_text) - size + 1 loop
+      terms := terms || substr(folded_text, at, size);
+    end loop;
   end loop;
   return terms;
 end
 $$;
 
 create index providers_by_terms on providers
-  using gin ((search_terms(name_folded || ' ' || specialty_folded, specialty_folded)) collate "C")
+  using gin ((search_terms(name_folded || ' ' || specialty_folded, specialty_folded, 1)) collate "C")
   with (fastupdate = off) where active;

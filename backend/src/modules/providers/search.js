@@ -3,8 +3,8 @@ import { invalid } from '../../shared/errors.js';
 import { toPage } from '../../shared/paging.js';
 
 const PROVIDERS_PAGE_SIZE = 50;
-/** How many of the nearest are looked through, before a filter counts as rare. */
-const NEARBY_COUNT = 1000;
+/** How many of the nearest are looked through: a few, and if any of those match, many. Past that a filter is rare. */
+const NEARBY_COUNTS = [100, 1000];
 
 // Values stand in subqueries so that the planner cannot see them, and keeps to the index meant for each query.
 const IN_CIRCLE = 'location <@ (select circle(map_point($1, $2), $3 * map_scale(map_point($1, $2))))';
@@ -24,19 +24,19 @@ const pageAmong = (candidates) => `
 /** Walks outwards from the centre and stops at a full page. */
 const PAGE_AMONG_NEARBY = pageAmong(`
   select *, ${MAP_DISTANCE} as "mapDistance" from providers where active and ${IN_CIRCLE} and ${AFTER_CURSOR}
-  order by "mapDistance" fetch first (select ${NEARBY_COUNT}) rows with ties`);
+  order by "mapDistance" fetch first (select $8::integer) rows with ties`);
 
 /** Starts from the providers that have the search's terms, wherever they are. */
 const PAGE_AMONG_MATCHING = pageAmong(`
   with matching as materialized (
     select * from providers where active
-      and search_terms(name_folded || ' ' || specialty_folded, specialty_folded) collate "C"
-        @> (select search_terms($7, $6))
+      and search_terms(name_folded || ' ' || specialty_folded, specialty_folded, 1) collate "C"
+        @> (select search_terms($7, $6, least(length($7), 3)))
   )
   select *, ${MAP_DISTANCE} as "mapDistance" from matching where ${IN_CIRCLE} and ${AFTER_CURSOR}`);
 
 const MORE_THAN_NEARBY = `
-  select from providers where active and ${IN_CIRCLE} order by ${MAP_DISTANCE} offset (select ${NEARBY_COUNT}) limit 1`;
+  select from providers where active and ${IN_CIRCLE} order by ${MAP_DISTANCE} offset (select $4::integer) limit 1`;
 
 const cursorAfter = ({ mapDistance, id }) => `${mapDistance}_${id}`;
 
@@ -47,17 +47,24 @@ function readCursor(cursor) {
   return [Number(distance), id];
 }
 
+async function findNearest(db, circle, position, filters) {
+  const values = [...circle, ...position, ...filters];
+  for (const count of NEARBY_COUNTS) {
+    const nearby = await db.query(PAGE_AMONG_NEARBY, [...values, count]);
+    const mayLackSome =
+      nearby.length <= PROVIDERS_PAGE_SIZE &&
+      filters.some(Boolean) &&
+      (await db.query(MORE_THAN_NEARBY, [...circle, count])).length > 0;
+    if (!mayLackSome) return nearby;
+    if (nearby.length === 0) break;
+  }
+  return db.query(PAGE_AMONG_MATCHING, values);
+}
+
 /** A page of the active providers within `radiusKm` of a point, nearest first. */
 export async function searchProviders(db, { lat, lng, radiusKm, specialty = '', q = '', cursor }) {
-  const circle = [lat, lng, radiusKm];
   const filters = [foldText(specialty), foldText(q)];
-  const values = [...circle, ...readCursor(cursor), ...filters];
-  const nearby = await db.query(PAGE_AMONG_NEARBY, values);
-  const mayLackSome =
-    nearby.length <= PROVIDERS_PAGE_SIZE &&
-    filters.some(Boolean) &&
-    (await db.query(MORE_THAN_NEARBY, circle)).length > 0;
-  const rows = mayLackSome ? await db.query(PAGE_AMONG_MATCHING, values) : nearby;
+  const rows = await findNearest(db, [lat, lng, radiusKm], readCursor(cursor), filters);
   return toPage(rows, PROVIDERS_PAGE_SIZE, cursorAfter);
 }
 

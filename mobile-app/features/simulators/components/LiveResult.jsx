@@ -1,6 +1,6 @@
 // A form's last field with the result under it. When the result appears, the two scroll clear of the keyboard.
 import Calculator from 'lucide-react-native/icons/calculator';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Notice } from '../../../shared/components/Notice';
@@ -9,16 +9,19 @@ import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 
 /** `spoken` is the result in a few words, or null while there is none; `prompt` then stands in its place. */
 export function LiveResult({ scrollRef, lastField, spoken, prompt, children }) {
-  const top = useRef(0);
+  const revealed = useRef(false);
   const animated = !useReducedMotion();
   const hasResult = Boolean(spoken);
   useAnnouncement(spoken);
-  useEffect(() => {
-    if (hasResult) scrollRef.current.scrollTo({ y: top.current, animated });
-  }, [hasResult, scrollRef, animated]);
+
+  // Only after layout is the content long enough to scroll that far.
+  function reveal({ nativeEvent: { layout } }) {
+    if (hasResult && !revealed.current) scrollRef.current.scrollTo({ y: layout.y, animated });
+    revealed.current = hasResult;
+  }
 
   return (
-    <View style={{ gap: space.md }} onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
+    <View style={{ gap: space.md }} onLayout={reveal}>
       {lastField}
       {hasResult ? children : <Notice tone="secondary" icon={Calculator} text={prompt} />}
     </View>

@@ -2,7 +2,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Notice } from '../../../shared/components/Notice';
 import { space } from '../../../shared/constants/theme';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
@@ -10,13 +9,12 @@ import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 /** `spoken` is the result in a few words, or null while there is none; `prompt` then stands in its place. */
 export function LiveResult({ scrollRef, lastField, spoken, prompt, children }) {
   const revealed = useRef(false);
-  const animated = !useReducedMotion();
   const hasResult = Boolean(spoken);
   useAnnouncement(spoken);
 
-  // Only after layout is the content long enough to scroll that far.
+  // Only after layout is the content long enough to scroll that far. The next key would cut an animation short.
   function reveal({ nativeEvent: { layout } }) {
-    if (hasResult && !revealed.current) scrollRef.current.scrollTo({ y: layout.y, animated });
+    if (hasResult && !revealed.current) scrollRef.current.scrollTo({ y: layout.y, animated: false });
     revealed.current = hasResult;
   }
 

@@ -1,13 +1,17 @@
 // Every state of a request, as it looks and as assistive technology finds it.
 import { SENT_STATES } from '@beneficiary/rules';
+import { makePlainPdf } from '../backend/src/testing/invoices.js';
 import {
   button,
+  chooseFiles,
   expectAccessible,
   expectNoSidewaysOverflow,
   heading,
+  NO_CONNECTION,
   openTab,
   picture,
   setTextScale,
+  shown,
   signIn,
 } from './support/app.js';
 import { expect, test } from './support/test.js';
@@ -22,13 +26,16 @@ for (const [look, options] of Object.entries(LOOKS)) {
   test.describe(look, () => {
     test.use(options);
 
-    test('every state is accessible and fits the screen', async ({ page, household }) => {
+    test('every state is accessible and fits the screen', async ({ page, household, expectedErrors }) => {
+      test.slow();
       async function inspect(name) {
         await expect(page.getByRole('progressbar')).toHaveCount(0);
         await picture(page, `${look}-${name}`);
         await expectNoSidewaysOverflow(page);
         await expectAccessible(page);
       }
+      expectedErrors.push(NO_CONNECTION);
+      const closeWizard = () => button(page, /^(Close and keep|Fechar e guardar)/).click();
       const back = () => button(page, /^(Back|Voltar)$/).click();
 
       for (const state of SENT_STATES.toReversed()) {
@@ -48,7 +55,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
         await expect(button(page, /invoice.pdf/)).toBeVisible();
         await inspect(state);
         if (state === 'awaiting_documents') {
-          await button(page, /Add documents|Juntar|Adicionar/).click();
+          await button(page, /Add documents|Juntar documentos/).click();
           await inspect('answer');
           await back();
         }
@@ -59,8 +66,15 @@ for (const [look, options] of Object.entries(LOOKS)) {
 
       await rows.last().click();
       await button(page, /Send again|Enviar de novo/).click();
-      await expect(button(page, /Choose a file|Escolher ficheiro/)).toBeVisible();
-      await page.goto('/refunds');
+      const invoice = {
+        name: 'fatura.pdf',
+        mimeType: 'application/pdf',
+        buffer: Buffer.from(await makePlainPdf()),
+      };
+      await chooseFiles(page, button(page, /Choose a file|Escolher ficheiro/), invoice);
+      await expect(button(page, /^Remover? fatura/)).toBeVisible();
+      await closeWizard();
+      await back();
       await expect(rows).toHaveCount(SENT_STATES.length + 1);
       await inspect('draft-row');
       await button(page, /^(Details|Detalhes)/).click();
@@ -69,6 +83,26 @@ for (const [look, options] of Object.entries(LOOKS)) {
       await button(page, /Delete draft|Apagar rascunho/).click();
       await picture(page, `${look}-draft-delete`);
       await expectAccessible(page);
+      await button(page, /Keep draft|Manter rascunho/).click();
+
+      // The request arrives, but neither its reply nor any answer about it does.
+      await button(page, /^Continu(e|ar)$/).click();
+      await button(page, /^(Next|Seguinte)$/).click();
+      await page.route('**/submit', (route) => route.fetch().then(() => route.abort()));
+      await page.route('**/api/refunds/*', (route) => route.abort());
+      await page.route('**/api/refunds', (route) =>
+        route.request().method() === 'GET' ? route.abort() : route.continue(),
+      );
+      await button(page, /^(Submit|Submeter)$/).click();
+      await expect(shown(page, /^(Not confirmed|Por confirmar)$/)).toBeVisible();
+      await closeWizard();
+      await expect(rows.first()).toHaveText(/Not confirmed|Por confirmar/);
+      await inspect('unconfirmed-row');
+      await button(page, /^(Details|Detalhes)/).click();
+      await inspect('unconfirmed');
+      await page.unrouteAll();
+      await expect(shown(page, /^(Request sent|Pedido enviado)$/)).toBeVisible();
+      await inspect('sent');
     });
   });
 }

@@ -63,8 +63,8 @@ export function AddDocumentsScreen({ route, navigation }) {
       )}
       {!canSend && !unconfirmed && <Notice text={t('refunds.answer.offline')} />}
       <StorageNotices />
-      {!movedOn && <AttachButtons attachments={answer} />}
       <DocumentList attachments={answer} errors={error?.errors} />
+      {!movedOn && <AttachButtons attachments={answer} />}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { useFieldScrolling } from '../../../shared/hooks/useFieldScrolling';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { useContactForm } from '../services/useContactForm';
 import { ContactFields } from './ContactFields';
@@ -16,8 +17,7 @@ export function ContactForm({ member }) {
   const navigation = useNavigation();
   const canSend = useCanSend();
   const form = useContactForm(member);
-  const inputs = useRef({});
-  const scroller = useRef(null);
+  const { scrollRef, fieldRef, scrollToField } = useFieldScrolling();
   const [wayOut, setWayOut] = useState(null);
 
   usePreventRemove(form.edited && !form.saved, ({ data }) => setWayOut(data.action));
@@ -25,11 +25,7 @@ export function ContactForm({ member }) {
     if (form.saved) navigation.goBack();
   }, [form.saved, navigation]);
 
-  function save() {
-    const atFault = form.save();
-    if (inputs.current[atFault]) inputs.current[atFault].focus();
-    else if (atFault) scroller.current.scrollToEnd();
-  }
+  const save = () => scrollToField(form.save());
   const footer = (
     <>
       {form.failure && <Notice tone="error" text={errorText(form.failure)} />}
@@ -43,10 +39,10 @@ export function ContactForm({ member }) {
       title={t('screens.EditContact')}
       subtitle={member.fullName}
       footer={footer}
-      scrollRef={scroller}
+      scrollRef={scrollRef}
     >
       <Notice text={t(member.contact.pending ? 'profile.replacesPending' : 'profile.checkedFirst')} />
-      <ContactFields form={form} inputs={inputs} />
+      <ContactFields form={form} fieldRef={fieldRef} />
       {wayOut && (
         <ConfirmDialog
           title={t('profile.discardTitle')}

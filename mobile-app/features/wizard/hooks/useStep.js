@@ -1,7 +1,8 @@
 // What a step works with. Only the step that is showing reads the whole draft, so a key renders nothing else.
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { useFieldScrolling } from '../../../shared/hooks/useFieldScrolling';
 import { buzzError } from '../../../shared/services/device/haptics';
 import { editDraft, markDraft, useDraft } from '../../drafts';
 import { firstStepAtFault, isBefore, stepOf } from '../services/steps';
@@ -9,20 +10,6 @@ import { useDraftFacts } from './useDraftFacts';
 
 const UNANSWERED = ['required', 'no_documents'];
 const GONE_STALE = ['unknown_member', 'unknown_care_type', 'care_date_too_old'];
-
-/** Brings a field into view, which at a large text size it may well not be. */
-function useFieldScrolling() {
-  const scrollRef = useRef(null);
-  const fields = useRef({});
-  return {
-    scrollRef,
-    fieldRef: (field) => (view) => void (fields.current[field] = view),
-    scrollToField: (field) =>
-      fields.current[field]?.measureLayout(scrollRef.current.getInnerViewRef(), (_x, y) =>
-        scrollRef.current?.scrollTo({ y }),
-      ),
-  };
-}
 
 export function useStep(name, wizard) {
   const { t } = useTranslation();

@@ -7,20 +7,23 @@ const FUNCTION_NAME = /^[A-Za-z_$][\w$.]*$/;
 
 const pick = (source, keys) => Object.fromEntries(keys.map((key) => [key, source?.[key]]));
 
-// A message of several lines stands at the head of the stack, where the parser may take its lines for frames.
 const isInCode = ({ filename, lineno, colno }) => SCRIPT.test(filename) && lineno >= 0 && colno >= 0;
 
-const allowedFrame = (frame) => ({
-  ...pick(frame, ['filename', 'lineno', 'colno', 'in_app']),
-  function: FUNCTION_NAME.test(frame.function ?? '') ? frame.function : '?',
-});
+// The message stands at the head of the stack, where the parser may take one of its lines for a frame.
+const isFunctionName = (name = '', message = '') => FUNCTION_NAME.test(name) && !message.includes(name);
 
 /** Never its message, which can quote a name, a file or anything that was typed. */
-const allowedException = ({ type, mechanism, stacktrace }) => ({
-  type: ERROR_KIND.test(type) ? type : 'Error',
-  mechanism: pick(mechanism, ['type', 'handled']),
-  stacktrace: { frames: (stacktrace?.frames ?? []).filter(isInCode).map(allowedFrame) },
-});
+function allowedException({ type, value: message, mechanism, stacktrace }) {
+  const frames = (stacktrace?.frames ?? []).filter(isInCode).map((frame) => ({
+    ...pick(frame, ['filename', 'lineno', 'colno', 'in_app']),
+    function: isFunctionName(frame.function, message) ? frame.function : '?',
+  }));
+  return {
+    type: ERROR_KIND.test(type) ? type : 'Error',
+    mechanism: pick(mechanism, ['type', 'handled']),
+    stacktrace: { frames },
+  };
+}
 
 /** Null, which sends nothing, for an event that is not an error. */
 export function allowedPartOf(event) {

@@ -14,6 +14,7 @@ export function startCrashReports(dsn = process.env.EXPO_PUBLIC_SENTRY_DSN) {
     // The native SDKs write their own reports, with device ids and breadcrumbs, which never pass `beforeSend`.
     enableNative: false,
     enableNativeNagger: false,
+    attachStacktrace: false,
     sendClientReports: false,
     defaultIntegrations: false,
     integrations: [

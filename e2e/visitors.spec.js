@@ -1,0 +1,67 @@
+import { button, expectAccessible, heading, openTab, passMobileKey, picture, shown } from './support/app.js';
+import { expect, test } from './support/test.js';
+
+async function openBenefit(page, name) {
+  await openTab(page, 'Benefits');
+  await page
+    .getByRole('main')
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .click();
+  await expect(heading(page, name)).toBeVisible();
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Continue without signing in').click();
+});
+
+test('a visitor reads the FAQ, the contacts and the news', async ({ page, scheme }) => {
+  const first = async (path) => (await scheme.visitor('GET', path)).items[0];
+  const [faq, contact, article] = await Promise.all(['/faq', '/contacts', '/news'].map(first));
+
+  await openBenefit(page, 'FAQ');
+  await button(page, faq.question).click();
+  await expect(button(page, faq.question)).toHaveAttribute('aria-expanded', 'true');
+  await picture(page, 'faq');
+  await expectAccessible(page);
+
+  await openBenefit(page, 'Contacts');
+  await expect(shown(page, contact.label)).toBeVisible();
+  await picture(page, 'contacts');
+  await expectAccessible(page);
+
+  await openBenefit(page, 'News');
+  await expect(shown(page, article.title)).toBeVisible();
+  await picture(page, 'news');
+  await expectAccessible(page);
+  await shown(page, article.title).click();
+  await expect(shown(page, article.body)).toBeVisible();
+  await picture(page, 'news-article');
+  await expectAccessible(page);
+});
+
+test('a visitor uses both simulators', async ({ page }) => {
+  for (const simulator of ['Free-regime simulator', 'Homes and home support']) {
+    await openBenefit(page, simulator);
+    await expect(page.getByRole('textbox').first()).toBeEditable();
+    await button(page, 'Back').click();
+  }
+});
+
+test("a household's screens ask a visitor to sign in, and then open", async ({
+  page,
+  household: { holder },
+}) => {
+  for (const benefit of ['Limits', 'Global position']) {
+    await openBenefit(page, benefit);
+    await expect(shown(page, 'Sign in to see this')).toBeVisible();
+  }
+  for (const tab of ['Home', 'Refunds', 'Profile']) {
+    await openTab(page, tab);
+    await expect(heading(page, tab)).toBeVisible();
+    await expect(shown(page, 'Sign in to see this')).toBeVisible();
+  }
+  await picture(page, 'profile-visitor');
+  await passMobileKey(page, holder);
+  await expect(button(page, `Edit details: ${holder.fullName}`)).toBeVisible();
+});

@@ -29,7 +29,8 @@ function allowedException({ type, value: message, mechanism, stacktrace }) {
 export function allowedPartOf(event) {
   if (!event.exception?.values) return null;
   return {
-    ...pick(event, ['event_id', 'timestamp', 'platform', 'level', 'release', 'environment', 'debug_meta']),
+    ...pick(event, ['event_id', 'timestamp', 'level', 'release', 'environment', 'debug_meta']),
+    platform: 'javascript',
     tags: pick(event.tags, ['os', 'screen']),
     exception: { values: event.exception.values.map(allowedException) },
   };

@@ -19,6 +19,13 @@ const TRIMMED = [
     imports: /feedback(Sync|Async)\.js$|^@sentry-internal\/feedback$/,
     instead: NOTHING,
   },
+  // Instruments for servers.
+  {
+    library: '@sentry/core',
+    imports:
+      /\/(anthropic-ai|google-genai|langchain|langgraph|mcp-server|openai|vercel-ai)\/|\/supabase\.js$/,
+    instead: NOTHING,
+  },
   // All of lodash, for one function.
   {
     library: 'react-native-element-dropdown',

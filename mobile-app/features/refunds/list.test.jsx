@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import { INES, JOAO, makeRefund, today } from '../../testing/fixtures';
 import { launchApp, restartApp, setOffline } from '../../testing/launchApp';
 import { failWith, server, standIn } from '../../testing/standIn';
-import { draftOf, markDraft, openDraft } from '../drafts';
+import { draftOf, draftRequest, markDraft, openDraft } from '../drafts';
 
 const button = (name) => screen.findByRole('button', { name });
 const chip = (name) => screen.findByRole('radio', { name });
@@ -187,7 +187,7 @@ describe('a draft', () => {
     await expectRows(/Not confirmed$/);
     expect(await button(/^Delete draft/)).toBeDisabled();
 
-    server.refunds = [makeRefund({ id })];
+    server.refunds = [makeRefund(draftRequest(draftOf(id)))];
     await setOffline(false);
     await expectRows(/Submitted$/);
     await waitFor(() => expect(draftOf(id)).toBeUndefined());

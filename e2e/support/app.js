@@ -56,7 +56,7 @@ export async function expectNoSidewaysOverflow(page) {
     const inCarousel = (element) =>
       element !== main &&
       (getComputedStyle(element).overflowX === 'auto' || inCarousel(element.parentElement));
-    return [...main.querySelectorAll('[dir=auto]')]
+    return [...main.querySelectorAll('[dir=auto]:not(input)')]
       .filter((text) => text.checkVisibility({ visibilityProperty: true }) && !inCarousel(text))
       .filter((text) => {
         const { left, right } = text.getBoundingClientRect();

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { attachFiles, readFile, removeFile } from '../services/attaching';
 import { fileUri } from '../services/fileShelf';
-import { activityOf, openRecord, recordOf, useRecordStore } from '../services/recordStore';
+import { activityOf, openRecord, recordOf, setActivity, useRecordStore } from '../services/recordStore';
 import { answerId, sendAnswer } from '../services/sending';
 import { useDraftField, useSendingState } from './useDrafts';
 
@@ -37,6 +37,7 @@ export function useAttachments(id) {
     full: files.length >= MAX_DOCUMENTS_PER_SENDING,
     attach: (source) => attachFiles(id, source),
     remove: (fileId) => removeFile(id, fileId),
+    dismissRefusals: () => setActivity(id, { refusals: [] }),
   };
 }
 

@@ -17,7 +17,7 @@ export function useStep(name, wizard) {
   const { id, locked } = wizard;
   const draft = useDraft(id);
   const facts = useDraftFacts(draft, wizard);
-  const { scrollToField, ...scrolling } = useFieldScrolling();
+  const scrolling = useFieldScrolling();
   const [tried, setTried] = useState(false);
 
   const staleStep = firstStepAtFault(facts.faults.filter(({ code }) => GONE_STALE.includes(code)));
@@ -38,10 +38,10 @@ export function useStep(name, wizard) {
     if (!fault) return void editDraft(id, { step: to ?? firstStepAtFault(facts.faults) ?? 'review' });
     setTried(true);
     buzzError();
-    scrollToField(fault.field);
+    scrolling.scrollToField(fault.field);
     return fault.field;
   }
 
   const edit = (changes) => editDraft(id, changes);
-  return { ...wizard, ...facts, ...scrolling, name, draft, tried, edit, errorOf, next };
+  return { ...wizard, ...facts, ...scrolling, name, draft, edit, errorOf, next };
 }

@@ -1,5 +1,7 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../shared/components/Notice';
+import { space } from '../../../shared/constants/theme';
 import { AttachButtons, DocumentList } from '../../documents';
 import { useAttachments } from '../../drafts';
 import { UnusableNotes } from '../components/ReadingNotes';
@@ -11,16 +13,28 @@ export function DocumentsStep({ wizard }) {
   const attachments = useAttachments(wizard.id);
   const error = step.errorOf('documents');
   const fileErrors = step.faults.map(({ fileId, code }) => ({ field: fileId, code }));
+
+  const { scrollToField } = step;
+  const refused = attachments.refusals.length;
+  useEffect(() => {
+    if (refused > 0) scrollToField('documents');
+  }, [refused, scrollToField]);
+
+  // Review shows only the refusals that come after the user has left this step.
+  function next() {
+    attachments.dismissRefusals();
+    step.next();
+  }
   return (
-    <StepFrame step={step} action={{ disabled: attachments.preparing }}>
-      {Boolean(error) && (
-        <View ref={step.fieldRef('documents')}>
-          <Notice tone="error" text={error} />
-        </View>
-      )}
-      <UnusableNotes files={attachments.files} />
-      <DocumentList attachments={attachments} errors={fileErrors} />
-      <AttachButtons attachments={attachments} />
+    <StepFrame step={step} action={{ disabled: attachments.preparing, onPress: next }}>
+      <View ref={step.fieldRef('documents')} style={styles.stack}>
+        {Boolean(error) && <Notice tone="error" text={error} />}
+        <UnusableNotes files={attachments.files} />
+        <DocumentList attachments={attachments} errors={fileErrors} />
+        <AttachButtons attachments={attachments} />
+      </View>
     </StepFrame>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: space.md } });

@@ -27,8 +27,11 @@ export function MemberStep({ wizard }) {
 
   const action = {
     variant: step.member || files.length > 0 ? 'primary' : 'secondary',
-    // An invoice's date is not always the date of care, so Care is seen at least once.
-    onPress: () => step.next(wizard.reviewed ? undefined : 'care'),
+    onPress() {
+      attachments.dismissRefusals();
+      // An invoice's date is not always the date of care, so Care is seen at least once.
+      step.next(wizard.reviewed ? undefined : 'care');
+    },
   };
   return (
     <StepFrame step={step} action={action}>

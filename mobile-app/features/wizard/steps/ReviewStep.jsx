@@ -91,8 +91,8 @@ export function ReviewStep({ wizard }) {
       <DisagreementNotes step={step} />
       <DeadlineNote step={step} />
       {estimate ? <EstimateCard estimate={estimate} /> : <Notice text={t('wizard.review.noEstimate')} />}
-      <Summary step={step} />
       {payout.iban && <PayoutCard payout={payout} />}
+      <Summary step={step} />
     </StepFrame>
   );
 }

@@ -52,6 +52,8 @@ for (const [look, { options, textScale = 1 }] of Object.entries(LOOKS)) {
       await pick(page, '(Care type|Tipo de cuidados?)', CARE_TYPE);
       await next(page);
       await check('05-review', /5 (of|de) 5/);
+      await button(page, /^(Edit documents|Editar documentos)$/).scrollIntoViewIfNeeded();
+      await check('05-review-end', /PT50/);
 
       await button(page, /^(Edit invoice|Editar fatura)$/).click();
       await inputs.nth(0).fill('599990016');

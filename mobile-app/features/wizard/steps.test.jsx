@@ -83,7 +83,7 @@ test('a decimal comma keeps its cents, and Review shows the estimate and the IBA
   expect(await screen.findByText('€12.85 paid')).toBeVisible();
   expect(screen.getByText('€10.28')).toBeVisible();
   expect(screen.getByText(/^PT50/).props.children.replaceAll(' ', '')).toBe(HOLDER_IBAN);
-  expect(screen.getByText(`Paid to ${INES.fullName}`)).toBeVisible();
+  expect(screen.getByText(`To be paid to ${INES.fullName}`)).toBeVisible();
 });
 
 test('each Edit link opens its step, and Next returns to Review', async () => {

@@ -2,8 +2,8 @@
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from './locales/en';
-import pt from './locales/pt';
+import en from './locales/en.json';
+import pt from './locales/pt.json';
 
 const preferred = getLocales().find(({ languageCode }) => ['en', 'pt'].includes(languageCode));
 

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import en from './locales/en';
-import pt from './locales/pt';
+import en from './locales/en.json';
+import pt from './locales/pt.json';
 
 const flatten = (texts, prefix = '') =>
   Object.entries(texts).flatMap(([key, value]) =>

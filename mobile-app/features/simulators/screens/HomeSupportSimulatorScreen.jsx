@@ -20,7 +20,7 @@ import { useSupportBrackets } from '../services/supportBrackets';
 import { useTypedNumber } from '../services/useTypedNumber';
 
 function SupportForm({ brackets, scrollRef }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'simulators.support' });
+  const { t } = useTranslation();
   const format = useFormat();
   const [supportType, setSupportType] = useState(SUPPORT_TYPES[0]);
   const [cost, costField] = useTypedNumber(parseClaimedAmount);
@@ -29,20 +29,38 @@ function SupportForm({ brackets, scrollRef }) {
 
   const facts = { supportType, costCents: cost.cents, householdSize: people.size, incomeCents: income.cents };
   const support = cost.error || people.error || income.error ? null : estimateHomeSupport(facts, brackets);
-  const types = SUPPORT_TYPES.map((value) => ({ value, label: t(`types.${value}`) }));
+  const types = SUPPORT_TYPES.map((value) => ({ value, label: t(`simulators.support.types.${value}`) }));
 
   return (
     <>
-      <FieldFrame label={t('type')}>
-        <Chips label={t('type')} options={types} value={supportType} onChange={setSupportType} />
+      <FieldFrame label={t('simulators.support.type')}>
+        <Chips
+          label={t('simulators.support.type')}
+          options={types}
+          value={supportType}
+          onChange={setSupportType}
+        />
       </FieldFrame>
-      <AmountField label={t('cost')} {...costField} />
-      <TextField label={t('size')} hint={t('sizeHint')} inputMode="numeric" maxLength={3} {...peopleField} />
+      <AmountField label={t('simulators.support.cost')} {...costField} />
+      <TextField
+        label={t('simulators.support.size')}
+        hint={t('simulators.support.sizeHint')}
+        inputMode="numeric"
+        maxLength={3}
+        {...peopleField}
+      />
       <LiveResult
         scrollRef={scrollRef}
-        lastField={<AmountField label={t('income')} hint={t('incomeHint')} maxLength={11} {...incomeField} />}
-        spoken={support && `${t('result')}: ${format.money(support.supportCents)}`}
-        prompt={t('prompt')}
+        lastField={
+          <AmountField
+            label={t('simulators.support.income')}
+            hint={t('simulators.support.incomeHint')}
+            maxLength={11}
+            {...incomeField}
+          />
+        }
+        spoken={support && `${t('simulators.support.result')}: ${format.money(support.supportCents)}`}
+        prompt={t('simulators.support.prompt')}
       >
         <SupportCard support={support} costCents={cost.cents} />
       </LiveResult>

@@ -1,14 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { announce } from '../../../shared/services/device/announce';
 import { buzzSuccess } from '../../../shared/services/device/haptics';
 import { markDraft } from '../../drafts';
 import { stepBefore } from '../services/steps';
 
 /** Back, the system's too, goes one step back. `close` leaves at once, and a sent request opens in its detail. */
 export function useStepNavigation({ id, step, locked, sent }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const leaving = useRef(false);
   const earlier = !locked && stepBefore(step);
@@ -26,9 +23,8 @@ export function useStepNavigation({ id, step, locked, sent }) {
     if (!sent || leaving.current) return;
     leaving.current = true;
     buzzSuccess();
-    announce(t('wizard.sent'));
     navigation.popTo('RefundDetail', { id });
-  }, [id, sent, navigation, t]);
+  }, [id, sent, navigation]);
 
   return { back, close };
 }

@@ -69,7 +69,7 @@ test('offline, cards saved 31 days ago ask to go online', async () => {
   expect(screen.queryAllByText('Saved cards')).toHaveLength(0);
 });
 
-test("offline after a lapse, the saved data opens only behind the phone's unlock", async () => {
+test("offline after a lapse, the saved data opens behind the phone's unlock, until it lies idle", async () => {
   getEnrolledLevelAsync.mockResolvedValue(1);
   authenticateAsync.mockResolvedValueOnce({ success: false }).mockResolvedValueOnce({ success: true });
   const user = await coldStartOffline(25);
@@ -78,4 +78,10 @@ test("offline after a lapse, the saved data opens only behind the phone's unlock
   expect(screen.queryAllByRole('tab')).toHaveLength(0);
   await user.press(await button('Saved refunds and limits'));
   expect(await screen.findByRole('heading', { name: 'Hello, Inês' })).toBeVisible();
+  await user.press(await button('Limits'));
+  expect(await button(/^Dental: /)).toBeVisible();
+
+  jest.setSystemTime(Date.now() + HOUR / 4);
+  act(() => phone.setAppState('active'));
+  expect(await button('Saved refunds and limits')).toBeVisible();
 });

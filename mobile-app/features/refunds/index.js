@@ -1,5 +1,4 @@
 export { LatestMovements } from './components/LatestMovements';
-export { RefundRow } from './components/RefundRow';
 export { StateBadge } from './components/StateBadge';
 export { AddDocumentsScreen } from './screens/AddDocumentsScreen';
 export { RefundDetailScreen } from './screens/RefundDetailScreen';

@@ -7,7 +7,7 @@ export const size = { target: 48, icon: 22, contentWidth: 640, tabBar: 64 };
 export const ICON_STROKE = 1.75;
 
 // Headings start large: fully enlarged, one word would not fit a small screen. Five tabs share one row.
-export const MAX_TEXT_GROWTH = { title: 1.4, heading: 1.6, tab: 1.1 };
+export const MAX_TEXT_GROWTH = { title: 1.4, heading: 1.6, tab: 1 };
 
 function font(fontSize, lineHeight, fontWeight, maxGrowth = Infinity) {
   const scale = Math.min(TYPE_SCALE, maxGrowth);

@@ -1,4 +1,3 @@
-import { yearOf } from '@beneficiary/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { DemoLabel } from '../../../shared/components/DemoLabel';
@@ -6,12 +5,11 @@ import { Notice } from '../../../shared/components/Notice';
 import { QueryPlaceholder } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { useCanSend } from '../../../shared/hooks/useSession';
-import { useToday } from '../../../shared/hooks/useToday';
 import { useHousehold, useSavedCards } from '../../household';
 import { LatestMovements } from '../../refunds';
-import { useCareTypes } from '../../tariff';
 import { CardCarousel } from '../components/CardCarousel';
 import { Shortcuts } from '../components/Shortcuts';
+import { useSavedForOffline } from '../services/useSavedForOffline';
 
 const CARD_SKELETON = { count: 1, height: 200 };
 
@@ -28,8 +26,7 @@ function Cards() {
 export function HomeScreen() {
   const { t } = useTranslation();
   const client = useQueryClient();
-  // Saved now, so that a refund can be drafted later with no signal.
-  useCareTypes(yearOf(useToday()));
+  useSavedForOffline();
   const holder = useSavedCards().cards.find(({ role }) => role === 'holder');
   const title = holder ? t('home.greeting', { name: holder.fullName.split(' ')[0] }) : t('screens.Home');
 

@@ -4,7 +4,7 @@ import { jwtDecode } from 'jwt-decode';
 import { AppState } from 'react-native';
 import { api } from '../apiClient';
 import { useConnectionStore } from '../connectionStore';
-import { lapseSession, useSessionStore } from './sessionStore';
+import { lapseSession, openSavedData, showSignIn, useSessionStore } from './sessionStore';
 import { forgetTokens, readTokens, storeTokens } from './tokenVault';
 
 /** Times the tokens on the phone's own clock, which may differ from the server's. */
@@ -13,8 +13,6 @@ function describe({ accessToken, refreshToken }) {
   const receivedAt = Date.now();
   return { accessToken, refreshToken, holderId: sub, receivedAt, lapsesAt: receivedAt + (exp - iat) * 1000 };
 }
-
-const hasLapsed = (tokens) => Date.now() >= tokens.lapsesAt;
 
 export async function beginSession(reply) {
   const tokens = describe(reply);
@@ -35,7 +33,8 @@ export async function restoreSession() {
   if (!tokens) return;
   // The keychain outlives a reinstall, and the session store does not.
   if (tokens.holderId !== useSessionStore.getState().holderId) await forgetTokens();
-  else if (hasLapsed(tokens)) await forgetTokens().then(() => useSessionStore.setState({ notice: 'lapsed' }));
+  else if (Date.now() >= tokens.lapsesAt)
+    await forgetTokens().then(() => useSessionStore.setState({ notice: 'lapsed' }));
   else useSessionStore.setState({ mode: 'signedIn', tokens });
 }
 
@@ -55,26 +54,33 @@ async function renew(old) {
   }
 }
 
+/** How long until idleness returns the user to Sign-in; Infinity when nothing of theirs is open. */
+function timeLeftMs() {
+  const { mode, tokens, unlockedUntil } = useSessionStore.getState();
+  return (mode === 'saved' ? unlockedUntil : (tokens?.lapsesAt ?? Infinity)) - Date.now();
+}
+
+const returnToSignIn = () => (useSessionStore.getState().tokens ? lapseSession() : showSignIn());
+
 /** Called for each touch, key and step of an upload. Nothing else keeps a session alive. */
 export function noteActivity() {
-  const { tokens } = useSessionStore.getState();
-  if (!tokens) return;
-  const due = Date.now() - tokens.receivedAt > TOKEN_RENEWAL_AGE_SECONDS * 1000;
-  if (hasLapsed(tokens)) lapseSession();
+  const { mode, tokens } = useSessionStore.getState();
+  const due = tokens && Date.now() - tokens.receivedAt > TOKEN_RENEWAL_AGE_SECONDS * 1000;
+  if (timeLeftMs() <= 0) returnToSignIn();
+  else if (mode === 'saved') openSavedData();
   else if (due && !renewing && useConnectionStore.getState().online) renew(tokens);
 }
 
-/** Returns to Sign-in when the token lapses. Returns the function that stops it. */
+/** Returns to Sign-in when the token lapses, or the saved data has lain idle. Returns the function that stops it. */
 export function watchSessionExpiry() {
   let timer;
   function schedule() {
     clearTimeout(timer);
-    const { tokens } = useSessionStore.getState();
-    if (!tokens) return;
-    if (hasLapsed(tokens)) lapseSession();
-    else timer = setTimeout(schedule, tokens.lapsesAt - Date.now());
+    const left = timeLeftMs();
+    if (left <= 0) returnToSignIn();
+    else if (left < Infinity) timer = setTimeout(schedule, left);
   }
-  const unsubscribe = useSessionStore.subscribe((now, before) => now.tokens !== before.tokens && schedule());
+  const unsubscribe = useSessionStore.subscribe(schedule);
   // Timers stand still while the app is in the background.
   const foreground = AppState.addEventListener('change', schedule);
   schedule();

@@ -1,3 +1,4 @@
+import { SESSION_IDLE_SECONDS } from '@beneficiary/rules';
 import { createSavedStore } from '../savedStore';
 import { forgetTokens } from './tokenVault';
 
@@ -5,11 +6,20 @@ import { forgetTokens } from './tokenVault';
  * - `mode`: `signedOut` (Sign-in shows), `visitor`, `signedIn`, or `saved` (reading what the phone kept).
  * - `holderId`: whose data the phone holds. It outlives a lapsed session, but not a sign-out.
  * - `place`: the screen, as `{ name, params }`, to come back to after a sign-in or a restart.
+ * - `unlockedUntil`: in the `saved` mode, when the saved data locks again unless the user is active.
  * - `notice`: why Sign-in is showing.
  */
 export const useSessionStore = createSavedStore(
   'session',
-  { mode: 'signedOut', holderId: null, place: null, notice: null, tokens: null, signInCount: 0 },
+  {
+    mode: 'signedOut',
+    holderId: null,
+    place: null,
+    notice: null,
+    tokens: null,
+    unlockedUntil: null,
+    signInCount: 0,
+  },
   { partialize: ({ holderId, place }) => ({ holderId, place }) },
 );
 
@@ -22,5 +32,10 @@ export function lapseSession() {
 
 export const showSignIn = (notice = null) => useSessionStore.setState({ mode: 'signedOut', notice });
 export const continueAsVisitor = () => useSessionStore.setState({ mode: 'visitor', notice: null });
-export const openSavedData = () => useSessionStore.setState({ mode: 'saved', notice: null });
+export const openSavedData = () =>
+  useSessionStore.setState({
+    mode: 'saved',
+    notice: null,
+    unlockedUntil: Date.now() + SESSION_IDLE_SECONDS * 1000,
+  });
 export const rememberPlace = (place) => useSessionStore.setState({ place });

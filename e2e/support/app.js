@@ -52,11 +52,11 @@ export async function expectAccessible(page) {
 
 /** Fails when text runs past the screen's sides or its own box. A carousel's cards are meant to. */
 export async function expectNoSidewaysOverflow(page) {
-  const overflowing = await page.getByRole('main').evaluate((main) => {
+  const overflowing = await page.locator('body').evaluate((body) => {
     const inCarousel = (element) =>
-      element !== main &&
+      element !== body &&
       (getComputedStyle(element).overflowX === 'auto' || inCarousel(element.parentElement));
-    return [...main.querySelectorAll('[dir=auto]:not(input)')]
+    return [...body.querySelectorAll('[dir=auto]:not(input, [aria-hidden=true] *)')]
       .filter((text) => text.checkVisibility({ visibilityProperty: true }) && !inCarousel(text))
       .filter((text) => {
         const { left, right } = text.getBoundingClientRect();

@@ -1,0 +1,41 @@
+// Runs a test in each theme, language and size, and inspects screens in them.
+import { readFileSync } from 'node:fs';
+import { expectAccessible, expectNoSidewaysOverflow, picture, setTextScale } from './app.js';
+import { expect, test } from './test.js';
+
+const LOOKS = {
+  'light-en': { locale: 'en-GB', colorScheme: 'light' },
+  'dark-en': { locale: 'en-GB', colorScheme: 'dark' },
+  'light-pt': { locale: 'pt-PT', colorScheme: 'light' },
+  'dark-pt': { locale: 'pt-PT', colorScheme: 'dark' },
+  // The longer language, at 200% on the narrowest screen.
+  'large-pt': { locale: 'pt-PT', viewport: { width: 320, height: 568 }, textScale: 2 },
+};
+
+export const EVERY_LOOK = Object.keys(LOOKS);
+/** Each theme, language and size once. */
+export const MAIN_LOOKS = ['light-en', 'dark-pt', 'large-pt'];
+
+const textsIn = (locale) =>
+  JSON.parse(
+    readFileSync(new URL(`../../mobile-app/i18n/locales/${locale.slice(0, 2)}.json`, import.meta.url)),
+  );
+
+/** `defineTests` gets the look's `texts`, and `inspect(page, name)`, which checks a loaded screen and pictures it. */
+export function inLooks(names, defineTests) {
+  for (const look of names) {
+    const { textScale = 1, ...browser } = LOOKS[look];
+
+    async function inspect(page, name) {
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await picture(page, `${name}.${look}`);
+      await expectAccessible(page);
+      await expectNoSidewaysOverflow(page);
+    }
+    test.describe(look, () => {
+      test.use(browser);
+      test.beforeEach(({ page }) => setTextScale(page, textScale));
+      defineTests({ inspect, texts: textsIn(browser.locale) });
+    });
+  }
+}

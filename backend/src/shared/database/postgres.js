@@ -20,8 +20,10 @@ function rethrow(error) {
   throw error instanceof pg.DatabaseError && !PASSING_FAULTS.test(error.code) ? error : busy(error);
 }
 
+// The rows are moved out of pg's result. V8 comes to place that in the old heap, where even once dead it would keep
+// them all alive until the next full collection.
 const rowsFrom = (run) => (text, values) =>
-  run({ name: statementName(text), text, values }).then(({ rows }) => rows, rethrow);
+  run({ name: statementName(text), text, values }).then(({ rows }) => rows.splice(0), rethrow);
 
 const connectionOver = (client) => ({
   query: rowsFrom((statement) => client.query(statement)),

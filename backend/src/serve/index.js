@@ -9,7 +9,7 @@ import { createLog } from '../shared/log.js';
 import { readServeSettings } from '../shared/settings.js';
 
 const REPLACE_AFTER_MS = 1000;
-// With an arena for each thread, glibc keeps the memory of every large image that it has seen.
+// With an arena for each thread, glibc keeps the memory of every large upload that it has seen.
 const WORKER_ENV = { MALLOC_ARENA_MAX: process.env.MALLOC_ARENA_MAX ?? '2' };
 
 async function prepareDatabase({ databaseUrl }) {

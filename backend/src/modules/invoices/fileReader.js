@@ -1,9 +1,9 @@
 import { checkDocument } from '@beneficiary/rules';
 import { fileTypeFromBuffer } from 'file-type';
 import { DECODING, INSPECTION } from './caps.js';
-import { findInvoiceInImage, findInvoiceInPdf } from './findInvoice.js';
+import { createDecoder } from './decoder.js';
 import { checkImage } from './images.js';
-import { createLane } from './lane.js';
+import { createPdfInspector } from './pdfInspector.js';
 
 const PDF = 'application/pdf';
 /** Enough for every signature, and too little for an archive to be unpacked in search of its kind. */
@@ -18,21 +18,18 @@ async function mimeTypeOf(bytes) {
 }
 
 /**
- * Judges uploaded files, given as Buffers, and reads invoices' QR codes. Each has its own lane, so that a sending
+ * Judges uploaded files, given as Buffers, and reads invoices' QR codes. Each has its own queue, so that a sending
  * never waits behind a reading.
  */
 export function createFileReader({ decoding = DECODING } = {}) {
-  const inspectionLane = createLane(INSPECTION);
-  const decodingLane = createLane(decoding);
+  const pdfInspector = createPdfInspector(INSPECTION);
+  const decoder = createDecoder(decoding);
 
   async function examine(bytes) {
     const mimeType = await mimeTypeOf(bytes);
     const error = checkDocument({ mimeType, sizeBytes: bytes.length });
     if (error) return { error };
-    const findings =
-      mimeType === PDF
-        ? await inspectionLane.run((call) => call('checkPdf', bytes), { error: 'file_damaged' })
-        : await checkImage(bytes);
+    const findings = mimeType === PDF ? await pdfInspector.check(bytes) : await checkImage(bytes);
     return { mimeType, ...findings };
   }
 
@@ -48,13 +45,11 @@ export function createFileReader({ decoding = DECODING } = {}) {
       const { mimeType, error, pageCount, decodable } = await examine(bytes);
       if (error) return { error };
       if (mimeType !== PDF && !decodable) return { mimeType, invoice: null };
-      const find = (call) =>
-        mimeType === PDF ? findInvoiceInPdf(bytes, pageCount, call) : findInvoiceInImage(bytes, call);
-      return { mimeType, invoice: await decodingLane.run(find, null) };
+      return { mimeType, invoice: await decoder.findInvoice({ bytes, pageCount }) };
     },
 
     async close() {
-      await Promise.all([inspectionLane.close(), decodingLane.close()]);
+      await Promise.all([pdfInspector.close(), decoder.close()]);
     },
   };
 }

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { parseInvoiceCode } from '@beneficiary/rules';
 import { decodeImage, versionsOf } from './images.js';
+import { renderPdfPage } from './pdf.js';
+import { scanCodes } from './qrCodes.js';
 
-async function invoicesOn(picture, call) {
+async function invoicesOn(picture) {
   if (!picture) return [];
-  for await (const { data, width, height } of versionsOf(picture)) {
-    const texts = await call('scanCodes', data, { width, height });
-    const invoices = texts.map(parseInvoiceCode).filter(Boolean);
+  for await (const version of versionsOf(picture)) {
+    const invoices = (await scanCodes(version)).map(parseInvoiceCode).filter(Boolean);
     if (invoices.length > 0) return invoices;
   }
   return [];
@@ -16,15 +17,14 @@ async function invoicesOn(picture, call) {
 const theOnlyOne = ([first = null, ...others]) =>
   others.every((other) => isDeepStrictEqual(other, first)) ? first : null;
 
-export const findInvoiceInImage = async (bytes, call) =>
-  theOnlyOne(await invoicesOn(await decodeImage(bytes), call));
+export const findInvoiceInImage = async (bytes) => theOnlyOne(await invoicesOn(await decodeImage(bytes)));
 
 /** The law puts the code on the first or the last page. */
-export async function findInvoiceInPdf(bytes, pageCount, call) {
+export async function findInvoiceInPdf(bytes, pageCount) {
   const invoices = [];
   for (const pageIndex of new Set([0, pageCount - 1])) {
-    const { picture } = await call('renderPdfPage', bytes, { pageIndex });
-    invoices.push(...(await invoicesOn(picture, call)));
+    const { picture } = await renderPdfPage(bytes, pageIndex);
+    invoices.push(...(await invoicesOn(picture)));
   }
   return theOnlyOne(invoices);
 }

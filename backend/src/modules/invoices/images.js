@@ -1,6 +1,5 @@
-// sharp works on threads of its own, which it can stop safely; ending a worker in the midst of it is not safe.
 import sharp from 'sharp';
-import { DECODING, ENLARGED_SIDE, MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE, PAGE_SIDE } from './caps.js';
+import { ENLARGED_SIDE, MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE, PAGE_SIDE } from './caps.js';
 
 sharp.cache(false);
 sharp.concurrency(1);
@@ -33,7 +32,6 @@ export async function checkImage(bytes) {
 async function toGreyPicture(image) {
   const { data, info } = await image
     .greyscale()
-    .timeout({ seconds: Math.ceil(DECODING.timeoutMs / 1000) })
     .raw({ depth: 'uchar' })
     .toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };

@@ -23,7 +23,7 @@ async function withDocument(bytes, use) {
     document.destroy();
     return result;
   } catch (error) {
-    // A trap is how PDFium runs out of memory. Only the thread's end gives that memory back at once.
+    // A trap is how PDFium runs out of memory. Only the worker's end gives that memory back at once.
     if (error instanceof WebAssembly.RuntimeError) process.exit(GAVE_UP_EXIT_CODE);
     return { error: /password|security/i.test(error.message) ? 'pdf_locked' : 'file_damaged' };
   }
@@ -37,7 +37,7 @@ export const checkPdf = ({ bytes }) =>
   });
 
 /** `{ picture }` in grey, or `{ error }`. */
-export const renderPdfPage = ({ bytes, pageIndex }) =>
+export const renderPdfPage = (bytes, pageIndex) =>
   withDocument(bytes, async (document) => {
     const page = document.getPage(pageIndex);
     const { originalWidth, originalHeight } = page.getOriginalSize();

@@ -9,9 +9,9 @@ const WASM_PATH = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxin
 prepareZXingModule({ overrides: { wasmBinary: readFileSync(WASM_PATH) } });
 
 /** The texts of the QR codes in a grey picture. */
-export async function scanCodes({ bytes, width, height }) {
+export async function scanCodes({ data, width, height }) {
   // A PGM header lets grey pixels in as they are; raw pixels would have to be RGBA.
-  const greyMap = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), bytes]);
+  const greyMap = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), data]);
   const codes = await readBarcodes(greyMap, {
     formats: ['QRCode'],
     tryInvert: false,

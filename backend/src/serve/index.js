@@ -3,14 +3,13 @@ import cluster from 'node:cluster';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { loadPlaces } from '../modules/providers/index.js';
+import { FEW_ARENAS } from '../shared/aides.js';
 import { claimDatabase, migrate, openDatabase } from '../shared/database/index.js';
 import { stopOnSignal } from '../shared/listen.js';
 import { createLog } from '../shared/log.js';
 import { readServeSettings } from '../shared/settings.js';
 
 const REPLACE_AFTER_MS = 1000;
-// With an arena for each thread, glibc keeps the memory of every large upload that it has seen.
-const WORKER_ENV = { MALLOC_ARENA_MAX: process.env.MALLOC_ARENA_MAX ?? '2' };
 
 async function prepareDatabase({ databaseUrl }) {
   const db = await openDatabase({ url: databaseUrl, poolSize: 2 });
@@ -29,7 +28,7 @@ async function prepareDatabase({ databaseUrl }) {
 /** Resolves to the port once the worker listens. */
 const startWorker = () =>
   new Promise((resolve, reject) => {
-    const worker = cluster.fork(WORKER_ENV);
+    const worker = cluster.fork(FEW_ARENAS);
     worker.once('listening', ({ port }) => resolve(port));
     worker.once('message', ({ failure }) => reject(new Error(failure)));
     worker.once('exit', () => reject(new Error('A worker process ended while starting')));
@@ -65,6 +64,6 @@ export async function serve() {
   cluster.on('exit', (worker, code, signal) => {
     if (stopping) return;
     log.error({ code, signal }, 'a worker process ended, and will be replaced');
-    setTimeout(() => stopping || cluster.fork(WORKER_ENV), REPLACE_AFTER_MS);
+    setTimeout(() => stopping || cluster.fork(FEW_ARENAS), REPLACE_AFTER_MS);
   });
 }

@@ -4,7 +4,7 @@
 export const MAX_OPEN_READINGS = 64;
 
 export const INSPECTION = { timeoutMs: 10_000 };
-export const DECODING = { timeoutMs: 10_000, niceIncrement: 10 };
+export const DECODING = { timeoutMs: 10_000 };
 export const IDLE_WORKER_MS = 60_000;
 
 export const MAX_IMAGE_SIDE = 12_000;

@@ -8,7 +8,7 @@ export async function stageRows(tx, kind, batches) {
   );
   const insert = `insert into staged
     select ${columns.map(({ type }, index) => `(cells ->> ${index})::${type}`)}
-    from jsonb_array_elements($1::text::jsonb) cells`;
+    from jsonb_array_elements(convert_from($1, 'UTF8')::jsonb) cells`;
   for await (const batch of batches) await tx.query(insert, [batch]);
   await tx.exec('analyze staged');
   await kind.prepare?.(tx);

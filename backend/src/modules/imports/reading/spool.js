@@ -1,51 +1,49 @@
-// A file is read on a thread of its own and waits on disk, so a slow sender holds no database connection.
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+// A file is read by an aide and waits on disk, so a slow sender holds no database connection.
+import { lowerPriority, nextMessage, startAide } from '../../../shared/aides.js';
 import { openNamelessFile } from '../../../shared/holds.js';
 
-const WORKER_URL = new URL('worker.js', import.meta.url);
-const WORKER_MEMORY = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 12 };
+const PROGRAM = new URL('readerProcess.js', import.meta.url);
+// Its collector keeps to one thread, as its priority does.
+const V8_OPTIONS = ['--max-old-space-size=96', '--max-semi-space-size=16', '--single-threaded-gc'];
+/** A smaller file is read before anyone could notice, even on a busy machine. */
+const LARGE_FILE_BYTES = 256 * 1024;
 
 /** A sender reads a refusal only once it has sent everything, so what follows the last fault is dropped. */
-async function feed(worker, source) {
+async function feed(aide, source) {
   let isOver = false;
   let goOn = () => {};
-  const outcome = once(worker, 'message');
+  const outcome = nextMessage(aide);
   const stop = () => {
     isOver = true;
     goOn();
   };
   outcome.then(stop, stop);
-  worker.stdin.on('drain', () => goOn());
+  aide.stdin.on('drain', () => goOn()).on('error', stop);
 
+  let size = 0;
   for await (const chunk of source) {
-    if (!isOver && !worker.stdin.write(chunk)) await new Promise((resolve) => (goOn = resolve));
+    if (isOver) continue;
+    if (size < LARGE_FILE_BYTES && (size += chunk.length) >= LARGE_FILE_BYTES) lowerPriority(aide);
+    if (!aide.stdin.write(chunk)) await new Promise((resolve) => (goOn = resolve));
   }
-  worker.stdin.end();
-  return (await outcome)[0];
+  aide.stdin.end();
+  return outcome;
 }
 
-async function readInWorker(kindName, source, fd) {
-  const worker = new Worker(WORKER_URL, {
-    workerData: { kindName, fd },
-    stdin: true,
-    execArgv: [],
-    resourceLimits: WORKER_MEMORY,
-  });
-  try {
-    return await feed(worker, source);
-  } finally {
-    await worker.terminate();
-  }
+function readInAide(kindName, source, fd) {
+  const stdio = ['pipe', fd, 'ignore', 'ipc'];
+  const aide = startAide(PROGRAM, [kindName], { execArgv: V8_OPTIONS, stdio });
+  return feed(aide, source).finally(() => aide.kill('SIGKILL'));
 }
 
+/** Each batch is the bytes of its JSON, and lasts until the next is asked for. */
 async function* readBatches(handle, batchSizes) {
   const buffer = Buffer.allocUnsafe(batchSizes.reduce((most, size) => Math.max(most, size), 0));
   let position = 0;
   for (const size of batchSizes) {
     await handle.read(buffer, 0, size, position);
     position += size;
-    yield buffer.toString('utf8', 0, size);
+    yield buffer.subarray(0, size);
   }
 }
 
@@ -53,7 +51,7 @@ async function* readBatches(handle, batchSizes) {
 export async function withSpooledRows(kindName, source, work) {
   const handle = await openNamelessFile();
   try {
-    const { batchSizes, ...file } = await readInWorker(kindName, source, handle.fd);
+    const { batchSizes, ...file } = await readInAide(kindName, source, handle.fd);
     return await work({ ...file, batches: readBatches(handle, batchSizes) });
   } finally {
     await handle.close();

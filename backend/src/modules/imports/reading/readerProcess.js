@@ -1,14 +1,16 @@
-// Reads the CSV on this thread's standard input, and writes its sound rows to a file in batches of JSON.
+// Reads the CSV on standard input, and writes its sound rows to standard output, a file, in batches of JSON.
 import { createHash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
-import { parentPort, workerData } from 'node:worker_threads';
+import { followParent } from '../../../shared/aides.js';
 import { KINDS } from '../kinds/index.js';
 import { readRows } from './readRows.js';
 
 // Small enough for the API's thread to pass one on to the database in well under a millisecond.
 const BATCH_CHARACTERS = 100_000;
 
-const kind = KINDS[workerData.kindName];
+followParent();
+
+const kind = KINDS[process.argv[2]];
 const digest = createHash('sha256');
 const batchSizes = [];
 let batch = '';
@@ -16,7 +18,7 @@ let rowCount = 0;
 
 function writeBatch() {
   const bytes = Buffer.from(`[${batch.slice(1)}]`);
-  writeFileSync(workerData.fd, bytes);
+  writeFileSync(process.stdout.fd, bytes);
   batchSizes.push(bytes.length);
   batch = '';
 }
@@ -38,4 +40,4 @@ async function* input() {
 
 const { faults, ignoredColumns } = await readRows(input(), kind, keepRow);
 if (batch) writeBatch();
-parentPort.postMessage({ faults, ignoredColumns, rowCount, batchSizes, sha256: digest.copy().digest('hex') });
+process.send({ faults, ignoredColumns, rowCount, batchSizes, sha256: digest.copy().digest('hex') });

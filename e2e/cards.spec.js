@@ -10,7 +10,7 @@ async function codesOnScreen(page) {
     .greyscale()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return scanCodes({ bytes: data, ...info });
+  return scanCodes({ data, ...info });
 }
 
 async function startAgainOffline(page, hoursLater) {

@@ -21,6 +21,14 @@ const textsIn = (locale) =>
     readFileSync(new URL(`../../mobile-app/i18n/locales/${locale.slice(0, 2)}.json`, import.meta.url)),
   );
 
+const transitionsEnded = () =>
+  Promise.allSettled(
+    document
+      .getAnimations()
+      .filter((animation) => animation instanceof CSSTransition)
+      .map(({ finished }) => finished),
+  );
+
 /** `defineTests` gets the look's `texts`, and `inspect(page, name)`, which checks a loaded screen and pictures it. */
 export function inLooks(names, defineTests) {
   for (const look of names) {
@@ -28,6 +36,7 @@ export function inLooks(names, defineTests) {
 
     async function inspect(page, name) {
       await expect(page.getByRole('progressbar')).toHaveCount(0);
+      await page.evaluate(transitionsEnded);
       await picture(page, `${name}.${look}`);
       await expectAccessible(page);
       await expectNoSidewaysOverflow(page);

@@ -46,6 +46,9 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' 
 jest.mock('expo-network', () => require('./phone').network);
 jest.mock('expo-secure-store', () => require('./phone').secureStore);
 
+// The drawer library touches a deprecated API on import, which would be reported once for every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
+
 configure({ asyncUtilTimeout: 15_000 });
 
 let consoleErrors;

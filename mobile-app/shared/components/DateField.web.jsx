@@ -1,7 +1,9 @@
 // The browser's own date input, in the box that every field has.
+import { isDate } from '@beneficiary/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { type } from '../constants/theme';
+import { useFormat } from '../hooks/useFormat';
 import { useTheme } from '../hooks/useTheme';
 import { FieldFrame, useInputBox } from './FieldFrame';
 
@@ -9,11 +11,14 @@ const BARE_INPUT = { flex: 1, minWidth: 0, minHeight: 50, border: 0, outline: 0,
 
 export function DateField({ label, hint, error, value, min, max, onChange }) {
   const { colors, dark } = useTheme();
+  const format = useFormat();
   const [focused, setFocused] = useState(false);
+  // The input orders day and month as the browser does, which may not be as its user expects.
+  const inWords = isDate(value) && format.date(value);
   const box = useInputBox({ error, active: focused });
   const text = { color: colors.text, fontFamily: 'system-ui, sans-serif', fontSize: type.body.fontSize };
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={[inWords, hint].filter(Boolean).join('. ')} error={error}>
       <View style={box}>
         <input
           type="date"

@@ -52,6 +52,13 @@ create table providers (
 create index providers_by_location on providers using gist (location) where active;
 create index providers_by_specialty on providers (specialty_folded) where active;
 
+-- Without an extension a GiST index takes no text, so a specialty stands in it as a point.
+create function specialty_point(folded_specialty text) returns point language sql immutable parallel safe as $$
+  select point(hashtext(folded_specialty), 0)
+$$;
+create index providers_by_specialty_and_location on providers
+  using gist (specialty_point(specialty_folded), location) where active;
+
 -- Every run of `shortest` to three letters in a text, and a specialty whole. A provider that matches a search has
 -- all of the search's terms, so an index of them finds rare matches, with no extension to install.
 create function search_terms(folded_text text, folded_specialty text, shortest integer) returns text[]

@@ -3,7 +3,7 @@ import { invalid } from '../../shared/errors.js';
 import { toPage } from '../../shared/paging.js';
 
 const PROVIDERS_PAGE_SIZE = 50;
-/** How many of the nearest are looked through: a few, and if any of those match, many. Past that a filter is rare. */
+/** How many of the nearest are looked through: a few, and if any of those match, many. Past that a text is rare. */
 const NEARBY_COUNTS = [100, 1000];
 
 // Values stand in subqueries so that the planner cannot see them, and keeps to the index meant for each query.
@@ -22,9 +22,16 @@ const pageAmong = (candidates) => `
   order by "mapDistance", id limit ${PROVIDERS_PAGE_SIZE + 1}`;
 
 /** Walks outwards from the centre and stops at a full page. */
-const PAGE_AMONG_NEARBY = pageAmong(`
-  select *, ${MAP_DISTANCE} as "mapDistance" from providers where active and ${IN_CIRCLE} and ${AFTER_CURSOR}
-  order by "mapDistance" fetch first (select $8::integer) rows with ties`);
+const pageAmongNearby = (condition) =>
+  pageAmong(`
+    select *, ${MAP_DISTANCE} as "mapDistance" from providers
+    where active and ${condition} and ${IN_CIRCLE} and ${AFTER_CURSOR}
+    order by "mapDistance" fetch first (select $8::integer) rows with ties`);
+
+const PAGE_AMONG_NEARBY = pageAmongNearby('true');
+// The second test only rules out a clash of hashes, in a form that tempts the planner to no other index.
+const PAGE_AMONG_SPECIALTY = pageAmongNearby(`
+  specialty_point(specialty_folded) ~= (select specialty_point($6)) and specialty_folded is not distinct from $6`);
 
 /** Starts from the providers that have the search's terms, wherever they are. */
 const PAGE_AMONG_MATCHING = pageAmong(`
@@ -47,13 +54,13 @@ function readCursor(cursor) {
   return [Number(distance), id];
 }
 
-async function findNearest(db, circle, position, filters) {
-  const values = [...circle, ...position, ...filters];
+async function findNearest(db, circle, position, [specialty, q]) {
+  const values = [...circle, ...position, specialty, q];
   for (const count of NEARBY_COUNTS) {
-    const nearby = await db.query(PAGE_AMONG_NEARBY, [...values, count]);
+    const nearby = await db.query(specialty ? PAGE_AMONG_SPECIALTY : PAGE_AMONG_NEARBY, [...values, count]);
     const mayLackSome =
       nearby.length <= PROVIDERS_PAGE_SIZE &&
-      filters.some(Boolean) &&
+      q !== '' &&
       (await db.query(MORE_THAN_NEARBY, [...circle, count])).length > 0;
     if (!mayLackSome) return nearby;
     if (nearby.length === 0) break;

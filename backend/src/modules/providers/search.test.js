@@ -130,7 +130,13 @@ test('in a crowded city, a rare name or specialty is found beyond the nearest th
   await addProvider(db, { id: 'beyond', ...rare, lat: 41.3 });
   await addProvider(db, { id: 'closed', ...rare, lat: 41.2, active: false });
 
-  for (const filter of [{ q: 'a zimb' }, { q: 'z' }, { q: 'NUTRI' }, { specialty: 'nutricao' }]) {
+  for (const filter of [
+    { q: 'a zimb' },
+    { q: 'z' },
+    { q: 'NUTRI' },
+    { specialty: 'nutricao' },
+    { specialty: 'nutricao', q: 'zi' },
+  ]) {
     assert.deepEqual(
       (await everyPage({ ...porto, ...filter })).map(({ id }) => id),
       ids,

@@ -11,7 +11,7 @@ import { IconButton } from './Button';
 import { OfflineBanner } from './OfflineBanner';
 
 /** The column that a screen's content stands in. */
-export const contentColumn = {
+const contentColumn = {
   width: '100%',
   maxWidth: size.contentWidth,
   alignSelf: 'center',

@@ -5,7 +5,7 @@ import { useSessionStore } from '../../../shared/services/session/sessionStore';
 
 const NO_CARDS = { holderId: null, cards: [], cardCachedAt: null };
 
-export const useCardStore = createSavedStore('cards', NO_CARDS);
+const useCardStore = createSavedStore('cards', NO_CARDS);
 
 useSessionStore.subscribe((now, before) => {
   if (before.holderId && now.holderId !== before.holderId) useCardStore.setState(NO_CARDS);

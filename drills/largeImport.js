@@ -2,8 +2,8 @@
 // `npm run drill:import [-- MEMBERS]`. It reads peak memory from /proc, so it needs Linux.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { createWriteStream, readFileSync } from 'node:fs';
-import { mkdtemp, rm, stat } from 'node:fs/promises';
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -30,6 +30,7 @@ const MAX_MEMORY_MB = 300;
 const QUIET_MS = 20_000;
 const BETWEEN_READS_MS = 5;
 const BETWEEN_SENDINGS_MS = 2000;
+const BETWEEN_LOOKS_MS = 250;
 const MAX_DRILL_MS = 30 * 60_000;
 
 /** `edition` changes every tenth member's e-mail. */
@@ -76,17 +77,39 @@ async function timesDuring(work, call, gapMs) {
 
 const rounded = (number) => Number(number.toFixed(1));
 
+/** A process that has just ended counts as 0. */
+const peakKbOf = (pid) =>
+  readFile(`/proc/${pid}/status`, 'utf8').then(
+    (status) => Number(/VmHWM:\s+(\d+)/.exec(status)?.[1] ?? 0),
+    () => 0,
+  );
+
+/** The peaks of the API's process and of those that it starts, added together. */
+async function peakMbDuring(work, workerPid) {
+  let mostKb = 0;
+  async function look() {
+    const children = await readFile(`/proc/${workerPid}/task/${workerPid}/children`, 'utf8');
+    const peaks = await Promise.all([workerPid, ...(children.match(/\d+/g) ?? [])].map(peakKbOf));
+    mostKb = Math.max(
+      mostKb,
+      peaks.reduce((sum, kb) => sum + kb),
+    );
+  }
+  await timesDuring(work, look, BETWEEN_LOOKS_MS);
+  return Math.round(mostKb / 1024);
+}
+
 async function measure(holder, workerPid, work) {
   const started = performance.now();
-  const [seconds, reads, sendings] = await Promise.all([
+  const [seconds, reads, sendings, peakMb] = await Promise.all([
     work.then(() => (performance.now() - started) / 1000),
     timesDuring(work, holder.read, BETWEEN_READS_MS),
     timesDuring(work, holder.send, BETWEEN_SENDINGS_MS),
+    peakMbDuring(work, workerPid),
   ]);
-  const peakKb = /VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${workerPid}/status`, 'utf8'))[1];
   return {
     seconds: rounded(seconds),
-    'peak MB so far': Math.round(peakKb / 1024),
+    'peak MB': peakMb,
     'read p50 ms': rounded(reads[Math.floor(reads.length * 0.5)]),
     'read p99 ms': rounded(reads[Math.floor(reads.length * 0.99)]),
     'slowest sending ms': Math.round(sendings.at(-1)),
@@ -130,7 +153,7 @@ try {
   const [{ count }] = await db.query('select count(*) from members where beneficiary_number < $1', ['8']);
   assert.equal(count, MEMBERS);
   assert.ok(
-    results['quiet again']['peak MB so far'] < MAX_MEMORY_MB,
+    Object.values(results).every((phase) => phase['peak MB'] < MAX_MEMORY_MB),
     `The server passed ${MAX_MEMORY_MB} MB`,
   );
 } finally {

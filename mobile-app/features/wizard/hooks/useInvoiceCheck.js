@@ -1,6 +1,6 @@
 import { checkInvoiceNumber, checkTaxId, checkClaimedAmount, isDate, tidyTaxId } from '@beneficiary/rules';
-import { useEffect, useState } from 'react';
 import { useHolderQuery } from '../../../shared/hooks/useHolderQuery';
+import { useSettled } from '../../../shared/hooks/useSettled';
 import { api } from '../../../shared/services/apiClient';
 import { draftRequest } from '../../drafts';
 
@@ -25,11 +25,7 @@ function questionOf(draft) {
 /** What the household's earlier requests say about this invoice. No step waits for it. */
 export function useInvoiceCheck(draft) {
   const question = questionOf(draft);
-  const [asked, setAsked] = useState(question);
-  useEffect(() => {
-    const pause = setTimeout(setAsked, TYPING_PAUSE_MS, question);
-    return () => clearTimeout(pause);
-  }, [question]);
+  const asked = useSettled(question, TYPING_PAUSE_MS);
 
   const { data } = useHolderQuery({
     queryKey: ['invoiceCheck', asked],

@@ -1,5 +1,5 @@
 // Money, rates, distances and dates in the user's language.
-import { dateParts, formatEuros, formatPlainAmount, formatRate } from '@beneficiary/rules';
+import { dateParts, formatEuros, formatRate } from '@beneficiary/rules';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { pt } from 'date-fns/locale/pt';
@@ -13,8 +13,6 @@ export function atLocalNoon(date) {
 
 const formatsFor = (language, locale) => ({
   money: (cents) => formatEuros(cents, language),
-  /** As it stands in an input. */
-  amount: (cents) => formatPlainAmount(cents, language),
   rate: (rate) => formatRate(rate, language),
   distance: (km) => `${km.toFixed(1).replace('.', language === 'pt' ? ',' : '.')} km`,
   /** Of a `YYYY-MM-DD` date. */

@@ -3,5 +3,5 @@ export { StateBadge } from './components/StateBadge';
 export { AddDocumentsScreen } from './screens/AddDocumentsScreen';
 export { RefundDetailScreen } from './screens/RefundDetailScreen';
 export { RefundsScreen } from './screens/RefundsScreen';
-export { refundsIn, useSaveRefund } from './services/refundCache';
+export { useSaveRefund } from './services/refundCache';
 export { useRefundPages } from './services/refunds';

@@ -25,4 +25,7 @@ export const useHolderQuery = (options) => useQuery(useHolderOptions(options));
 /** The paging options for a list that the API gives as `{ items, next }`. */
 export const BY_CURSOR = { initialPageParam: null, getNextPageParam: (page) => page.next };
 
+/** The items of such a list's pages so far; none before the first has come. */
+export const itemsIn = (list) => list?.pages.flatMap(({ items }) => items) ?? [];
+
 export const useHolderPages = (options) => useInfiniteQuery(useHolderOptions({ ...BY_CURSOR, ...options }));

@@ -1,12 +1,10 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { BY_CURSOR } from '../../../shared/hooks/useHolderQuery';
+import { BY_CURSOR, itemsIn } from '../../../shared/hooks/useHolderQuery';
 import { api } from '../../../shared/services/apiClient';
 
 export const useFaq = () => useQuery({ queryKey: ['faq'], queryFn: () => api.listFaq() });
 
 export const useContacts = () => useQuery({ queryKey: ['contacts'], queryFn: () => api.listContacts() });
-
-const articlesOf = ({ pages }) => pages.flatMap(({ items }) => items);
 
 /** Its data is the articles loaded so far, newest first. */
 export const useNews = () =>
@@ -14,5 +12,5 @@ export const useNews = () =>
     ...BY_CURSOR,
     queryKey: ['news'],
     queryFn: ({ pageParam }) => api.listNews(pageParam),
-    select: articlesOf,
+    select: itemsIn,
   });

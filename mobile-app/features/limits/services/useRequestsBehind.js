@@ -1,6 +1,7 @@
 import { PENDING_STATES, USED_STATES } from '@beneficiary/rules';
 import { useEffect } from 'react';
-import { refundsIn, useRefundPages } from '../../refunds';
+import { itemsIn } from '../../../shared/hooks/useHolderQuery';
+import { useRefundPages } from '../../refunds';
 
 function ledger(refunds, states, amountField) {
   const entries = refunds
@@ -20,7 +21,7 @@ export function useRequestsBehind(filters) {
     if (wantsMore) fetchNextPage();
   }, [wantsMore, data, fetchNextPage]);
 
-  const refunds = refundsIn(data);
+  const refunds = itemsIn(data);
   return {
     query,
     settled: !query.isFetching && !wantsMore,

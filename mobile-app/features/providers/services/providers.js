@@ -1,15 +1,13 @@
 // Searches stay in memory for a while. Only the last list is saved, and the phone's position never is.
 import { skipToken, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { BY_CURSOR } from '../../../shared/hooks/useHolderQuery';
+import { BY_CURSOR, itemsIn } from '../../../shared/hooks/useHolderQuery';
 import { api } from '../../../shared/services/apiClient';
 
 const LAST_LIST_KEY = ['lastProviders'];
 const SEARCH_KEY = 'providers';
 const SAVED_PROVIDERS = 200;
 const PASSING = { meta: { saved: false }, gcTime: 60_000 };
-
-const providersOf = ({ pages }) => pages.flatMap(({ items }) => items);
 
 export const useSpecialties = () =>
   useQuery({ queryKey: ['specialties'], queryFn: () => api.listSpecialties() });
@@ -39,7 +37,7 @@ export function useProviders(point, search) {
     ...PASSING,
     queryKey: [SEARCH_KEY, query],
     queryFn: ({ pageParam }) => api.searchProviders({ ...query, cursor: pageParam }),
-    select: providersOf,
+    select: itemsIn,
     enabled: Boolean(point),
   });
 
@@ -56,6 +54,6 @@ export function useProviders(point, search) {
 export function findListedProvider(client, id) {
   const onScreen = client
     .getQueriesData({ queryKey: [SEARCH_KEY], type: 'active' })
-    .flatMap(([, data]) => (data ? providersOf(data) : []));
+    .flatMap(([, data]) => itemsIn(data));
   return [...onScreen, ...(client.getQueryData(LAST_LIST_KEY)?.providers ?? [])].find((one) => one.id === id);
 }

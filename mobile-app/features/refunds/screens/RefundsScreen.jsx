@@ -9,12 +9,13 @@ import { MorePages } from '../../../shared/components/MorePages';
 import { QueryPlaceholder, Staleness } from '../../../shared/components/QueryView';
 import { ListScreen } from '../../../shared/components/Screen';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
+import { itemsIn } from '../../../shared/hooks/useHolderQuery';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { StorageNotices, useDrafts, useSettling } from '../../drafts';
 import { DraftRow } from '../components/DraftRow';
 import { NewRefundButton } from '../components/NewRefundButton';
 import { RefundRow } from '../components/RefundRow';
-import { refundsIn, useSaveRefund } from '../services/refundCache';
+import { useSaveRefund } from '../services/refundCache';
 import { useRefundPages } from '../services/refunds';
 
 const ROW_SKELETON = { height: 110 };
@@ -31,7 +32,7 @@ export function RefundsScreen() {
   const drafts = useDrafts();
   useSettling(useSaveRefund());
 
-  const sent = refundsIn(query.data);
+  const sent = itemsIn(query.data);
   // The list may show a request before its draft has heard that it arrived.
   const unsent = state ? [] : drafts.filter((draft) => !sent.some(({ id }) => id === draft.id));
   const rows = [...unsent, ...sent];

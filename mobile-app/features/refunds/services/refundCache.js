@@ -2,6 +2,7 @@
 import { yearOf } from '@beneficiary/rules';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { itemsIn } from '../../../shared/hooks/useHolderQuery';
 import { noteJustSent } from './justSent';
 
 const LISTS = ['refunds'];
@@ -9,8 +10,6 @@ const CHANGED_WITH_A_REQUEST = [LISTS, ['movements'], ['limits'], ['globalPositi
 
 export const listKey = (filters) => [...LISTS, filters];
 export const refundKey = (id) => ['refund', id];
-
-export const refundsIn = (list) => list?.pages.flatMap(({ items }) => items) ?? [];
 
 function fits(refund, filters) {
   const facts = { ...refund, year: yearOf(refund.careDate) };
@@ -20,7 +19,7 @@ function fits(refund, filters) {
 /** A filtered list, as far as the unfiltered one tells it. An empty one counts only when nothing is unread. */
 export function knownList(client, filters) {
   const all = client.getQueryData(listKey({}));
-  const items = refundsIn(all).filter((refund) => fits(refund, filters));
+  const items = itemsIn(all).filter((refund) => fits(refund, filters));
   const isKnown = items.length > 0 || all?.pages.at(-1).next === null;
   return isKnown ? { pages: [{ items, next: null }], pageParams: [null] } : undefined;
 }
@@ -29,12 +28,12 @@ export function knownList(client, filters) {
 export const knownRow = (client, id) =>
   client
     .getQueriesData({ queryKey: LISTS })
-    .flatMap(([, list]) => refundsIn(list).filter((refund) => refund.id === id))
+    .flatMap(([, list]) => itemsIn(list).filter((refund) => refund.id === id))
     .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))[0];
 
 /** The list with the request's new state in it. One that it did not hold joins at the top, if it is the newest. */
 function withRefund(list, refund, filters) {
-  const held = refundsIn(list);
+  const held = itemsIn(list);
   const joins = !held.some(({ id, createdAt }) => id === refund.id || createdAt > refund.createdAt);
   const pages = list.pages.map((page, index) => ({
     ...page,

@@ -9,7 +9,7 @@ const LONG_LIST_FRESH_MS = 5 * 60_000;
 
 /**
  * The paged query of sent requests, newest first, by `state`, `beneficiaryId`, `category` and `year`.
- * `refundsIn(query.data)` gives its rows.
+ * `itemsIn(query.data)` gives its rows.
  */
 export function useRefundPages(filters = {}) {
   const client = useQueryClient();

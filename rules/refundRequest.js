@@ -8,6 +8,20 @@ import { fieldErrors, hasControlCharacters, singleSpaced, withoutSpaces } from '
 export const MAX_CLAIM_CENTS = 1_000_000;
 export const MAX_INVOICE_NUMBER_LENGTH = 60;
 
+/** What the holder states in a request, in the wizard's order. */
+export const REQUEST_FIELDS = [
+  'beneficiaryId',
+  'careTypeCode',
+  'careDate',
+  'providerTaxId',
+  'invoiceNumber',
+  'amountClaimedCents',
+];
+
+/** Those fields alone, from anything that has them. */
+export const requestFields = (source) =>
+  Object.fromEntries(REQUEST_FIELDS.map((field) => [field, source[field]]));
+
 export function checkCareDate(careDate, today) {
   if (!careDate) return 'required';
   if (!isDate(careDate)) return 'date_invalid';
@@ -51,6 +65,12 @@ export const tidyRefundRequest = (request) => ({
   providerTaxId: tidyTaxId(request.providerTaxId),
   invoiceNumber: singleSpaced(request.invoiceNumber),
 });
+
+/** Whether `request`, as typed, states just what the `stored` one does. */
+export function isSameRequest(request, stored) {
+  const tidied = tidyRefundRequest(request);
+  return REQUEST_FIELDS.every((field) => tidied[field] === stored[field]);
+}
 
 const checkChoice = (chosen, found, goneCode) => (chosen ? (found ? null : goneCode) : 'required');
 

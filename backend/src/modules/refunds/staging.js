@@ -1,20 +1,11 @@
 // A staged draft holds a request's fields and files until it is submitted. It is in no list and blocks nothing.
-import { invoiceKey, tidyRefundRequest } from '@beneficiary/rules';
+import { REQUEST_FIELDS, invoiceKey, isSameRequest, tidyRefundRequest } from '@beneficiary/rules';
 import { Problem, notFound } from '../../shared/errors.js';
 import { assertSendable } from './sendable.js';
 import { findRefund, lockRefund, wrongState } from './states.js';
 
 const STAGED_DRAFT_MS = 7 * 86_400_000;
 export const MAX_STAGED_DRAFTS = 100;
-
-const FIELDS = [
-  'beneficiaryId',
-  'careTypeCode',
-  'careDate',
-  'providerTaxId',
-  'invoiceNumber',
-  'amountClaimedCents',
-];
 
 const STAGE = `
   insert into refunds as r (id, household_id, member_id, care_type_code, care_date, provider_tax_id,
@@ -29,7 +20,7 @@ const STAGE = `
 /** True for a repeat of a request that was sent; throws if the id was sent with other fields. */
 function repeatsSent(stored, request) {
   if (!stored || stored.state === 'draft') return false;
-  if (FIELDS.every((field) => stored[field] === request[field])) return true;
+  if (isSameRequest(request, stored)) return true;
   throw new Problem(409, 'already_sent', 'This request was already sent, and cannot be changed');
 }
 
@@ -49,7 +40,7 @@ export async function stageRefund({ db, clock }, holder, typed) {
   const staged = await db.query(STAGE, [
     request.id,
     holder.householdId,
-    ...FIELDS.map((field) => request[field]),
+    ...REQUEST_FIELDS.map((field) => request[field]),
     invoiceKey(request.invoiceNumber),
     clock.instant(),
   ]);

@@ -4,7 +4,7 @@ import { fault, MAX_FAULTS } from './faults.js';
 import { KINDS } from './kinds/index.js';
 import { planChanges, writeChanges } from './merging/merge.js';
 import { crossCheck, stageRows } from './merging/stage.js';
-import { withSpooledRows } from './reading/spool.js';
+import { withSpooledRows } from './parsing/spool.js';
 
 function refusal(faults) {
   const listed = faults.toSorted((first, second) => first.row - second.row).slice(0, MAX_FAULTS);

@@ -1,5 +1,5 @@
 // The parts that kinds are described with. A file's sound rows wait in the table `staged`, each with its `line`.
-import { yesOrNo } from '../reading/cells.js';
+import { yesOrNo } from '../parsing/cells.js';
 
 const snakeCase = (heading) => heading.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 

@@ -1,5 +1,5 @@
-import { contactField, identifier, line, oneOf, paragraphs, phone } from '../reading/cells.js';
-import { instant } from '../reading/dateCells.js';
+import { contactField, identifier, line, oneOf, paragraphs, phone } from '../parsing/cells.js';
+import { instant } from '../parsing/dateCells.js';
 import { active, optional, plainKind, required } from './columns.js';
 
 const id = required('id', 'text', identifier);

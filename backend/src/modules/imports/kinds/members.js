@@ -8,8 +8,8 @@ import {
   nationalId,
   oneOf,
   taxId,
-} from '../reading/cells.js';
-import { date } from '../reading/dateCells.js';
+} from '../parsing/cells.js';
+import { date } from '../parsing/dateCells.js';
 import { active, check, extra, noRepeats, ofWholeFile, optional, required } from './columns.js';
 
 const TYPED_CONTACT_FIELDS = {

@@ -1,6 +1,6 @@
 import { foldText } from '@beneficiary/rules';
-import { beneficiaryNumber, degrees, euros, identifier, line, phone } from '../reading/cells.js';
-import { date } from '../reading/dateCells.js';
+import { beneficiaryNumber, degrees, euros, identifier, line, phone } from '../parsing/cells.js';
+import { date } from '../parsing/dateCells.js';
 import { active, checkEach, knownMember, noRepeats, optional, plainKind, required } from './columns.js';
 
 const folded = (heading) => ({

@@ -8,8 +8,8 @@ import {
   invoiceNumber,
   quantity,
   taxId,
-} from '../reading/cells.js';
-import { date } from '../reading/dateCells.js';
+} from '../parsing/cells.js';
+import { date } from '../parsing/dateCells.js';
 import { check, checkEach, extra, knownMember, noRepeats, required } from './columns.js';
 
 const NOW = `current_setting('import.now')::timestamptz`;

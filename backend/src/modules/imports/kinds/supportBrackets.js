@@ -1,5 +1,5 @@
 import { fieldErrors, SUPPORT_TYPES } from '@beneficiary/rules';
-import { euros, oneOf, percentage } from '../reading/cells.js';
+import { euros, oneOf, percentage } from '../parsing/cells.js';
 import { check, ofWholeFile, required } from './columns.js';
 
 /** Compares where a bracket begins with the cent after the end of the one below it. */

@@ -1,6 +1,6 @@
 import { foldText } from '@beneficiary/rules';
 import { MAX_FAULTS } from '../faults.js';
-import { euros, identifier, line, percentage, quantityLimit, year } from '../reading/cells.js';
+import { euros, identifier, line, percentage, quantityLimit, year } from '../parsing/cells.js';
 import { active, extra, noRepeats, optional, required } from './columns.js';
 
 const FROM_THE_START = 0;

@@ -5,6 +5,7 @@ export * from './dates.js';
 export * from './documents.js';
 export * from './estimate.js';
 export * from './homeSupport.js';
+export * from './limitUsage.js';
 export * from './limits.js';
 export * from './money.js';
 export * from './portugal/contactFormats.js';

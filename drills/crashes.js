@@ -15,7 +15,7 @@ await runDrill({ nodeCount: 2 }, async (scheme) => {
   const { cluster, nodes, db } = scheme;
   const load = startLoad(scheme);
 
-  /** Each blow lands at a random moment, once requests are going through again. */
+  /** Each kill comes at a random moment, once requests are going through again. */
   async function awaitTraffic() {
     const sent = load.ledger.length;
     while (load.ledger.length < sent + 5) await pause(20);

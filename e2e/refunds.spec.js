@@ -38,7 +38,7 @@ async function startAnswering(page, household) {
   const { id } = await household.fileRefund({ state: 'awaiting_documents' });
   await openRefunds(page, household);
   await rows(page).click();
-  await expect(shown(page, 'Please send the prescription.')).toBeVisible();
+  await expect(shown(page, 'Send the prescription')).toBeVisible();
   await button(page, 'Add documents').click();
   await expect(heading(page, 'Add documents')).toBeVisible();
   return () => household.call('GET', `/refunds/${id}`);

@@ -29,7 +29,7 @@ function damagedCopies(name, bytes, seed) {
   });
 }
 
-/** `[{ name, bytes, mayBeRead }]`. Slight damage can leave an invoice legible; nothing else here holds one. */
+/** `[{ name, bytes, mayBeRead }]`. Slight damage can leave an invoice legible; no other file here has one. */
 export async function badFiles(seed) {
   const pdf = await makeInvoicePdf();
   const png = await (await printPage(pdf, 1600)).png().toBuffer();

@@ -8,6 +8,7 @@ import {
   addHousehold,
   bodyOf,
   refundFields,
+  stageWithFile,
   transition,
   uploadFiles,
 } from '../../backend/src/testing/index.js';
@@ -47,7 +48,7 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
   }
 
   /** Repeats a call, on any node, until it is answered. Only a 503 or no reply at all is tried again. */
-  async function insist(token, call) {
+  async function retry(token, call) {
     for (let repeated = false; ; repeated = true) {
       const reply = await call(pick(nodes).client(token)).catch(({ cause }) => ({ status: 503, cause }));
       if (reply.status !== 503) return { ...reply, repeated };
@@ -56,18 +57,14 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
     }
   }
 
-  async function attach(entry) {
-    const file = await distinctFile();
-    await bodyOf(insist(entry.token, (client) => uploadFiles(client, entry.id, [file])));
-    entry.files[file.id] = sha256(file.bytes);
-  }
+  const retryingClient = (token) => ({ call: (call) => retry(token, (client) => client.call(call)) });
 
   /** False if a limit stopped it. */
   async function decide(entry, to, decision) {
-    let reply = await insist(OPERATOR.token, (client) => transition(client, entry.id, to, decision));
+    let reply = await transition(retryingClient(OPERATOR.token), entry.id, to, decision);
     if (reply.body.code === 'limit_exceeded') return false;
     if (reply.repeated && reply.body.code === 'wrong_state') {
-      reply = await insist(OPERATOR.token, (client) => client.get(`/operator/refunds/${entry.id}`));
+      reply = await retry(OPERATOR.token, (client) => client.get(`/operator/refunds/${entry.id}`));
       counts.repliesLost += 1;
     }
     const { status, body } = reply;
@@ -79,25 +76,29 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
 
   async function send(holder, care) {
     const fields = refundFields(holder, { ...care, careDate: clock.today() });
-    const entry = { id: fields.id, token: holder.token, files: {}, states: ['submitted'] };
-    await bodyOf(insist(holder.token, (client) => client.post('/refunds', fields)));
-    await attach(entry);
-    const documentIds = Object.keys(entry.files);
-    await bodyOf(
-      insist(holder.token, (client) => client.post(`/refunds/${entry.id}/submit`, { documentIds })),
-    );
+    const client = retryingClient(holder.token);
+    const { id, file, submit } = await stageWithFile(client, fields, await distinctFile());
+    await bodyOf(submit());
+    const entry = {
+      id,
+      token: holder.token,
+      files: { [file.id]: sha256(file.bytes) },
+      states: ['submitted'],
+    };
     ledger.push(entry);
 
     await decide(entry, 'under_review');
     if (randomInt(4) === 0) {
       await decide(entry, 'awaiting_documents', { message: 'Send the prescription' });
-      await attach(entry);
+      const answer = await distinctFile();
+      await bodyOf(uploadFiles(client, id, [answer]));
+      entry.files[answer.id] = sha256(answer.bytes);
       entry.states.push('under_review');
     }
     return entry;
   }
 
-  async function settle(entry) {
+  async function payOrReject(entry) {
     if (await decide(entry, 'approved')) return decide(entry, 'paid');
     counts.stoppedByLimit += 1;
     return decide(entry, 'rejected', { rejectionReason: 'The limit is used up' });
@@ -108,7 +109,7 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
     while (!stopping) {
       const [holder, care] = [await newHolder(), pick(SCARCE_CARE)];
       const rivals = await Promise.all(Array.from({ length: RIVALS }, () => send(holder, care)));
-      await Promise.all(rivals.map(settle));
+      await Promise.all(rivals.map(payOrReject));
       await pause(randomInt(REST_MS));
     }
   }

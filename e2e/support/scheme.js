@@ -1,10 +1,8 @@
 // What a test does behind the app's back: the back office's work, and a household's earlier requests.
 import { dateAt, taxIdCheckDigit } from '@beneficiary/rules';
-import { randomUUID } from 'node:crypto';
 import { toCsv } from '../../backend/src/modules/imports/index.js';
 import { createHttpClient } from '../../backend/src/testing/httpClient.js';
-import { makePlainPdf } from '../../backend/src/testing/invoices.js';
-import { STEPS_FROM_SUBMITTED } from '../../backend/src/testing/sendings.js';
+import { advanceTo, sendRefund } from '../../backend/src/testing/sendings.js';
 
 export const PROVIDER_TAX_ID = '599990015';
 export const IBAN = 'PT50999900010000000000167';
@@ -23,11 +21,6 @@ function client(url, token) {
     return reply.body;
   };
 }
-
-const USUAL_DECISIONS = {
-  awaiting_documents: { message: 'Please send the prescription.' },
-  rejected: { rejectionReason: 'The invoice does not name the patient.' },
-};
 
 let peopleMade = 0;
 
@@ -63,14 +56,8 @@ export async function connectToScheme({ url, operatorToken }) {
   const today = dateAt(Date.parse(now), utcOffsetMinutes);
 
   const importRows = (kind, rows) => operator('POST', `/operator/imports/${kind}`, toCsv(rows));
-  const move = (id, to, decision) =>
-    operator('POST', `/operator/refunds/${id}/transitions`, { to, ...USUAL_DECISIONS[to], ...decision });
-
-  /** Takes a submitted request to a state. `decision` goes with the approval, the question or the rejection. */
-  async function advance(id, state, decision) {
-    for (const to of STEPS_FROM_SUBMITTED[state])
-      await move(id, to, !['under_review', 'paid'].includes(to) && decision);
-  }
+  const advance = (id, state, decision) =>
+    advanceTo(createHttpClient(`${url}/api`, operatorToken), { id }, state, decision);
 
   /** A holder, Rita Ensaio, and a dependant, Duarte Ensaio, with nothing filed. */
   async function newHousehold({ holder: holderFields, dependant: dependantFields } = {}) {
@@ -89,26 +76,13 @@ export async function connectToScheme({ url, operatorToken }) {
     }));
 
     async function fileRefund({ state = 'submitted', decision, ...fields } = {}) {
-      const [id, documentId] = [randomUUID(), randomUUID()];
-      await call('POST', '/refunds', {
-        id,
-        beneficiaryId: dependant.id,
-        careTypeCode: 'CON-GP',
-        careDate: today,
-        providerTaxId: PROVIDER_TAX_ID,
-        invoiceNumber: `FT ${id.slice(0, 8)}`,
-        amountClaimedCents: 3000,
-        ...fields,
-      });
-      const form = new FormData();
-      form.append(documentId, new Blob([await makePlainPdf()]), 'invoice.pdf');
-      await call('POST', `/refunds/${id}/documents`, form);
-      await call('POST', `/refunds/${id}/submit`, { documentIds: [documentId] });
+      const asHolder = createHttpClient(`${url}/api`, accessToken);
+      const { id } = await sendRefund(asHolder, dependant, { careDate: today, ...fields });
       await advance(id, state, decision);
       return call('GET', `/refunds/${id}`);
     }
     return { holder, dependant, call, fileRefund };
   }
 
-  return { url, today, visitor, operator, importRows, move, advance, newHousehold };
+  return { url, today, visitor, operator, importRows, advance, newHousehold };
 }

@@ -1,3 +1,9 @@
+export function formOf(files) {
+  const form = new FormData();
+  for (const { id, name, bytes } of files) form.append(id, new Blob([bytes]), name);
+  return form;
+}
+
 /**
  * Calls the API with a bearer token, or none. A body that is a plain object goes as JSON. Each call resolves to
  * `{ status, headers, body }`, where `body` is parsed JSON or a Buffer.
@@ -26,6 +32,7 @@ export function createHttpClient(apiUrl, token) {
   return {
     token,
     send,
+    call: ({ path, json, files }) => send('POST', path, files ? formOf(files) : json),
     get: (path) => send('GET', path),
     post: (path, body, headers) => send('POST', path, body, headers),
     delete: (path) => send('DELETE', path),

@@ -14,9 +14,11 @@ export { assertRefused, startWithTariff } from './scheme.js';
 export {
   aFile,
   advanceTo,
+  advancingCalls,
   bodyOf,
   refundFields,
   sendRefund,
+  sendingCalls,
   stageWithFile,
   transition,
   uploadFiles,

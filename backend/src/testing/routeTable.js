@@ -1,7 +1,16 @@
 // Every route of `serve`: who may call it, and a good call to it. The access test and the bad-request drill read it.
 import { APP_RETURN_ADDRESS } from '../shared/settings.js';
 import { addHousehold } from './fixtures.js';
-import { aFile, bodyOf, refundFields, sendRefund, stageWithFile, transition } from './sendings.js';
+import { formOf } from './httpClient.js';
+import {
+  aFile,
+  bodyOf,
+  refundFields,
+  sendRefund,
+  sendingCalls,
+  stageWithFile,
+  transition,
+} from './sendings.js';
 
 /** A signed-in household with a request in review, a staged draft and a pending change. It needs the small tariff. */
 export async function setScene({ db, clock, signIn, operator }) {
@@ -70,7 +79,7 @@ export const ROUTE_TABLE = {
   })),
   'POST /refunds/:id/submit': itsHolder(({ draft }) => ({
     params: { id: draft.id },
-    body: { documentIds: [draft.file.id] },
+    body: sendingCalls(draft, [draft.file]).submit.json,
   })),
   'DELETE /refunds/:id': itsHolder(({ draft }) => ({ params: { id: draft.id } }), 204),
 
@@ -98,7 +107,10 @@ export function callRoute(client, route, { params, query, body, files, type }) {
   const [method, pattern] = route.split(' ');
   const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
   const search = typeof query === 'string' ? query : new URLSearchParams(query);
-  const form = files && new FormData();
-  for (const { id, name, bytes } of files ?? []) form.append(id, new Blob([bytes]), name);
-  return client.send(method, `${path}?${search}`, form ?? body, type && { 'content-type': type });
+  return client.send(
+    method,
+    `${path}?${search}`,
+    files ? formOf(files) : body,
+    type && { 'content-type': type },
+  );
 }

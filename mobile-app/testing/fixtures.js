@@ -1,5 +1,5 @@
 // Made-up replies for the stand-in.
-import { addDays, dateAt, remaining, yearOf } from '@beneficiary/rules';
+import { addDays, dateAt, yearOf } from '@beneficiary/rules';
 import { randomUUID } from 'node:crypto';
 
 export const today = () => dateAt(Date.now(), 0);
@@ -60,7 +60,7 @@ export const CARE_TYPES = [
   careType('LAB', 'Laboratory tests', 'Diagnostics', 0.75, 4000),
 ];
 
-export const CATEGORY_LIMITS = {
+const CATEGORY_LIMITS = {
   Consultations: { limitQty: 24, limitCents: null },
   Dental: { limitQty: 12, limitCents: 30000 },
   Diagnostics: { limitQty: null, limitCents: null },
@@ -71,7 +71,8 @@ export const CATEGORY_LIMITS = {
 export function makeRefund(fields = {}) {
   const { beneficiaryId = JOAO.id, careTypeCode = 'CON-GP', state = 'submitted' } = fields;
   const { name, category } = CARE_TYPES.find(({ code }) => code === careTypeCode);
-  const at = new Date().toISOString();
+  // The same for all, so that the order of a test's list is also their order in time.
+  const at = `${today()}T00:00:00.000Z`;
   return {
     id: randomUUID(),
     beneficiaryId,
@@ -98,35 +99,6 @@ export function makeRefund(fields = {}) {
   };
 }
 
-const sum = (refunds, field) => refunds.reduce((total, refund) => total + refund[field], 0);
-
-export function makeLimitUsage({ beneficiaryId, year, category, limits, careTypes, used, pending }) {
-  const [usedQty, usedCents] = [sum(used, 'quantity'), sum(used, 'amountRefundedCents')];
-  const actsOf = (refunds, code) =>
-    sum(
-      refunds.filter(({ careTypeCode }) => careTypeCode === code),
-      'quantity',
-    );
-  return {
-    beneficiaryId,
-    year,
-    category,
-    ...limits,
-    usedQty,
-    usedCents,
-    remainingQty: remaining(limits.limitQty, usedQty),
-    remainingCents: remaining(limits.limitCents, usedCents),
-    pendingQty: sum(pending, 'quantity'),
-    pendingCents: sum(pending, 'amountClaimedCents'),
-    careTypes: careTypes.map(({ code, annualQtyLimit }) => ({
-      code,
-      limitQty: annualQtyLimit,
-      usedQty: actsOf(used, code),
-      pendingQty: actsOf(pending, code),
-    })),
-  };
-}
-
 export const COIMBRA = {
   name: 'Coimbra',
   municipality: 'Coimbra',
@@ -135,7 +107,7 @@ export const COIMBRA = {
   lng: -8.42,
 };
 
-/** What the stand-in holds at the start of a test. A test may change any of it. */
+/** The stand-in's data at the start of a test. A test may change any of it. */
 export const startingData = () =>
   JSON.parse(
     JSON.stringify({
@@ -178,7 +150,7 @@ export const startingData = () =>
           phone: '239000001',
           addressLine: 'Rua da Amostra 10',
           town: 'Coimbra',
-          distanceKm: 1.1,
+          distanceKm: 1.137,
         },
       ],
       faq: [

@@ -1,13 +1,15 @@
 // The backend's local stand-in: the API client's functions, answered from fixtures, with switches for failures.
+// standIn.faults.js checks that it answers as the backend does.
 import { contactChanges, foldText, SESSION_IDLE_SECONDS, validateContactChanges } from '@beneficiary/rules';
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../shared/services/apiError';
 import { noteNoReply } from '../shared/services/connectionStore';
 import { lapseSession } from '../shared/services/session/sessionStore';
 import { startingData, today } from './fixtures';
-import { refundCalls, refuse } from './standInRefunds';
+import { refundCalls, refuse, refuseWith } from './standInRefunds';
+import { reportCalls } from './standInReports';
 
-/** What the stand-in holds. */
+/** The stand-in's data. */
 export const server = startingData();
 
 const switches = new Map();
@@ -45,9 +47,13 @@ export function issueTokens() {
 
 function placeNamed(town) {
   const [place, other] = server.places.filter(({ name }) => foldText(name) === foldText(town));
-  if (!place || other) refuse(422, [{ field: 'town', code: place ? 'ambiguous_town' : 'unknown_town' }]);
-  return place;
+  if (!place || other) refuse(422, place ? 'ambiguous_town' : 'unknown_town', 'town');
+  const { municipality: _municipality, ...centre } = place;
+  return centre;
 }
+
+const sortedBy = (field, rows) =>
+  [...rows].sort((first, second) => first[field].localeCompare(second[field]));
 
 const CALLS = {
   getHealth: () => ({ status: 'ok', now: new Date().toISOString(), utcOffsetMinutes: 0, demo: false }),
@@ -57,25 +63,28 @@ const CALLS = {
 
   getHousehold: () => server.household,
   requestContactChange({ beneficiaryId, ...edited }) {
-    const { contact } = server.household.members.find(({ id }) => id === beneficiaryId);
+    const { contact } =
+      server.household.members.find(({ id }) => id === beneficiaryId) ?? refuse(404, 'not_found');
     const pending = contactChanges(contact, edited);
-    refuse(422, validateContactChanges(pending, today()));
+    if (Object.keys(pending).length === 0) refuse(422, 'no_changes');
+    refuseWith(validateContactChanges(pending, today()));
     return Object.assign(contact, { pendingChange: true, pending });
   },
 
   ...refundCalls(server),
+  ...reportCalls(server),
   downloadDocument: () => new Uint8Array(Buffer.from('%PDF-1.4')).buffer,
   readInvoice: () => server.invoice,
 
-  listCareTypes: () => server.careTypes,
-  listSupportBrackets: () => server.supportBrackets,
+  listCareTypes: () => sortedBy('name', server.careTypes),
+  listSupportBrackets: () => sortedBy('supportType', server.supportBrackets),
 
   searchProviders: ({ town, radiusKm, specialty, q = '' }) => ({
     items: server.providers.filter(
       (provider) =>
         provider.distanceKm <= radiusKm &&
         (!specialty || provider.specialty === specialty) &&
-        foldText(provider.name).includes(foldText(q)),
+        [provider.name, provider.specialty].some((text) => foldText(text).includes(foldText(q))),
     ),
     next: null,
     centre: town ? placeNamed(town) : null,

@@ -1,13 +1,21 @@
-// The stand-in's refund calls. They decide with the same rules as the backend.
+// The stand-in's calls that send and read requests. They use the backend's rules, in the backend's order.
 import * as rules from '@beneficiary/rules';
 import { ApiError } from '../shared/services/apiError';
-import { makeLimitUsage, makeRefund, today } from './fixtures';
+import { makeRefund, today } from './fixtures';
+import { disk } from './phoneFiles';
 
 const PAGE_SIZE = 30;
 
-export function refuse(status, errors) {
-  if (errors.length > 0) throw new ApiError(status, { ...errors[0], errors });
+export function refuse(status, code, field) {
+  throw new ApiError(status, { code, field });
 }
+
+/** Refuses with 422 if the rules found any `errors`. */
+export function refuseWith(errors) {
+  if (errors.length > 0) throw new ApiError(422, { ...errors[0], errors });
+}
+
+const now = () => new Date().toISOString();
 
 const inList = ({ documents: _documents, timeline: _timeline, iban: _iban, ...refund }) => refund;
 
@@ -17,137 +25,106 @@ function inFull(refund) {
   return { ...refund, lineItems: [{ careTypeCode, careTypeName, quantity, ...cents }] };
 }
 
-function enter(refund, state) {
-  refund.state = state;
-  refund.timeline.push({ state, at: new Date().toISOString(), message: null });
+export function enterState(refund, state, { message = null, ...fields } = {}) {
+  Object.assign(refund, fields, { state, updatedAt: now() });
+  refund.timeline.push({ state, at: refund.updatedAt, message });
 }
 
-export function refundCalls(data) {
-  const sent = () => data.refunds.filter(({ state }) => state !== 'draft');
-  const memberOf = (id) => data.household.members.find((member) => member.id === id);
-  const related = (request, kind) =>
-    sent().filter((earlier) => rules.invoiceRelation(request, earlier) === kind);
-  const find = (id) =>
-    data.refunds.find((refund) => refund.id === id) ?? refuse(404, [{ code: 'not_found' }]);
-  const matching = ({ state, beneficiaryId, category, year }) =>
-    sent().filter(
-      (refund) =>
-        (!state || refund.state === state) &&
-        (!beneficiaryId || refund.beneficiaryId === beneficiaryId) &&
-        (!category || refund.category === category) &&
-        (!year || rules.yearOf(refund.careDate) === year),
-    );
+/** The requests that were sent and fit the filters, newest first. */
+export const sentRefunds = (data, { year, ...fields } = {}) =>
+  data.refunds.filter(
+    (refund) =>
+      refund.state !== 'draft' &&
+      (!year || rules.yearOf(refund.careDate) === year) &&
+      Object.entries(fields).every(([field, value]) => !value || refund[field] === value),
+  );
 
-  function usageOf(beneficiaryId, year, category) {
-    const inStates = (states) =>
-      matching({ beneficiaryId, year, category }).filter(({ state }) => states.includes(state));
-    return makeLimitUsage({
-      beneficiaryId,
-      year,
-      category,
-      limits: data.categoryLimits[category],
-      careTypes: data.careTypes.filter((careType) => careType.category === category),
-      used: inStates(rules.USED_STATES),
-      pending: inStates(rules.PENDING_STATES),
-    });
+/** The backend judges a file by its content. Here its declared type is believed. */
+function documentOf(refundId, { id, name, part }) {
+  const facts = { mimeType: part.type, sizeBytes: disk.files.get(part.uri).length };
+  const code = rules.checkDocument(facts);
+  if (code) refuse(code === 'file_too_large' ? 413 : 422, code, id);
+  return { id, refundId, fileName: name, ...facts, uploadedAt: now() };
+}
+
+const assertDocumentCount = (count) =>
+  refuseWith(rules.fieldErrors({ documents: rules.checkDocumentCount(count) }));
+
+export function refundCalls(data) {
+  const memberOf = (id) => data.household.members.find((member) => member.id === id);
+  const stored = (id) => data.refunds.find((refund) => refund.id === id);
+  const find = (id) => stored(id) ?? refuse(404, 'not_found');
+  const without = (id) => data.refunds.filter((refund) => refund.id !== id);
+  const related = (request, kind) =>
+    sentRefunds(data).filter((earlier) => rules.invoiceRelation(request, earlier) === kind);
+
+  function assertSendable(request) {
+    const member = memberOf(request.beneficiaryId) ?? refuse(404, 'not_found', 'beneficiaryId');
+    const careType = data.careTypes.find(({ code }) => code === request.careTypeCode);
+    refuseWith(rules.validateRefundRequest(request, { today: today(), member, careType }));
+    if (related(request, 'duplicate').length > 0) refuse(409, 'duplicate_invoice', 'invoiceNumber');
   }
 
   return {
     listRefunds({ cursor, ...filters } = {}) {
-      const [all, from] = [matching(filters), Number(cursor ?? 0)];
+      if (filters.beneficiaryId && !memberOf(filters.beneficiaryId)) refuse(404, 'not_found');
+      const [all, from] = [sentRefunds(data, filters), Number(cursor ?? 0)];
       const next = from + PAGE_SIZE < all.length ? String(from + PAGE_SIZE) : null;
       return { items: all.slice(from, from + PAGE_SIZE).map(inList), next };
     },
     getRefund: (id) => inFull(find(id)),
     stageRefund(request) {
-      const careType = data.careTypes.find(({ code }) => code === request.careTypeCode);
-      const member = memberOf(request.beneficiaryId);
-      refuse(422, rules.validateRefundRequest(request, { today: today(), member, careType }));
-      refuse(
-        409,
-        related(request, 'duplicate').map(() => ({ field: 'invoiceNumber', code: 'duplicate_invoice' })),
-      );
-      const earlier = data.refunds.find(({ id }) => id === request.id);
-      if (earlier && earlier.state !== 'draft') return inFull(earlier);
-      const documents = earlier?.documents ?? [];
-      const staged = makeRefund({
-        ...rules.tidyRefundRequest(request),
-        state: 'draft',
-        iban: null,
-        timeline: [],
-        documents,
-      });
-      data.refunds = [staged, ...data.refunds.filter((refund) => refund !== earlier)];
-      return inFull(staged);
+      const { state = 'draft', documents = [] } = stored(request.id) ?? {};
+      if (state !== 'draft') {
+        const sent = find(request.id);
+        return rules.isSameRequest(request, sent) ? inFull(sent) : refuse(409, 'already_sent');
+      }
+      assertSendable(request);
+      const draft = { state, documents, iban: null, timeline: [], createdAt: now(), updatedAt: now() };
+      data.refunds = [makeRefund({ ...rules.tidyRefundRequest(request), ...draft }), ...without(request.id)];
+      return inFull(data.refunds[0]);
     },
     uploadDocuments(refundId, files, options) {
+      assertDocumentCount(files.length);
+      const documents = files.map((file) => documentOf(refundId, file));
       const refund = find(refundId);
-      const fresh = files.filter((file) => !refund.documents.some(({ id }) => id === file.id));
-      const facts = {
-        refundId,
-        mimeType: 'application/pdf',
-        sizeBytes: 1024,
-        uploadedAt: new Date().toISOString(),
-      };
-      refund.documents.push(...fresh.map(({ id, name }) => ({ id, fileName: name, ...facts })));
-      if (fresh.length > 0 && rules.canTransition(refund.state, 'under_review', 'holder'))
-        enter(refund, 'under_review');
+      const added = documents.filter((document) => !refund.documents.some(({ id }) => id === document.id));
+      if (added.length > 0 && refund.state !== 'draft') {
+        if (!rules.canTransition(refund.state, 'under_review', 'holder')) refuse(409, 'wrong_state');
+        enterState(refund, 'under_review');
+      }
+      refund.documents.push(...added);
       options?.onProgress?.(1);
       return inFull(refund);
     },
     submitRefund(id, documentIds) {
       const refund = find(id);
       if (refund.state !== 'draft') return inFull(refund);
+      assertSendable(refund);
+      assertDocumentCount(documentIds.length);
+      const documents = refund.documents.filter((document) => documentIds.includes(document.id));
+      const missing = documentIds.filter((wanted) => !documents.some((document) => document.id === wanted));
+      refuseWith(missing.map((field) => ({ field, code: 'document_missing' })));
       const [member, holder] = [memberOf(refund.beneficiaryId), memberOf(data.household.holderId)];
-      refund.iban =
-        rules.payoutIban(member.contact.iban, holder.contact.iban) ?? refuse(422, [{ code: 'no_iban' }]);
-      refund.documents = refund.documents.filter((document) => documentIds.includes(document.id));
-      enter(refund, 'submitted');
+      const iban =
+        rules.payoutIban(member.contact.iban, holder.contact.iban) ?? refuse(422, 'no_iban', 'iban');
+      enterState(refund, 'submitted', { iban, documents, createdAt: now() });
+      data.refunds = [refund, ...without(id)];
       return inFull(refund);
     },
     deleteRefund(id) {
-      if (find(id).state !== 'draft') refuse(409, [{ code: 'wrong_state' }]);
-      data.refunds = data.refunds.filter((refund) => refund.id !== id);
+      if (find(id).state !== 'draft') refuse(409, 'wrong_state');
+      data.refunds = without(id);
     },
-    checkInvoice: (invoice) => ({
-      lastCareTypeCode:
-        sent().find(({ providerTaxId }) => providerTaxId === invoice.providerTaxId)?.careTypeCode ?? null,
-      duplicate: related(invoice, 'duplicate').map(inList)[0] ?? null,
-      similar: related(invoice, 'similar').map(inList),
-    }),
-    listMovements: (limit) =>
-      sent()
-        .slice(0, limit)
-        .map(({ id, state, beneficiaryId, beneficiaryName, careTypeName, updatedAt, ...refund }) => ({
-          id: `${id}:${state}`,
-          refundId: id,
-          kind: rules.movementKind(state),
-          amountCents: state === 'submitted' ? refund.amountClaimedCents : refund.amountRefundedCents,
-          at: updatedAt,
-          ...{ state, beneficiaryId, beneficiaryName, careTypeName },
-        })),
-    listLimits: (year) =>
-      data.household.members.flatMap(({ id }) =>
-        Object.keys(data.categoryLimits).map((category) => usageOf(id, year, category)),
-      ),
-    getGlobalPosition(year) {
-      function totals(beneficiaryId) {
-        const used = matching({ year, beneficiaryId }).filter(({ state }) =>
-          rules.USED_STATES.includes(state),
-        );
-        const total = (field) => used.reduce((cents, refund) => cents + refund[field], 0);
-        return {
-          expensesCents: total('amountClaimedCents'),
-          discountsCents: 0,
-          refundedCents: total('amountRefundedCents'),
-        };
-      }
-      const byMember = data.household.members.map(({ id, fullName }) => ({
-        beneficiaryId: id,
-        beneficiaryName: fullName,
-        ...totals(id),
-      }));
-      return { householdId: data.household.id, year, ...totals(), byMember };
+    checkInvoice(invoice) {
+      const providerTaxId = rules.tidyTaxId(invoice.providerTaxId);
+      const earlier = sentRefunds(data).filter((refund) => refund.providerTaxId === providerTaxId);
+      const last = earlier.find(({ beneficiaryId }) => beneficiaryId === invoice.beneficiaryId) ?? earlier[0];
+      return {
+        lastCareTypeCode: last?.careTypeCode ?? null,
+        duplicate: related(invoice, 'duplicate').map(inList)[0] ?? null,
+        similar: related(invoice, 'similar').map(inList),
+      };
     },
   };
 }

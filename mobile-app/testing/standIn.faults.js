@@ -1,0 +1,270 @@
+// What the screens rely on, asked of the real backend and of the stand-in. Every call through `both` also
+// asserts that the two replies are equal, field for field.
+import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
+import { randomUUID } from 'node:crypto';
+// First, since it replaces the phone's parts that the API client loads.
+import { advanceTo, aFile, both, reset, setTime } from './standInTwin';
+import { api } from '../shared/services/apiClient';
+import { useSessionStore } from '../shared/services/session/sessionStore';
+import { COIMBRA, HOLDER_IBAN, INES, JOAO } from './fixtures';
+import { failWith, server, standIn } from './standIn';
+
+const aRequest = (fields) => ({
+  id: randomUUID(),
+  beneficiaryId: JOAO.id,
+  careTypeCode: 'CON-GP',
+  careDate: '2027-03-01',
+  providerTaxId: '599990015',
+  invoiceNumber: `FT ${randomUUID()}`,
+  amountClaimedCents: 3000,
+  ...fields,
+});
+
+const idsOf = (items) => items.map(({ id }) => id);
+const refusal = (status, code, field = null) => ({ status, code, field });
+const expectReply = (call, reply) => expect(call).resolves.toMatchObject(reply);
+
+async function stage(fields, files = [aFile()]) {
+  const request = aRequest(fields);
+  await both.stageRefund(request);
+  await both.uploadDocuments(request.id, files);
+  return {
+    id: request.id,
+    request,
+    files,
+    submit: (sent = files) => both.submitRefund(request.id, idsOf(sent)),
+  };
+}
+
+async function send(fields, state, decision) {
+  const sending = await stage(fields);
+  await sending.submit();
+  if (state) await advanceTo(sending, state, decision);
+  return sending;
+}
+
+describe('staging', () => {
+  test('a draft is tidied, can be staged again with its files kept, and is in no list', async () => {
+    const { request, files } = await stage();
+    await expectReply(both.stageRefund({ ...request, invoiceNumber: ' FT  7 ' }), {
+      state: 'draft',
+      invoiceNumber: 'FT 7',
+      documents: [{ id: files[0].id }],
+    });
+    await expectReply(both.listRefunds(), { items: [] });
+    await expectReply(both.listMovements(5), []);
+  });
+
+  test.each([
+    [{ beneficiaryId: randomUUID() }, 404, 'not_found'],
+    [{ careTypeCode: 'NONE' }, 422, 'unknown_care_type'],
+    [{ careDate: '2027-03-16' }, 422, 'care_date_future'],
+    [{ careDate: '2026-09-14', amountClaimedCents: 0 }, 422, 'care_date_too_old'],
+    [{ providerTaxId: '599990016' }, 422, 'tax_id_invalid'],
+    [{ providerTaxId: JOAO.taxId }, 422, 'tax_id_is_buyers'],
+    [{ invoiceNumber: ' ' }, 422, 'required'],
+    [{ amountClaimedCents: 1_000_001 }, 422, 'amount_too_high'],
+  ])('bad fields are refused by name (%#)', (fields, status, code) =>
+    expectReply(both.stageRefund(aRequest(fields)), refusal(status, code, Object.keys(fields)[0])),
+  );
+
+  test('a sent request can be repeated, even once its date is too old, but not changed', async () => {
+    const { request } = await send();
+    await setTime('2027-12-01T10:00:00.000Z');
+    await expectReply(both.stageRefund(request), { state: 'submitted' });
+    await expectReply(both.stageRefund({ ...request, amountClaimedCents: 1 }), refusal(409, 'already_sent'));
+  });
+
+  test("a member's invoice is sent once, unless its rejection allows another try", async () => {
+    const duplicate = refusal(409, 'duplicate_invoice', 'invoiceNumber');
+    const rival = await stage({ invoiceNumber: 'FT 1' });
+    const first = await send({ invoiceNumber: 'FT 1' });
+    await expectReply(both.stageRefund(aRequest({ invoiceNumber: 'ft1' })), duplicate);
+    await expectReply(rival.submit(), duplicate);
+    await advanceTo(first, 'rejected', { resendable: true });
+    await expectReply(rival.submit(), { state: 'submitted' });
+  });
+
+  test('only a draft can be deleted', async () => {
+    const [draft, sent] = [await stage(), await send()];
+    await both.deleteRefund(draft.id);
+    for (const call of [
+      both.getRefund,
+      both.deleteRefund,
+      () => draft.submit(),
+      (id) => both.uploadDocuments(id, draft.files),
+    ])
+      await expectReply(call(draft.id), refusal(404, 'not_found'));
+    await expectReply(both.deleteRefund(sent.id), refusal(409, 'wrong_state'));
+  });
+});
+
+describe('uploading', () => {
+  test.each([
+    ['file_empty', 422, { bytes: Buffer.alloc(0) }],
+    ['file_type', 422, { bytes: Buffer.from('Plain text'), type: 'text/plain' }],
+    ['file_too_large', 413, { bytes: Buffer.alloc(MAX_DOCUMENT_BYTES + 1) }],
+  ])('%s names the file, and the others are not stored', async (code, status, content) => {
+    const [{ id }, bad] = [await stage(), aFile(content)];
+    await expectReply(both.uploadDocuments(id, [aFile(), bad]), refusal(status, code, bad.id));
+    await expectReply(both.getRefund(id), { documents: [{}] });
+  });
+
+  test('a sent request takes a repeat, and a new file only when it is awaiting documents', async () => {
+    const [{ id, files }, answer] = [await send(), [aFile()]];
+    await expectReply(both.uploadDocuments(id, answer), refusal(409, 'wrong_state'));
+    await advanceTo({ id }, 'awaiting_documents');
+    await expectReply(both.uploadDocuments(id, files), { state: 'awaiting_documents', documents: [{}] });
+    const answered = await both.uploadDocuments(id, answer);
+    expect(answered).toMatchObject({ state: 'under_review', documents: [{}, { id: answer[0].id }] });
+    expect(await both.uploadDocuments(id, answer)).toEqual(answered);
+  });
+});
+
+describe('submitting', () => {
+  test('it keeps only the listed files, and a repeat changes nothing', async () => {
+    const { files, submit } = await stage({}, [aFile(), aFile()]);
+    await setTime('2027-03-16T10:00:00.000Z');
+    const sent = await submit([files[1]]);
+    expect(sent).toMatchObject({ state: 'submitted', iban: HOLDER_IBAN, documents: [{ id: files[1].id }] });
+    expect(await submit()).toEqual(sent);
+  });
+
+  test('it needs one to five files that were uploaded, and a date that is still good', async () => {
+    const [{ id, submit }, six] = [await stage(), Array.from({ length: 6 }, aFile)];
+    await expectReply(submit([]), refusal(422, 'no_documents', 'documents'));
+    await expectReply(submit(six), refusal(422, 'too_many_documents', 'documents'));
+    await expectReply(both.uploadDocuments(id, six), refusal(422, 'too_many_documents', 'documents'));
+    await expectReply(submit([six[0]]), refusal(422, 'document_missing', six[0].id));
+    await setTime('2027-12-01T10:00:00.000Z');
+    await expectReply(submit(), refusal(422, 'care_date_too_old', 'careDate'));
+    await expectReply(both.getRefund(id), { state: 'draft', documents: [{}] });
+  });
+
+  test('it needs an IBAN', async () => {
+    await reset(({ members }) => (members[0].contact.iban = null));
+    await expectReply((await stage()).submit(), refusal(422, 'no_iban', 'iban'));
+  });
+});
+
+describe('what was sent', () => {
+  test('lists, limits and the global position count each request by its member, care, year and state', async () => {
+    const paid = await send({ careTypeCode: 'DEN-SC', amountClaimedCents: 6000 }, 'paid', { quantity: 2 });
+    const pending = await send({ careTypeCode: 'DEN-SC' }, 'awaiting_documents');
+    const lastYears = await send({ beneficiaryId: INES.id, careDate: '2026-12-31' }, 'approved');
+    const rejected = await send({}, 'rejected');
+    for (const [filters, found] of [
+      [{}, [rejected, lastYears, pending, paid]],
+      [{ state: 'paid' }, [paid]],
+      [{ beneficiaryId: INES.id }, [lastYears]],
+      [{ category: 'Dental' }, [pending, paid]],
+      [{ category: 'Consultations', year: 2027 }, [rejected]],
+    ]) {
+      expect(idsOf((await both.listRefunds(filters)).items)).toEqual(idsOf(found));
+    }
+    await expectReply(both.listRefunds({ beneficiaryId: randomUUID() }), refusal(404, 'not_found'));
+    await expectReply(both.getRefund(paid.id), { lineItems: [{ quantity: 2, refundedCents: 4000 }] });
+    expect(
+      (await both.listLimits(2027)).filter(({ usedQty, pendingQty }) => usedQty || pendingQty),
+    ).toMatchObject([
+      { beneficiaryId: JOAO.id, category: 'Dental', usedQty: 2, pendingQty: 1, remainingCents: 26_000 },
+    ]);
+    await expectReply(both.getGlobalPosition(2027), { expensesCents: 6000, refundedCents: 4000 });
+  });
+
+  test('a list comes 30 at a time', async () => {
+    const oldest = await send();
+    for (let count = 0; count < 30; count++) await send();
+    for (const side of [api, standIn]) {
+      const { next: cursor } = await side.listRefunds();
+      await expectReply(side.listRefunds({ cursor }), { items: [{ id: oldest.id }], next: null });
+    }
+  });
+
+  test('each change of state is a movement, newest first', async () => {
+    const [first, second] = [await send(), await send()];
+    await setTime('2027-03-16T10:00:00.000Z');
+    await advanceTo(first, 'paid');
+    await expectReply(both.listMovements(4), [
+      { refundId: first.id, kind: 'payment', amountCents: 2000 },
+      { state: 'approved', amountCents: 2000 },
+      { state: 'under_review', amountCents: null },
+      { refundId: second.id, kind: 'submitted', amountCents: 3000 },
+    ]);
+  });
+
+  test("an invoice check finds the duplicate, the similar ones and the member's last care type", async () => {
+    const joaos = await send({ careTypeCode: 'LAB' });
+    const iness = await send({ beneficiaryId: INES.id });
+    await expectReply(
+      both.checkInvoice({ ...joaos.request, id: randomUUID(), providerTaxId: '599 990 015' }),
+      {
+        lastCareTypeCode: 'LAB',
+        duplicate: { id: joaos.id },
+        similar: [{ id: iness.id }],
+      },
+    );
+    await expectReply(both.checkInvoice({ providerTaxId: '599990015' }), { lastCareTypeCode: 'CON-GP' });
+    await expectReply(both.checkInvoice({ providerTaxId: '599990023' }), { lastCareTypeCode: null });
+  });
+});
+
+test('a contact change waits beside the accepted data, and replaces the one before', async () => {
+  const change = (fields) => both.requestContactChange({ beneficiaryId: INES.id, ...fields });
+  await expectReply(change({ email: ' INES@example.org' }), refusal(422, 'no_changes'));
+  await expectReply(change({ email: 'ines' }), refusal(422, 'email_invalid', 'email'));
+  await expectReply(change({ beneficiaryId: randomUUID(), town: 'Faro' }), refusal(404, 'not_found'));
+  await change({ email: 'new@example.org' });
+  await change({ town: 'Faro' });
+  const { contact } = (await both.getHousehold()).members[0];
+  expect(contact).toEqual({ ...INES.contact, pendingChange: true, pending: { town: 'Faro' } });
+});
+
+test.each([
+  ['listCareTypes', 2027],
+  ['listSupportBrackets', undefined],
+  ['searchProviders', { lat: COIMBRA.lat, lng: COIMBRA.lng, radiusKm: 10, q: 'practice' }],
+  ['searchProviders', { town: 'coimbra', radiusKm: 10 }],
+  ['listSpecialties', undefined],
+  ['findPlaces', 'coim'],
+  ['listFaq', undefined],
+  ['listContacts', undefined],
+  ['listNews', undefined],
+])('%s finds the same items', async (name, argument) => {
+  const reply = await both[name](argument);
+  expect((reply.items ?? reply).length).toBeGreaterThan(0);
+});
+
+test('the other calls have the same replies', async () => {
+  expect(Object.keys(standIn).sort()).toEqual(Object.keys(api).sort());
+  server.invoice = {
+    providerTaxId: '599990015',
+    buyerTaxId: null,
+    date: '2026-03-10',
+    invoiceNumber: 'FR 2026/118',
+    totalCents: 4500,
+    documentType: 'FR',
+    usable: true,
+  };
+  await expectReply(both.readInvoice(aFile()), server.invoice);
+  await expectReply(both.getHealth(), { status: 'ok' });
+  await expectReply(
+    both.searchProviders({ town: 'None', radiusKm: 5 }),
+    refusal(422, 'unknown_town', 'town'),
+  );
+  await expectReply(both.refreshSession(useSessionStore.getState().tokens.refreshToken), {
+    accessToken: 'string',
+  });
+});
+
+test.each([
+  [409, refusal(409, 'duplicate_invoice', 'invoiceNumber'), 0],
+  [401, { status: 401 }, 0],
+  ['5xx', { status: 503 }, 0],
+  ['timeout', { status: 0 }, 0],
+  ['lost_reply', { status: 0 }, 1],
+])("the stand-in's %s switch fails a call", async (failure, error, stored) => {
+  failWith(failure, 'stageRefund');
+  await expect(standIn.stageRefund(aRequest())).rejects.toMatchObject(error);
+  expect(server.refunds).toHaveLength(stored);
+});

@@ -3,7 +3,7 @@ import cluster from 'node:cluster';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { loadPlaces } from '../modules/providers/index.js';
-import { FEW_ARENAS } from '../shared/aides.js';
+import { FEW_ARENAS } from '../shared/childProcess.js';
 import { claimDatabase, migrate, openDatabase } from '../shared/database/index.js';
 import { stopOnSignal } from '../shared/listen.js';
 import { createLog } from '../shared/log.js';

@@ -1,9 +1,9 @@
-// Uploads wait on disk, and only a few are in memory at once. So a slow sender holds up nobody else.
+// Uploads wait on disk, and only a few are in memory at once. So a slow sender delays nobody else.
 // The usual upload, one small file, skips the disk and the queue while the server is not crowded.
 import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
 import PQueue from 'p-queue';
 import { Problem, busy, fieldProblem, invalid } from './errors.js';
-import { holdInMemory, holdOnDisk } from './holds.js';
+import { tempFileInMemory, tempFileOnDisk } from './tempFiles.js';
 
 const MAX_OPEN_UPLOADS = 200;
 export const MAX_OPEN_UPLOADS_OF_HOLDER = 50;
@@ -25,17 +25,17 @@ export const fileProblem = (code, { field, fileName }) =>
 
 const countProblem = (code) => invalid([{ field: 'documents', code }]);
 
-async function spoolFiles(request, maxFiles, newHold) {
+async function spoolFiles(request, maxFiles, newTempFile) {
   const files = [];
   const limits = { fileSize: MAX_DOCUMENT_BYTES, files: maxFiles + 1, fields: 10, fieldSize: 1024 };
   for await (const part of request.files({ limits, throwFileSizeLimit: false })) {
     if (files.length === maxFiles) throw countProblem('too_many_documents');
     const file = { field: part.fieldname, fileName: part.filename || 'document' };
-    const hold = await newHold();
+    const tempFile = await newTempFile();
     part.file.once('limit', () => part.file.destroy(fileProblem('file_too_large', file)));
     if (part.file.truncated) throw fileProblem('file_too_large', file);
-    for await (const chunk of part.file) await hold.append(chunk);
-    files.push({ ...file, read: hold.read });
+    for await (const chunk of part.file) await tempFile.append(chunk);
+    files.push({ ...file, read: tempFile.read });
   }
   if (files.length === 0) throw countProblem('no_documents');
   return files;
@@ -49,13 +49,13 @@ function toUploadProblem(error) {
 }
 
 /** Drops a sender that goes silent, which would otherwise keep its place for as long as it liked. */
-async function spoolInTime(request, maxFiles, newHold, silenceMs) {
+async function spoolInTime(request, maxFiles, newTempFile, silenceMs) {
   const { raw } = request;
   try {
-    // The parser would wait for ever on a sender that left before its turn.
+    // The parser would wait for ever on a sender that has already disconnected.
     if (raw.destroyed) throw new Error('The sender has gone');
     raw.socket.setTimeout(silenceMs);
-    return await spoolFiles(request, maxFiles, newHold);
+    return await spoolFiles(request, maxFiles, newTempFile);
   } catch (error) {
     // A sender reads the refusal only once it has finished sending, so the rest is taken and dropped.
     raw.unpipe().resume();
@@ -81,23 +81,23 @@ export function createUploads({
     }
   }
 
-  /** Takes in a holder's 1 to `maxFiles` files, then gives `work` its turn with `[{ field, fileName, read() }]`. */
+  /** Takes in a holder's 1 to `maxFiles` files, then calls `work`, when memory allows, with `[{ field, fileName, read() }]`. */
   async function receive(request, maxFiles, work) {
     assertRoomFor(request);
     underWay.add(request);
     const length = Number(request.headers['content-length']);
     const isSmall = length <= MAX_SMALL_BYTES && underWay.size <= UNCROWDED_UPLOADS;
-    const holds = [];
-    async function newHold() {
-      holds.push(isSmall && holds.length === 0 ? holdInMemory(length) : await holdOnDisk());
-      return holds.at(-1);
+    const tempFiles = [];
+    async function newTempFile() {
+      tempFiles.push(isSmall && tempFiles.length === 0 ? tempFileInMemory(length) : await tempFileOnDisk());
+      return tempFiles.at(-1);
     }
     try {
-      const files = await spoolInTime(request, maxFiles, newHold, silenceMs);
+      const files = await spoolInTime(request, maxFiles, newTempFile, silenceMs);
       return await (isSmall ? work(files) : inMemory.add(() => work(files)));
     } finally {
       underWay.delete(request);
-      await Promise.all(holds.map((hold) => hold.close()));
+      await Promise.all(tempFiles.map((tempFile) => tempFile.close()));
     }
   }
 

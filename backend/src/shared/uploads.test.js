@@ -55,7 +55,7 @@ test('a sender that drops at any byte frees its place', async (t) => {
   assert.equal(await receiver.send('ana'), 'received');
 });
 
-test('so does one that dropped before its turn', async (t) => {
+test('so does one that disconnected before its upload was read', async (t) => {
   const beforeReceiving = ({ raw }) => new Promise((resolve) => raw.once('close', resolve));
   const receiver = await startReceiver(t, { beforeReceiving });
   (await receiver.begin('ana', 10)).destroy();

@@ -65,7 +65,7 @@ const MESSAGES = {
   bracket_overlap: 'The bracket overlaps the one on line {}. Begin it one cent above where that one ends.',
 };
 
-/** What a cell's reader returns in place of a value. */
+/** What a cell's parser returns in place of a value. */
 export class Fault {
   constructor(code, detail) {
     this.code = code;

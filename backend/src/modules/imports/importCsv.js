@@ -17,8 +17,8 @@ function refusal(faults) {
   );
 }
 
-/** Imports take turns, on every node. Until it commits, this one reads dates and times in the scheme's zone. */
-async function takeTurn(tx, clock, actor) {
+/** Waits for any other import, on any node. The settings, such as the scheme's time zone, last until the commit. */
+async function beginImport(tx, clock, actor) {
   await tx.exec(`
     set local work_mem = '64MB';
     set local max_parallel_workers_per_gather = 0;
@@ -69,7 +69,7 @@ export function importCsv({ db, clock }, { kind: kindName, source, actor, dryRun
 
     return db
       .transaction(async (tx) => {
-        await takeTurn(tx, clock, actor);
+        await beginImport(tx, clock, actor);
         const counts = await mergeFile(tx, KINDS[kindName], file, dryRun);
         const summary = { kind: kindName, dryRun, ...counts, sha256 };
         await onMerged?.(tx, summary);

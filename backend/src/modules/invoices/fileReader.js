@@ -1,9 +1,11 @@
 import { checkDocument } from '@beneficiary/rules';
 import { fileTypeFromBuffer } from 'file-type';
-import { DECODING, INSPECTION } from './caps.js';
-import { createDecoder } from './decoder.js';
+import { createChildQueue } from '../../shared/childProcess.js';
+import { DECODING_TIMEOUT_MS, PDF_CHECK_TIMEOUT_MS } from './caps.js';
 import { checkImage } from './images.js';
-import { createPdfInspector } from './pdfInspector.js';
+
+const PDF_CHECKER = new URL('pdfCheckerProcess.js', import.meta.url);
+const DECODER = new URL('decoderProcess.js', import.meta.url);
 
 const PDF = 'application/pdf';
 /** Enough for every signature, and too little for an archive to be unpacked in search of its kind. */
@@ -18,18 +20,19 @@ async function mimeTypeOf(bytes) {
 }
 
 /**
- * Judges uploaded files, given as Buffers, and reads invoices' QR codes. Each has its own queue, so that a sending
+ * Checks uploaded files, given as Buffers, and reads invoices' QR codes. Each has its own process, so that a sending
  * never waits behind a reading.
  */
-export function createFileReader({ decoding = DECODING } = {}) {
-  const pdfInspector = createPdfInspector(INSPECTION);
-  const decoder = createDecoder(decoding);
+export function createFileReader({ decodingTimeoutMs = DECODING_TIMEOUT_MS } = {}) {
+  const pdfChecker = createChildQueue(PDF_CHECKER, { timeoutMs: PDF_CHECK_TIMEOUT_MS });
+  const decoder = createChildQueue(DECODER, { timeoutMs: decodingTimeoutMs, lowPriority: true });
+  const checkPdf = async (bytes) => (await pdfChecker.call({ bytes })) ?? { error: 'file_damaged' };
 
   async function examine(bytes) {
     const mimeType = await mimeTypeOf(bytes);
     const error = checkDocument({ mimeType, sizeBytes: bytes.length });
     if (error) return { error };
-    const findings = mimeType === PDF ? await pdfInspector.check(bytes) : await checkImage(bytes);
+    const findings = mimeType === PDF ? await checkPdf(bytes) : await checkImage(bytes);
     return { mimeType, ...findings };
   }
 
@@ -45,11 +48,11 @@ export function createFileReader({ decoding = DECODING } = {}) {
       const { mimeType, error, pageCount, decodable } = await examine(bytes);
       if (error) return { error };
       if (mimeType !== PDF && !decodable) return { mimeType, invoice: null };
-      return { mimeType, invoice: await decoder.findInvoice({ bytes, pageCount }) };
+      return { mimeType, invoice: await decoder.call({ bytes, pageCount }) };
     },
 
     async close() {
-      await Promise.all([pdfInspector.close(), decoder.close()]);
+      await Promise.all([pdfChecker.close(), decoder.close()]);
     },
   };
 }

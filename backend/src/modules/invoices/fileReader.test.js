@@ -15,7 +15,6 @@ import {
   makePrintRestrictedPdf,
   printPage,
 } from '../../testing/invoices.js';
-import { DECODING } from './caps.js';
 import { createFileReader } from './index.js';
 
 const reader = createFileReader();
@@ -154,7 +153,7 @@ describe('caps', () => {
   });
 
   test('a reading that runs out of time is null', async (t) => {
-    const hurried = createFileReader({ decoding: { ...DECODING, timeoutMs: 1 } });
+    const hurried = createFileReader({ decodingTimeoutMs: 1 });
     t.after(() => hurried.close());
     assert.equal((await hurried.readInvoice(await makeInvoicePdf())).invoice, null);
   });

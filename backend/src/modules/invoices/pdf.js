@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
-import { GAVE_UP_EXIT_CODE, MAX_PDF_HEAP_BYTES, PAGE_SIDE } from './caps.js';
+import { OUT_OF_MEMORY_EXIT_CODE } from '../../shared/childProcess.js';
+import { MAX_PDF_HEAP_BYTES, PAGE_SIDE } from './caps.js';
 
 const WASM_PATH = createRequire(import.meta.url).resolve('@hyzyla/pdfium/pdfium.wasm');
 
@@ -23,8 +24,8 @@ async function withDocument(bytes, use) {
     document.destroy();
     return result;
   } catch (error) {
-    // A trap is how PDFium runs out of memory. Only the worker's end gives that memory back at once.
-    if (error instanceof WebAssembly.RuntimeError) process.exit(GAVE_UP_EXIT_CODE);
+    // A trap is how PDFium runs out of memory. Ending the process is the only way to free it at once.
+    if (error instanceof WebAssembly.RuntimeError) process.exit(OUT_OF_MEMORY_EXIT_CODE);
     return { error: /password|security/i.test(error.message) ? 'pdf_locked' : 'file_damaged' };
   }
 }

@@ -13,7 +13,7 @@ const invoice = object({
 });
 
 export async function invoiceRoutes(app, { fileReader }) {
-  // A queue apart from the sendings', so that slow readings cannot take their turns.
+  // Readings have their own queue, so that a slow one never delays a sending.
   const uploads = createUploads({ maxOpen: MAX_OPEN_READINGS, maxInMemory: 1 });
 
   app.post('/invoice-readings', {

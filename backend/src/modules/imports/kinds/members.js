@@ -38,17 +38,17 @@ const HOUSEHOLDS_AFTER = `
     select h.id from staged s join households h on h.number = s.household_number
     union select m.household_id from staged s join members m using (beneficiary_number)
   ), members_after as (
-    select household_number, line, active, active and role = 'holder' as holds from staged
+    select household_number, line, active, active and role = 'holder' as is_holder from staged
     union all
     select h.number, s.line, m.active and s.line is null, m.active and s.line is null and m.role = 'holder'
     from touched join households h using (id) join members m on m.household_id = h.id
     left join staged s using (beneficiary_number)
   )
-  select coalesce(max(line) filter (where holds), min(line)) as line, '' as detail
+  select coalesce(max(line) filter (where is_holder), min(line)) as line, '' as detail
   from members_after group by household_number collate "C" having bool_or(active)`;
 
 const holderCheck = (code, howMany) =>
-  ofWholeFile(check(code, 'role', `${HOUSEHOLDS_AFTER} and count(*) filter (where holds) ${howMany}`));
+  ofWholeFile(check(code, 'role', `${HOUSEHOLDS_AFTER} and count(*) filter (where is_holder) ${howMany}`));
 
 export const members = {
   columns: [

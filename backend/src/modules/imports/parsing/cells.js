@@ -1,4 +1,4 @@
-// Each reader turns a cell's trimmed text into the value that is stored, or into a Fault. It is also given
+// Each parser turns a cell's trimmed text into the value that is stored, or into a Fault. It is also given
 // the values of the columns before it.
 import {
   BASIS_POINTS_IN_WHOLE,

@@ -1,4 +1,4 @@
-// From a file's bytes to checked rows. It needs no database, and holds one chunk at a time.
+// From a file's bytes to checked rows. It needs no database, and keeps one chunk in memory at a time.
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
 import { Fault, fault, MAX_FAULTS } from '../faults.js';
@@ -58,8 +58,8 @@ function readRow(cells, row, header, kind) {
 }
 
 /**
- * Calls `onRow(values)` for each sound row of `source`, an async iterable of bytes. Resolves to
- * `{ faults, ignoredColumns }`, early once reading on would tell nothing more.
+ * Calls `onRow(values)` for each valid row of `source`, an async iterable of bytes. Resolves to
+ * `{ faults, ignoredColumns }`, early if the rest of the file could add nothing.
  */
 export async function readRows(source, kind, onRow) {
   const chunks = source[Symbol.asyncIterator]();

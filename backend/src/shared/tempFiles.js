@@ -1,4 +1,4 @@
-// Where a file waits between its arrival and its use. A hold is `{ append(chunk), read(), close() }`.
+// Where a file waits between its arrival and its use. A temp file is `{ append(chunk), read(), close() }`.
 import { randomUUID } from 'node:crypto';
 import { open, unlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -12,7 +12,7 @@ export async function openNamelessFile() {
   return handle;
 }
 
-export async function holdOnDisk() {
+export async function tempFileOnDisk() {
   const handle = await openNamelessFile();
   let size = 0;
   return {
@@ -26,7 +26,7 @@ export async function holdOnDisk() {
 }
 
 /** One buffer from the start, so that a body sent a byte at a time takes no more memory than its length. */
-export function holdInMemory(maxBytes) {
+export function tempFileInMemory(maxBytes) {
   const buffer = Buffer.allocUnsafe(maxBytes);
   let size = 0;
   return {

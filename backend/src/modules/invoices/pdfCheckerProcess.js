@@ -1,0 +1,4 @@
+import { answerCalls } from '../../shared/childProcess.js';
+import { checkPdf } from './pdf.js';
+
+answerCalls(checkPdf);

@@ -1,0 +1,51 @@
+// Runs the demo, and Expo's server with live reload: for a browser, or with `--lan` for Expo Go on a phone.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { APP_FOLDER, EXPO, EXPO_ENV, ROOT, step } from './run.js';
+
+const demoArgs = process.argv.slice(2);
+const demo = spawn(process.execPath, ['backend/src/cli/main.js', 'demo', ...demoArgs], {
+  cwd: ROOT,
+  stdio: ['ignore', 'pipe', 'inherit'],
+});
+process.on('exit', () => demo.kill());
+demo.on('exit', (code) => process.exit(code ?? 1));
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+
+/** What the demo prints as it starts, which has its addresses. */
+const welcome = await new Promise((resolve) => {
+  const lines = [];
+  createInterface(demo.stdout).on('line', (line) => {
+    console.log(line);
+    lines.push(line);
+    if (line.includes('Ctrl-C')) resolve(lines.join('\n'));
+  });
+});
+
+function forPhone() {
+  const url = /network can open it at (\S+)/.exec(welcome)?.[1];
+  if (!url) {
+    console.error('This computer has no address on a local network, so a phone cannot reach it.');
+    process.exit(1);
+  }
+  return {
+    args: ['--go'],
+    env: { EXPO_PUBLIC_BACKEND_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: new URL(url).hostname },
+  };
+}
+
+function forBrowser() {
+  step("For live reload, open Expo's address below, not the demo's");
+  return { args: ['--localhost'], env: { DEMO_URL: /ready at (\S+)/.exec(welcome)[1] } };
+}
+
+const { args, env } = demoArgs.includes('--lan') ? forPhone() : forBrowser();
+const expo = spawn(process.execPath, [EXPO, 'start', ...args], {
+  cwd: APP_FOLDER,
+  stdio: 'inherit',
+  env: { ...process.env, ...EXPO_ENV, ...env },
+});
+process.on('exit', () => expo.kill());
+await once(expo, 'exit');
+process.exit();

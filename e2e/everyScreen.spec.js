@@ -1,18 +1,28 @@
 // The app logs a missing text as an error, so these fail on one, as on any console error or axe violation.
-import { readFileSync } from 'node:fs';
+import { posix } from 'node:path';
 import { button, DEMO_FAMILY, heading, passMobileKey, shown } from './support/app.js';
-import { EVERY_LOOK, inLooks } from './support/looks.js';
+import { inLooks } from './support/looks.js';
 import { expect, test } from './support/test.js';
 
-const registry = readFileSync(new URL('../mobile-app/navigation/screens.js', import.meta.url), 'utf8');
-const PATHS = [...registry.matchAll(/path: '([^']+)'/g)].map(([, path]) => path);
+/** Runs in the page: the `linking` that the app gave React Navigation, which lists every screen. */
+function linkingAbove(element) {
+  let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+  while (!fiber.memoizedProps?.linking) fiber = fiber.return;
+  return fiber.memoizedProps.linking.config;
+}
+
+function pathsIn(screen, parent = '/') {
+  const { path = '', screens } = typeof screen === 'string' ? { path: screen } : screen;
+  const own = posix.join(parent, path);
+  return screens ? Object.values(screens).flatMap((child) => pathsIn(child, own)) : [own];
+}
 
 const startingWith = (text) => new RegExp(`^${text}`);
 
 test.use({ permissions: ['geolocation'], geolocation: { latitude: 40.2056, longitude: -8.4196 } });
 
-inLooks(EVERY_LOOK, ({ inspect, texts: { auth, benefits, common, providers, screens } }) => {
-  test('every screen is whole and accessible', async ({ page }) => {
+inLooks(({ inspect, texts: { auth, benefits, common, providers, screens } }) => {
+  test('every screen fits and is accessible', async ({ page }) => {
     test.slow();
     const visited = [];
     const back = () => button(page, common.back).click();
@@ -77,6 +87,7 @@ inLooks(EVERY_LOOK, ({ inspect, texts: { auth, benefits, common, providers, scre
     await tab('Profile');
     await open('EditContact');
 
-    expect(PATHS.filter((path) => !visited.some((seen) => seen.endsWith(`/${path}`)))).toEqual([]);
+    const paths = pathsIn(await page.getByRole('main').evaluate(linkingAbove));
+    expect(new Set(visited)).toEqual(new Set(['/sign-in', ...paths]));
   });
 });

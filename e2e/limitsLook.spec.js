@@ -1,9 +1,9 @@
 // Limits, the simulators and the global position with the demo's family, in each theme, language and text size.
 import { button, DEMO_FAMILY, signIn } from './support/app.js';
-import { inLooks, MAIN_LOOKS } from './support/looks.js';
+import { inLooks } from './support/looks.js';
 import { expect, test } from './support/test.js';
 
-inLooks(MAIN_LOOKS, ({ inspect }) => {
+inLooks(({ inspect }) => {
   test('limits, simulators and the global position are accessible and fit', async ({ page }) => {
     async function check(name, landmark) {
       await expect(landmark).toBeVisible();

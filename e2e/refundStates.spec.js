@@ -2,10 +2,10 @@
 import { SENT_STATES } from '@beneficiary/rules';
 import { makePlainPdf } from '../backend/src/testing/invoices.js';
 import { button, chooseFiles, heading, NO_CONNECTION, openTab, shown, signIn } from './support/app.js';
-import { inLooks, MAIN_LOOKS } from './support/looks.js';
+import { inLooks } from './support/looks.js';
 import { expect, test } from './support/test.js';
 
-inLooks(MAIN_LOOKS, ({ inspect }) => {
+inLooks(({ inspect }) => {
   test('every state is accessible and fits the screen', async ({ page, household, expectedErrors }) => {
     test.slow();
     expectedErrors.push(NO_CONNECTION);

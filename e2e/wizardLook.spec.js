@@ -2,11 +2,11 @@
 import { addDays, earliestCareDate } from '@beneficiary/rules';
 import { makeInvoicePhoto } from '../backend/src/testing/invoices.js';
 import { button, chooseFiles, NO_CONNECTION, shown, signIn } from './support/app.js';
-import { inLooks, MAIN_LOOKS } from './support/looks.js';
+import { inLooks } from './support/looks.js';
 import { expect, test } from './support/test.js';
 import { asFile, CARE_TYPE, invoiceFor, next, pick } from './support/wizard.js';
 
-inLooks(MAIN_LOOKS, ({ inspect }) => {
+inLooks(({ inspect }) => {
   test('each step and state is accessible', async ({ page, household, scheme, expectedErrors }) => {
     test.slow();
     expectedErrors.push(/503/, NO_CONNECTION);

@@ -12,9 +12,8 @@ const LOOKS = {
   'large-pt': { locale: 'pt-PT', viewport: { width: 320, height: 568 }, textScale: 2 },
 };
 
-export const EVERY_LOOK = Object.keys(LOOKS);
-/** Each theme, language and size once. */
-export const MAIN_LOOKS = ['light-en', 'dark-pt', 'large-pt'];
+/** Between them, each theme, language and size. The other looks are tagged `@long`, and run with LONG_TESTS=1. */
+const USUAL_LOOKS = ['dark-en', 'large-pt'];
 
 const textsIn = (locale) =>
   JSON.parse(
@@ -30,10 +29,8 @@ const transitionsEnded = () =>
   );
 
 /** `defineTests` gets the look's `texts`, and `inspect(page, name)`, which checks a loaded screen and pictures it. */
-export function inLooks(names, defineTests) {
-  for (const look of names) {
-    const { textScale = 1, ...browser } = LOOKS[look];
-
+export function inLooks(defineTests) {
+  for (const [look, { textScale = 1, ...browser }] of Object.entries(LOOKS)) {
     async function inspect(page, name) {
       await expect(page.getByRole('progressbar')).toHaveCount(0);
       await page.evaluate(transitionsEnded);
@@ -41,7 +38,7 @@ export function inLooks(names, defineTests) {
       await expectAccessible(page);
       await expectNoSidewaysOverflow(page);
     }
-    test.describe(look, () => {
+    test.describe(look, { tag: USUAL_LOOKS.includes(look) ? [] : '@long' }, () => {
       test.use(browser);
       test.beforeEach(({ page }) => setTextScale(page, textScale));
       defineTests({ inspect, texts: textsIn(browser.locale) });

@@ -6,7 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  grepInvert: process.env.LONG_TESTS ? undefined : /@long/,
+  grepInvert: process.env.LONG_TESTS === '1' ? undefined : /@long/,
   workers: Math.min(availableParallelism(), 4),
   timeout: 180_000,
   expect: { timeout: 20_000 },

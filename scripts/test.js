@@ -1,4 +1,4 @@
-// Runs the linter and every suite, or those named: `npm test -- backend screens`.
+// Runs the linter and every suite, or those named: `npm test -- backend screens`. LONG_TESTS=1 runs their long forms.
 import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
@@ -14,7 +14,17 @@ function runNodeTests(folder) {
   runNode(['--test', '--test-reporter=spec', ...files.map((name) => join(folder, name))]);
 }
 
-const buildWeb = () => runNode(['scripts/buildWeb.js']);
+const runJest = (args = [], env = {}) =>
+  runNode([tool('jest/bin/jest.js'), `--maxWorkers=${Math.min(availableParallelism(), 4)}`, ...args], {
+    cwd: APP_FOLDER,
+    env,
+  });
+
+function runPlaywright(args = [], env = {}) {
+  if (!installedChromium()) installChromium();
+  runNode(['scripts/buildWeb.js']);
+  runNode([PLAYWRIGHT, 'test', ...args], { env });
+}
 
 const SUITES = {
   lint() {
@@ -23,15 +33,15 @@ const SUITES = {
   },
   rules: () => runNodeTests('rules'),
   backend: () => runNodeTests('backend'),
-  screens() {
-    runNode([tool('jest/bin/jest.js'), `--maxWorkers=${Math.min(availableParallelism(), 4)}`], {
-      cwd: APP_FOLDER,
-    });
-  },
-  browser() {
-    if (!installedChromium()) installChromium();
-    buildWeb();
-    runNode([PLAYWRIGHT, 'test']);
+  screens: runJest,
+  browser: runPlaywright,
+  /** Only what the long forms add to the suites above. It runs only when named. */
+  long() {
+    const env = { LONG_TESTS: '1' };
+    // The embedded database never interleaves requests, so races show only on PostgreSQL.
+    runNode(['scripts/postgres.js', process.execPath, 'scripts/test.js', 'backend'], { env });
+    runJest(['--selectProjects', 'android', 'faults'], env);
+    runPlaywright(['--grep', '@long'], env);
   },
 };
 
@@ -42,7 +52,7 @@ if (unknown) {
   process.exit(2);
 }
 
-for (const name of asked.length > 0 ? asked : Object.keys(SUITES)) {
+for (const name of asked.length > 0 ? asked : Object.keys(SUITES).filter((name) => name !== 'long')) {
   step(`Checking: ${name}`);
   SUITES[name]();
 }

@@ -1,6 +1,6 @@
 // The real backend, filled with the stand-in's data. It is a process of its own, since Jest cannot load ES modules.
 // Each message is `[command, ...args]`, and is answered with the command's result.
-import { foldText } from '@beneficiary/rules';
+import { CONTACT_FIELDS, foldText } from '@beneficiary/rules';
 import process from 'node:process';
 import { createSessionTokens } from '../../backend/src/modules/sessions/index.js';
 import * as testing from '../../backend/src/testing/index.js';
@@ -18,8 +18,10 @@ const COMMANDS = {
       await testing.addCategoryLimit(db, { category, year: 2026, ...limits });
     for (const { rate, ...bracket } of data.supportBrackets)
       await testing.insert(db, 'support_brackets', { ...bracket, rateBasisPoints: basisPoints(rate) });
-    for (const { distanceKm: _distanceKm, ...provider } of data.providers)
+    for (const provider of data.providers) {
+      delete provider.distanceKm;
       await testing.addProvider(db, provider);
+    }
     for (const [id, place] of data.places.entries())
       await testing.insert(db, 'places', {
         ...place,
@@ -36,7 +38,7 @@ const COMMANDS = {
     await db.query('truncate households cascade');
     await testing.insert(db, 'households', { id, number: 'H1' });
     for (const { contact, ...member } of members) {
-      const { beneficiaryId: _id, pendingChange: _pendingChange, pending: _pending, ...fields } = contact;
+      const fields = Object.fromEntries(CONTACT_FIELDS.map((field) => [field, contact[field]]));
       await testing.insert(db, 'members', { ...member, ...fields });
     }
   },

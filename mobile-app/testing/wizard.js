@@ -21,7 +21,7 @@ export const aReading = (fields) => ({
   ...fields,
 });
 
-export function shelvePdf(name = 'invoice.pdf') {
+export function storePdf(name = 'invoice.pdf') {
   const { bytes } = aPdf(name);
   const file = {
     id: randomUUID(),
@@ -48,7 +48,7 @@ export async function storeDraft(fields) {
     providerTaxId: '599990015',
     invoiceNumber: 'FR 1/118',
     amountText: '45,00',
-    files: fields?.files ?? [shelvePdf()],
+    files: fields?.files ?? [storePdf()],
     touched: true,
     picking: false,
     staged: false,
@@ -75,10 +75,10 @@ export async function storedDrafts() {
   return (await AsyncStorage.multiGet(keys)).map(([, text]) => JSON.parse(text));
 }
 
-export const shelvedFiles = () => [...disk.files.keys()].filter((uri) => uri.startsWith(disk.appFolder));
+export const storedFiles = () => [...disk.files.keys()].filter((uri) => uri.startsWith(disk.appFolder));
 
 /** Holds a mock's next call. Gives the function that lets it go on, or answer with the value given. */
-export function holdNextCall(mock) {
+export function pauseNextCall(mock) {
   const usual = mock.getMockImplementation();
   let release;
   const released = new Promise((resolve) => (release = resolve));

@@ -6,7 +6,7 @@ import { lapseSession } from '../../shared/services/session/sessionStore';
 import { launchApp, restartApp, signInAt } from '../../testing/launchApp';
 import { aPdf, aPhoto, disk, sizeOfPhoto, willPick } from '../../testing/phoneFiles';
 import { standIn } from '../../testing/standIn';
-import { button, heading, holdNextCall, resumeDraft, shelvedFiles, storedDrafts } from '../../testing/wizard';
+import { button, heading, pauseNextCall, resumeDraft, storedFiles, storedDrafts } from '../../testing/wizard';
 
 const onDocuments = async () => (await resumeDraft({ step: 'documents', files: [] })).user;
 
@@ -19,8 +19,8 @@ test('a HEIC called a JPEG is encoded anew at 2,000 pixels, and no copy stays in
   const heic = aPhoto('IMG_1.HEIC', { start: Buffer.from('\0\0\0\x18ftypheic'), width: 4000, height: 3000 });
   await attach(await onDocuments(), 'Choose a photo', heic);
   await button('Remove IMG_1.jpg');
-  expect([...disk.files.keys()]).toEqual(shelvedFiles());
-  expect(sizeOfPhoto(disk.files.get(shelvedFiles()[0]))).toEqual({ width: 2000, height: 1500 });
+  expect([...disk.files.keys()]).toEqual(storedFiles());
+  expect(sizeOfPhoto(disk.files.get(storedFiles()[0]))).toEqual({ width: 2000, height: 1500 });
   const [draft] = await storedDrafts();
   expect(draft.files).toMatchObject([{ mimeType: 'image/jpeg' }]);
   expect(JSON.stringify(draft)).not.toContain('file://');
@@ -69,7 +69,7 @@ test.each([
 
 test('killed in the camera, even on an untouched draft, the user is back on the step with the photo', async () => {
   const user = await launchApp({ at: 'RefundWizard' });
-  holdNextCall(launchCameraAsync);
+  pauseNextCall(launchCameraAsync);
   await user.press(await button('Photograph the invoice'));
   await restartApp(() => (disk.pending = [aPhoto()]));
   await heading('Who is it for?');
@@ -78,7 +78,7 @@ test('killed in the camera, even on an untouched draft, the user is back on the 
 
 test('a session that lapses in the camera comes back to the step, with the photo attached', async () => {
   const user = await onDocuments();
-  const takePhoto = holdNextCall(launchCameraAsync);
+  const takePhoto = pauseNextCall(launchCameraAsync);
   await attach(user, 'Take a photo', aPhoto());
   await act(async () => lapseSession());
   await act(async () => takePhoto());
@@ -98,7 +98,7 @@ test("the upload part is one that the phone's FormData sends from disk, with its
   const disposition = `form-data; name="${id}"; filename="invoice.pdf"`;
   expect(form.getParts()).toMatchObject([
     {
-      uri: shelvedFiles()[0],
+      uri: storedFiles()[0],
       headers: { 'content-type': 'application/pdf', 'content-disposition': disposition },
     },
   ]);

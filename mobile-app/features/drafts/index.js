@@ -4,14 +4,10 @@ import { restoreDrafts } from './services/startUp';
 loadAtStartUp(restoreDrafts);
 
 export { StorageNotices } from './components/StorageNotices';
-export { useAnswer, useAttachments, useFileReading, useFileUri } from './hooks/useAttachments';
-export { useDraft, useDraftField, useDrafts, useSendingState, useSettling } from './hooks/useDrafts';
+export { useAnswer, useAttachments, useInvoiceReading, useFileUri } from './hooks/useAttachments';
+export { useDraft, useDraftField, useDrafts, useSendingState, useArrivalCheck } from './hooks/useDrafts';
 export { markFile } from './services/attaching';
+export { openFile } from './services/draftFiles';
 export { amountTextOf, deleteDraft, draftRequest, openDraft, startDraftFrom } from './services/drafts';
-export { openFile } from './services/fileShelf';
-export {
-  editRecord as editDraft,
-  markRecord as markDraft,
-  recordOf as draftOf,
-} from './services/recordStore';
+export { draftOf, editDraft, markDraft } from './services/draftStore';
 export { sendDraft } from './services/sending';

@@ -58,9 +58,9 @@ async function attachNew(id, files) {
   files.push({ name, bytes });
 }
 
-/** Taps until the record has left the phone. `hasArrived` asks the backend. */
+/** Taps until the draft has left the phone. `hasArrived` asks the backend. */
 async function persevere({ id, files, send, hasArrived }) {
-  for (let taps = 0; app.recordOf(id); taps++) {
+  for (let taps = 0; app.draftOf(id); taps++) {
     expect(taps).toBeLessThan(MOST_TAPS);
     [calm, tapping] = [false, true];
     effort.taps += 1;
@@ -72,17 +72,17 @@ async function persevere({ id, files, send, hasArrived }) {
 
     await reopen();
     if (roll(2) === 0) await network.deliverHeldUp();
-    await app.untilKilled(app.settleRecord(id));
+    await app.untilKilled(app.checkArrival(id));
     calm = true;
     await reopen();
 
-    const whole = app.recordOf(id)?.files.length === files.length && disk.files.size >= files.length;
+    const intact = app.draftOf(id)?.files.length === files.length && disk.files.size >= files.length;
     const arrived = await hasArrived();
-    if (!whole && !arrived) harm.lost += 1;
+    if (!intact && !arrived) harm.lost += 1;
     // After an attempt that came to nothing, the user may swap a file.
-    if (whole && !arrived && !app.isLocked(id) && !network.holdsCalls() && roll(4) === 0) {
+    if (intact && !arrived && !app.isLocked(id) && !network.hasDelayedCalls() && roll(4) === 0) {
       files.shift();
-      await app.removeFile(id, app.recordOf(id).files[0].id);
+      await app.removeFile(id, app.draftOf(id).files[0].id);
       await attachNew(id, files);
     }
   }
@@ -91,13 +91,13 @@ async function persevere({ id, files, send, hasArrived }) {
 
 async function checkFiles(id, files) {
   const { documents = [], timeline = [] } = await direct(`/refunds/${id}`);
-  let whole = documents.length === files.length;
+  let intact = documents.length === files.length;
   for (const { name, bytes } of files) {
     const document = documents.find(({ fileName }) => fileName === name);
     const path = `/refunds/${id}/documents/${document?.id}`;
-    whole &&= Boolean(document) && bytes.equals(await direct(path, { responseType: 'arraybuffer' }));
+    intact &&= Boolean(document) && bytes.equals(await direct(path, { responseType: 'arraybuffer' }));
   }
-  if (!whole) harm.withoutTheirFiles += 1;
+  if (!intact) harm.withoutTheirFiles += 1;
   return timeline.map(({ state }) => state);
 }
 
@@ -117,7 +117,7 @@ async function answer({ refundId, earlier }) {
   for (const data of [{ to: 'under_review' }, { to: 'awaiting_documents', message: 'The prescription' }]) {
     await direct(`/operator/refunds/${refundId}/transitions`, { token: backend.operatorToken, data });
   }
-  const [id, files] = [app.openRecord({ id: app.answerId(refundId), kind: 'answer', refundId }), []];
+  const [id, files] = [app.addDraft({ id: app.answerId(refundId), kind: 'answer', refundId }), []];
   for (let left = 1 + roll(3); left > 0; left--) await attachNew(id, files);
 
   const hasArrived = async () => (await direct(`/refunds/${refundId}`)).state === 'under_review';

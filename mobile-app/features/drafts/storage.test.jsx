@@ -7,7 +7,7 @@ import { disk } from '../../testing/phoneFiles';
 import { server } from '../../testing/standIn';
 import * as wizard from '../../testing/wizard';
 
-const { button, heading, resumeDraft, shelvedFiles, shelvePdf, storeDraft, storedDrafts } = wizard;
+const { button, heading, resumeDraft, storedFiles, storePdf, storeDraft, storedDrafts } = wizard;
 
 test('version 1 opens whole, and starting the app writes nothing over it', async () => {
   const { draft } = await resumeDraft();
@@ -26,15 +26,15 @@ test('version 1 opens whole, and starting the app writes nothing over it', async
 test.each([
   ['damaged', '{"version":1,"id":'],
   ['from a newer app', '{"version":2,"id":"x","files":[]}'],
-])('a record that is %s is left as it is, with its files, and other drafts still save', async (_, text) => {
+])('a draft that is %s is left as it is, with its files, and other drafts still save', async (_, text) => {
   await AsyncStorage.setItem('draft:x', text);
-  shelvePdf();
+  storePdf();
   const { draft } = await resumeDraft({ step: 'invoice' });
   expect(screen.getByText('A saved draft cannot be opened')).toBeVisible();
   fireEvent.changeText(screen.getByLabelText('Invoice number'), 'FT 9');
   await waitFor(async () => expect(await AsyncStorage.getItem(`draft:${draft.id}`)).toContain('FT 9'));
   expect(await AsyncStorage.getItem('draft:x')).toBe(text);
-  expect(shelvedFiles()).toHaveLength(2);
+  expect(storedFiles()).toHaveLength(2);
 });
 
 test('a failed save is shown, loses nothing, and can be tried again', async () => {
@@ -77,7 +77,7 @@ test('a draft outlives a sign-out, and another holder never sees it', async () =
 
 test('files that no draft names are swept at start-up', async () => {
   const { files } = await storeDraft();
-  shelvePdf('orphan.pdf');
+  storePdf('orphan.pdf');
   await launchApp();
-  expect(shelvedFiles()).toEqual([expect.stringContaining(files[0].id)]);
+  expect(storedFiles()).toEqual([expect.stringContaining(files[0].id)]);
 });

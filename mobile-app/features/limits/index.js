@@ -1,5 +1,5 @@
 export { EstimateCard } from './components/EstimateCard';
+export { useEstimate } from './hooks/useEstimate';
+export { useLimits } from './hooks/useLimits';
 export { LimitCategoryScreen } from './screens/LimitCategoryScreen';
 export { LimitsScreen } from './screens/LimitsScreen';
-export { useLimits } from './services/limits';
-export { useEstimate } from './services/useEstimate';

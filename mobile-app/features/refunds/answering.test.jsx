@@ -131,7 +131,7 @@ describe('sending them', () => {
     await expectSentOnce();
   });
 
-  test('reads Not confirmed when the reply is lost, and settles without sending again', async () => {
+  test('reads Not confirmed when the reply is lost, and is confirmed without sending again', async () => {
     const user = await answerWith(aPdf());
     failWith('lost_reply', 'uploadDocuments');
     failWith('timeout', 'getRefund');

@@ -1,2 +1,2 @@
 export { CareTypeSelect } from './components/CareTypeSelect';
-export { useCareTypes } from './services/careTypes';
+export { useCareTypes } from './hooks/useCareTypes';

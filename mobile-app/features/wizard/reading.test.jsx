@@ -6,7 +6,7 @@ import { aPdf, willPick } from '../../testing/phoneFiles';
 import { server, standIn } from '../../testing/standIn';
 import * as wizard from '../../testing/wizard';
 
-const { aReading, button, heading, holdNextCall, resumeDraft, shelvedFiles, storedDrafts } = wizard;
+const { aReading, button, heading, pauseNextCall, resumeDraft, storedFiles, storedDrafts } = wizard;
 
 async function startFrom(invoice, params) {
   server.invoice = invoice;
@@ -54,7 +54,7 @@ test("where no member has the buyer's number it asks who it is for; removing the
 });
 
 test('a late reading fills only empty fields, and leaves the user where they are', async () => {
-  const finishReading = holdNextCall(standIn.readInvoice);
+  const finishReading = pauseNextCall(standIn.readInvoice);
   const user = await startFrom(aReading(), { beneficiaryId: INES.id, careTypeCode: 'LAB' });
   await screen.findByText('Reading the invoice…');
   await user.press(await button('Next'));
@@ -109,5 +109,5 @@ test('a locked PDF is refused on attach, by name and cause', async () => {
   });
   await startFrom(null);
   expect(await screen.findByText(/^invoice\.pdf needs a password/)).toBeVisible();
-  await waitFor(() => expect(shelvedFiles()).toEqual([]));
+  await waitFor(() => expect(storedFiles()).toEqual([]));
 });

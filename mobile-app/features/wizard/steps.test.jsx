@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays, earliestCareDate } from '@beneficiary/rules';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
-import { Shortcuts } from '../home/components/Shortcuts';
 import { HOLDER_IBAN, INES, JOAO, makeRefund, today } from '../../testing/fixtures';
 import { launchApp } from '../../testing/launchApp';
 import { server } from '../../testing/standIn';
-import { button, heading, holdNextCall, resumeDraft, storeDraft, storedDrafts } from '../../testing/wizard';
+import { button, heading, pauseNextCall, resumeDraft, storeDraft, storedDrafts } from '../../testing/wizard';
+import { Shortcuts } from '../home/components/Shortcuts';
 import { DraftRow } from '../refunds/components/DraftRow';
 import { useStepNavigation } from './hooks/useStepNavigation';
 
@@ -156,7 +156,7 @@ test('a key renders only its step, and no storage write holds it up', async () =
 
   const others = [Shortcuts, DraftRow, useStepNavigation];
   const renders = others.map(({ mock }) => mock.calls.length);
-  const finishWrite = holdNextCall(AsyncStorage.setItem);
+  const finishWrite = pauseNextCall(AsyncStorage.setItem);
   for (const text of ['F', 'FT', 'FT 7']) {
     fireEvent.changeText(input('Invoice number'), text);
     expect(input('Invoice number')).toHaveDisplayValue(text);

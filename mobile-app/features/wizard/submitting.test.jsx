@@ -6,7 +6,7 @@ import { disk } from '../../testing/phoneFiles';
 import { failWith, server, standIn } from '../../testing/standIn';
 import * as wizard from '../../testing/wizard';
 
-const { button, heading, holdNextCall, resumeDraft, shelvedFiles, shelvePdf, storedDrafts } = wizard;
+const { button, heading, pauseNextCall, resumeDraft, storedFiles, storePdf, storedDrafts } = wizard;
 
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
@@ -18,8 +18,8 @@ const sent = () => server.refunds.filter(({ state }) => state !== 'draft');
 const detail = () => heading('General practice consultation');
 
 test('two taps make one request, which opens only once it is committed with its files', async () => {
-  await resumeDraft({ files: [shelvePdf('a.pdf'), shelvePdf('b.pdf')] });
-  const commit = holdNextCall(standIn.submitRefund);
+  await resumeDraft({ files: [storePdf('a.pdf'), storePdf('b.pdf')] });
+  const commit = pauseNextCall(standIn.submitRefund);
   const submit = await button('Submit');
   act(() => [1, 2].forEach(() => fireEvent.press(submit)));
   await waitFor(() => expect(standIn.submitRefund).toHaveBeenCalled());
@@ -32,11 +32,11 @@ test('two taps make one request, which opens only once it is committed with its 
   expect(standIn.stageRefund).toHaveBeenCalledTimes(1);
   expect(sent()).toMatchObject([{ amountClaimedCents: 4500, documents: [{}, {}] }]);
   expect(notificationAsync).toHaveBeenLastCalledWith('success');
-  await waitFor(async () => expect([await storedDrafts(), shelvedFiles()]).toEqual([[], []]));
+  await waitFor(async () => expect([await storedDrafts(), storedFiles()]).toEqual([[], []]));
 });
 
 test('a 5xx keeps everything, and the retry uploads only the file that did not arrive', async () => {
-  const { user } = await resumeDraft({ files: [shelvePdf('a.pdf'), shelvePdf('b.pdf')] });
+  const { user } = await resumeDraft({ files: [storePdf('a.pdf'), storePdf('b.pdf')] });
   standIn.uploadDocuments
     .mockImplementationOnce(standIn.uploadDocuments.getMockImplementation())
     .mockRejectedValueOnce(new ApiError(503));
@@ -98,7 +98,7 @@ test('a submit that arrives late does not swallow the changes made since', async
   expect(await screen.findByText('Your earlier attempt arrived after all')).toBeVisible();
   expect(sent()).toMatchObject([{ amountClaimedCents: 4500 }]);
   expect(await storedDrafts()).toMatchObject([{ amountText: '54' }]);
-  expect(shelvedFiles()).toHaveLength(1);
+  expect(storedFiles()).toHaveLength(1);
 });
 
 test('a 409 returns to the invoice field', async () => {
@@ -138,7 +138,7 @@ test('a locked PDF that was attached offline is refused on sending, under its na
 
 test('a running upload counts as activity, and renews the session', async () => {
   const { user } = await resumeDraft();
-  const finishUpload = holdNextCall(standIn.uploadDocuments);
+  const finishUpload = pauseNextCall(standIn.uploadDocuments);
   await user.press(await button('Submit'));
   await waitFor(() => expect(standIn.uploadDocuments).toHaveBeenCalled());
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * 60_000);

@@ -18,9 +18,9 @@ export function OfflineBanner() {
   const styles = useStyles();
   const online = useOnline();
   const focused = useIsFocused();
-  const readingSaved = useSessionStore((state) => state.mode === 'saved');
+  const showsSavedData = useSessionStore((state) => state.mode === 'saved');
   useAnnouncement(focused && !online && t('common.offline'));
-  if (online && !readingSaved) return null;
+  if (online && !showsSavedData) return null;
 
   const Banner = online ? Touchable : View;
   return (

@@ -1,4 +1,4 @@
-// A query's states. What the phone already has always shows; loading, offline and error only stand in for nothing.
+// A query's states. Saved data always shows; the loading, offline and error views show only when there is none.
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';

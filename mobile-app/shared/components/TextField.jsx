@@ -27,7 +27,7 @@ export function TextField({ label, hint, error, icon, unit, onChangeText, onFocu
           placeholderTextColor={colors.secondary}
           style={[styles.input, { color: colors.text }]}
           onChangeText={(text) => {
-            // Keys on the phone's keyboard are not touches of the app.
+            // Typing keeps the session alive, and ActivityWatcher does not see the keyboard's touches.
             noteActivity();
             onChangeText(text);
           }}

@@ -8,7 +8,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
   const pressedStyle = useReducedMotion() ? styles.dimmed : styles.shrunk;
 
   function press(event) {
-    // A screen reader or a keyboard presses without a touch.
+    // A press by screen reader or keyboard is activity too, and ActivityWatcher sees only touches.
     noteActivity();
     onPress(event);
   }

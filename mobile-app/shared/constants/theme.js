@@ -59,7 +59,7 @@ const light = {
     glass: 'rgba(255, 255, 255, 0.88)',
     scrim: 'rgba(15, 7, 26, 0.48)',
   },
-  // The ground behind text of the same name.
+  // Backgrounds, each for text in the colour of the same name.
   tints: {
     primary: '#f3eeff',
     success: '#e7f7f0',

@@ -5,7 +5,7 @@ import { Notice } from '../components/Notice';
 
 export const phoneLink = (number) => `tel:${number.replace(/[^\d+]/g, '')}`;
 
-/** Opens links in other apps. `failure` is the notice to show when none took the last one, as a tablet a call. */
+/** Opens links in other apps. `failure` is the notice to show when no app can, as with a call on a tablet. */
 export function useOpenLink() {
   const { t } = useTranslation();
   const [failed, setFailed] = useState(false);

@@ -1,4 +1,4 @@
-// The system's word on the network is often wrong, so it only prompts a check: the backend's answer decides.
+// The system's network status is often wrong, so it only triggers a check: online means that the backend answers.
 import { onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
@@ -17,7 +17,7 @@ async function backendAnswers() {
   }
 }
 
-/** Keeps the connection store and React Query true. Returns the function that stops it. */
+/** Keeps the connection store and React Query up to date. Returns the function that stops it. */
 export function watchConnection() {
   let checking = false;
   let stopped = false;
@@ -34,11 +34,11 @@ export function watchConnection() {
     if (!online) recheck = setTimeout(check, RECHECK_WHILE_OFFLINE_MS);
   }
 
-  // Replaces React Query's own listener, which would take the browser's word.
+  // Replaces React Query's own listener, which would trust the browser's status.
   onlineManager.setEventListener(() => undefined);
   const unsubscribe = useConnectionStore.subscribe((now, before) => {
     onlineManager.setOnline(now.online);
-    if (now.doubts > before.doubts) check();
+    if (now.unansweredCalls > before.unansweredCalls) check();
   });
   const listeners = [
     addNetworkStateListener(check),

@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 
-/** `doubts` counts the calls that got no reply; each one has the connection checked. */
-export const useConnectionStore = create(() => ({ online: true, doubts: 0 }));
+/** `unansweredCalls` only grows, and each rise triggers a check of the connection. */
+export const useConnectionStore = create(() => ({ online: true, unansweredCalls: 0 }));
 
 export const noteReply = () => useConnectionStore.setState({ online: true });
-export const noteNoReply = () => useConnectionStore.setState(({ doubts }) => ({ doubts: doubts + 1 }));
+export const noteNoReply = () =>
+  useConnectionStore.setState(({ unansweredCalls }) => ({ unansweredCalls: unansweredCalls + 1 }));

@@ -60,11 +60,11 @@ test.each([
 });
 
 test('a dropped connection is no reply, and has the connection checked', async () => {
-  const { doubts } = useConnectionStore.getState();
+  const { unansweredCalls } = useConnectionStore.getState();
   const call = http.get('/household');
   const [request] = await nextRequest();
   request.socket.destroy();
 
   await expect(call).rejects.toMatchObject({ status: 0, code: 'no_reply' });
-  expect(useConnectionStore.getState().doubts).toBe(doubts + 1);
+  expect(useConnectionStore.getState().unansweredCalls).toBe(unansweredCalls + 1);
 });

@@ -59,7 +59,7 @@ export async function startBadNetwork(backendUrl, { faultFor, kill }) {
 
   return {
     url: `http://127.0.0.1:${server.address().port}`,
-    holdsCalls: () => heldUp.length > 0,
+    hasDelayedCalls: () => heldUp.length > 0,
     async deliverHeldUp() {
       for (const deliver of heldUp.splice(0)) await deliver();
     },

@@ -48,7 +48,7 @@ export async function startApp({ url, storage, faultFor }) {
   jest.resetModules();
   for (const [name, module] of Object.entries(phone)) jest.doMock(name, () => module);
 
-  for (const service of ['attaching', 'drafts', 'recordStore', 'sending', 'startUp']) {
+  for (const service of ['attaching', 'drafts', 'draftStore', 'sending', 'startUp']) {
     Object.assign(app, require(`../../features/drafts/services/${service}`));
   }
   app.beginSession = require('../../shared/services/session/lifecycle').beginSession;

@@ -21,7 +21,7 @@ export function BenefitsDrawer({ navigation }) {
   }
   return (
     <ScrollView
-      // Off the screen, it would still take the keyboard's and the screen reader's focus.
+      // A closed drawer is only off screen, where it would still take the keyboard's and the screen reader's focus.
       aria-hidden={closed}
       inert={closed}
       role="navigation"

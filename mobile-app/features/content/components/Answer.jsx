@@ -17,7 +17,7 @@ const link = (node, children, _parents, styles, open) => (
 const RULES = {
   link,
   blocklink: link,
-  // Its description stands in for an image, which would tell another server who is reading what.
+  // Only an image's description shows: loading it would tell another server what the user opened.
   image: (node, _children, _parents, styles) => (
     <NativeText key={node.key} style={styles.body}>
       {node.attributes.alt}

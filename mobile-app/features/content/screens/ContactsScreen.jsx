@@ -11,7 +11,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import { phoneLink, useOpenLink } from '../../../shared/hooks/useOpenLink';
-import { useContacts } from '../services/content';
+import { useContacts } from '../hooks/useContent';
 
 // Encoded, so that an address cannot add a recipient or a body of its own.
 const mailLink = (address) => `mailto:${address.split('@').map(encodeURIComponent).join('@')}`;

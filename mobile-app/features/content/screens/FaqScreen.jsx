@@ -10,7 +10,7 @@ import { Section } from '../../../shared/components/Section';
 import { SearchField } from '../../../shared/components/TextField';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { Question } from '../components/Question';
-import { useFaq } from '../services/content';
+import { useFaq } from '../hooks/useContent';
 import { findByTopic } from '../services/faqSearch';
 
 function Questions({ faq }) {

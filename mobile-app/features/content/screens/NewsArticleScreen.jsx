@@ -5,7 +5,7 @@ import { QueryView } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { useNews } from '../services/content';
+import { useNews } from '../hooks/useContent';
 
 export function NewsArticleScreen({ route }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { ListScreen } from '../../../shared/components/Screen';
 import { Text } from '../../../shared/components/Text';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
-import { useNews } from '../services/content';
+import { useNews } from '../hooks/useContent';
 
 function NewsCard({ article: { id, title, summary, publishedAt } }) {
   const format = useFormat();

@@ -1,21 +1,21 @@
 import { MAX_DOCUMENTS_PER_SENDING } from '@beneficiary/rules';
 import { useEffect, useState } from 'react';
 import { useCanSend } from '../../../shared/hooks/useSession';
-import { attachFiles, readFile, removeFile } from '../services/attaching';
-import { fileUri } from '../services/fileShelf';
-import { activityOf, openRecord, recordOf, setActivity, useRecordStore } from '../services/recordStore';
+import { attachFiles, readInvoice, removeFile } from '../services/attaching';
+import { fileUri } from '../services/draftFiles';
+import { activityOf, addDraft, draftOf, setActivity, useDraftStore } from '../services/draftStore';
 import { answerId, sendAnswer } from '../services/sending';
 import { useDraftField, useSendingState } from './useDrafts';
 
 const NO_FILES = [];
 
 /** Has each new file read as soon as there is a connection. A file that has been read has an `invoice`, or null. */
-export function useFileReading(id) {
+export function useInvoiceReading(id) {
   const files = useDraftField(id, 'files');
   const canSend = useCanSend();
   useEffect(() => {
     if (!canSend) return;
-    for (const file of files ?? NO_FILES) if (file.invoice === undefined) readFile(id, file);
+    for (const file of files ?? NO_FILES) if (file.invoice === undefined) readInvoice(id, file);
   }, [id, files, canSend]);
 }
 
@@ -24,16 +24,16 @@ export function useFileReading(id) {
  *
  * - `attach(source)` takes `camera`, `library` or `files`; `remove(fileId)`.
  * - `refusals`: `[{ name, code }]` since the last pick, to word with `errorText(code, { name })`.
- * - `preparing`: a photo is being compressed. `reading`: the ids of the files that the backend is reading.
+ * - `preparing`: a photo is being compressed. `filesBeingRead`: the ids of files that await their invoice reading.
  * - `progress`: from 0 to 1 by file id, while `sending`.
  * - `full`, `locked`, `unconfirmed`, `sent`.
  */
 export function useAttachments(id) {
   const files = useDraftField(id, 'files') ?? NO_FILES;
-  const { refusals, preparing, reading, progress } = useRecordStore((state) => activityOf(id, state));
+  const { refusals, preparing, filesBeingRead, progress } = useDraftStore((state) => activityOf(id, state));
   return {
     ...useSendingState(id),
-    ...{ files, refusals, preparing, reading, progress },
+    ...{ files, refusals, preparing, filesBeingRead, progress },
     full: files.length >= MAX_DOCUMENTS_PER_SENDING,
     attach: (source) => attachFiles(id, source),
     remove: (fileId) => removeFile(id, fileId),
@@ -44,10 +44,10 @@ export function useAttachments(id) {
 /** The same for the saved answer to a request's Awaiting documents, with `send()`: see `sendAnswer`. */
 export function useAnswer(refundId) {
   const id = answerId(refundId);
-  useFileReading(id);
+  useInvoiceReading(id);
   const { sent: _ofAnEarlierAnswer, ...attachments } = useAttachments(id);
   function attach(source) {
-    if (!recordOf(id)) openRecord({ id, kind: 'answer', refundId });
+    if (!draftOf(id)) addDraft({ id, kind: 'answer', refundId });
     return attachments.attach(source);
   }
   return { ...attachments, attach, send: () => sendAnswer(refundId) };

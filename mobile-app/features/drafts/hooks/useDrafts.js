@@ -2,49 +2,49 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useCanSend, useHolderId } from '../../../shared/hooks/useSession';
-import { activityOf, isLocked, recordOf, useRecordStore } from '../services/recordStore';
-import { mayHaveArrived, settleRecord } from '../services/sending';
+import { activityOf, isLocked, draftOf, useDraftStore } from '../services/draftStore';
+import { mayHaveArrived, checkArrival } from '../services/sending';
 
 const ASK_AGAIN_MS = 5_000;
 
-/** A screen that lies under the wizard keeps what it last showed, so that typing does not render it. */
+/** An unfocused screen keeps its last value, so that typing in the wizard does not re-render it. */
 function useInFocus(select) {
   const focused = useIsFocused();
-  const shown = useRef(select(useRecordStore.getState()));
-  shown.current = useRecordStore((state) => (focused ? select(state) : shown.current));
+  const shown = useRef(select(useDraftStore.getState()));
+  shown.current = useDraftStore((state) => (focused ? select(state) : shown.current));
   return shown.current;
 }
 
 /** The holder's drafts, newest first. */
 export function useDrafts() {
   const holder = useHolderId();
-  const records = useInFocus((state) => state.records);
+  const drafts = useInFocus((state) => state.drafts);
   return useMemo(
     () =>
-      Object.values(records)
+      Object.values(drafts)
         .filter(({ kind, holderId, touched }) => kind === 'request' && holderId === holder && touched)
         .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
-    [records, holder],
+    [drafts, holder],
   );
 }
 
-const ownRecord = ({ records }, id, holder) => (records[id]?.holderId === holder ? records[id] : undefined);
+const ownDraft = ({ drafts }, id, holder) => (drafts[id]?.holderId === holder ? drafts[id] : undefined);
 
 /** Undefined when there is none, or it is another holder's. */
 export function useDraft(id) {
   const holder = useHolderId();
-  return useInFocus((state) => ownRecord(state, id, holder));
+  return useInFocus((state) => ownDraft(state, id, holder));
 }
 
 /** One field, for a component that must not render on every key. */
 export function useDraftField(id, field) {
   const holder = useHolderId();
-  return useRecordStore((state) => ownRecord(state, id, holder)?.[field]);
+  return useDraftStore((state) => ownDraft(state, id, holder)?.[field]);
 }
 
-/** `locked` holds while it is being sent or is not confirmed; `sent`, once the server has confirmed it. */
+/** `locked` is true while it is being sent or is not confirmed; `sent`, once the server has confirmed it. */
 export const useSendingState = (id) =>
-  useRecordStore(
+  useDraftStore(
     useShallow((state) => {
       const { sending, sent, continuedAs } = activityOf(id, state);
       const locked = isLocked(id, state);
@@ -53,21 +53,21 @@ export const useSendingState = (id) =>
   );
 
 /** Asks the server about whatever reads "Not confirmed", and calls `onConfirmed(refund)` for each that arrived. */
-export function useSettling(onConfirmed) {
+export function useArrivalCheck(onConfirmed) {
   const holder = useHolderId();
   const canAsk = useCanSend();
   const latest = useRef(onConfirmed);
   latest.current = onConfirmed;
-  const ids = useRecordStore(
-    useShallow(({ records }) =>
-      Object.keys(records).filter((id) => mayHaveArrived(records[id]) && records[id].holderId === holder),
+  const ids = useDraftStore(
+    useShallow(({ drafts }) =>
+      Object.keys(drafts).filter((id) => mayHaveArrived(drafts[id]) && drafts[id].holderId === holder),
     ),
   );
 
   useEffect(() => {
     if (!canAsk || ids.length === 0) return undefined;
-    const ask = (id) => settleRecord(id).then((refund) => refund && latest.current(refund));
-    const timer = setInterval(() => ids.filter((id) => recordOf(id)?.unconfirmed).forEach(ask), ASK_AGAIN_MS);
+    const ask = (id) => checkArrival(id).then((refund) => refund && latest.current(refund));
+    const timer = setInterval(() => ids.filter((id) => draftOf(id)?.unconfirmed).forEach(ask), ASK_AGAIN_MS);
     ids.forEach(ask);
     return () => clearInterval(timer);
   }, [canAsk, ids]);

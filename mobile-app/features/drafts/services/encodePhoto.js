@@ -1,7 +1,7 @@
-// Drawing a photo anew turns it upright and leaves every tag behind, its location included.
+// Re-encoding a photo rotates it upright and drops its metadata, location included.
 import { ImageManipulator } from 'expo-image-manipulator';
 
-// A whole page's QR code still reads at 1,200.
+// The QR code on a full page can be read down to 1,200 pixels.
 const LONG_SIDE = 2000;
 const QUALITY = 0.8;
 
@@ -19,6 +19,6 @@ export async function encodePhoto(uri, format) {
     }
     return (await images.at(-1).saveAsync({ format, compress: QUALITY })).uri;
   } finally {
-    [context, ...images].forEach((held) => held.release());
+    [context, ...images].forEach((resource) => resource.release());
   }
 }

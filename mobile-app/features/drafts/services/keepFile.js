@@ -1,8 +1,8 @@
-// From what a picker gave to a file on the shelf.
+// Checks a picked file, compresses it if it is a photo, and saves it among the draft files.
 import { checkDocument, MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
 import { randomUUID } from 'expo-crypto';
+import { discardCopy, peek, saveDraftFile } from './draftFiles';
 import { encodePhoto } from './encodePhoto';
-import { discardCopy, peek, shelve } from './fileShelf';
 import { HEAD_LENGTH, mayBeTransparent, nameFor, PDF, typeOf } from './fileTypes';
 
 async function describe(uri) {
@@ -30,7 +30,7 @@ async function keep({ uri, name }, copies) {
 
   const { mimeType, sizeBytes } = ready;
   const file = { id: randomUUID(), name: nameFor(name, mimeType), mimeType, sizeBytes };
-  await shelve(ready.uri, file);
+  await saveDraftFile(ready.uri, file);
   return { file };
 }
 

@@ -1,88 +1,88 @@
-// Exactly once: the phone makes every id, so each call can be repeated, and a record goes only when the server
+// Exactly once: the phone makes every id, so each call can be repeated, and a draft is erased only when the server
 // has confirmed it. Only `sendDraft` and `sendAnswer` send, and only a tap calls them.
 import { api } from '../../../shared/services/apiClient';
 import { ApiError, isTemporary } from '../../../shared/services/apiError';
 import { noteActivity } from '../../../shared/services/session/lifecycle';
 import { useSessionStore } from '../../../shared/services/session/sessionStore';
-import { discardRecord, draftRequest, hasFile, isWhatWasSent, keepLaterChanges } from './drafts';
-import { uploadPart } from './fileShelf';
-import { activityOf, markRecord, recordOf, setActivity } from './recordStore';
+import { uploadPart } from './draftFiles';
+import { deleteWithFiles, draftRequest, hasFile, matchesSent, keepLaterChanges } from './drafts';
+import { activityOf, markDraft, draftOf, setActivity } from './draftStore';
 
 export const answerId = (refundId) => `answer-${refundId}`;
 
-/** A submit that was held up on its way can arrive even after the server has said that it had none. */
-export const mayHaveArrived = (record) => Boolean(record?.unconfirmed || record?.staged);
+/** `staged` counts too: a delayed submit can arrive after the server has said that it had none. */
+export const mayHaveArrived = (draft) => Boolean(draft?.unconfirmed || draft?.staged);
 
-const isTheirs = (record) => record.holderId === useSessionStore.getState().holderId;
+const isOfCurrentHolder = (draft) => draft.holderId === useSessionStore.getState().holderId;
 
-const hasArrived = (record, refund) =>
-  record.kind === 'answer' ? record.files.every((file) => hasFile(refund, file)) : refund.state !== 'draft';
+const hasArrived = (draft, refund) =>
+  draft.kind === 'answer' ? draft.files.every((file) => hasFile(refund, file)) : refund.state !== 'draft';
 
-async function confirm(record, refund) {
-  const present = recordOf(record.id);
-  if (present?.kind === 'request' && !isWhatWasSent(present, refund)) await keepLaterChanges(present);
+async function confirm(draft, refund) {
+  const present = draftOf(draft.id);
+  if (present?.kind === 'request' && !matchesSent(present, refund)) await keepLaterChanges(present);
   else if (present) {
-    setActivity(record.id, { sent: true });
-    await discardRecord(record.id);
+    setActivity(draft.id, { sent: true });
+    await deleteWithFiles(draft.id);
   }
-  // A reply that outlived its holder's sign-out must not reach the next one's screens.
-  return isTheirs(record) ? refund : null;
+  // If the holder signed out meanwhile, the next user must not see their request.
+  return isOfCurrentHolder(draft) ? refund : null;
 }
 
-/** Asks what became of a record. Resolves to the request if it arrived, else null. */
-async function askServer(record) {
-  const refund = await api.getRefund(record.refundId ?? record.id).catch((error) => {
+/** Asks what became of a draft. Resolves to the request if it arrived, else null. */
+async function askServer(draft) {
+  const refund = await api.getRefund(draft.refundId ?? draft.id).catch((error) => {
     if (error.status !== 404) throw error;
   });
-  if (refund && hasArrived(record, refund)) return confirm(record, refund);
-  // The answer is stale if the record was sent again while it was on its way.
-  const settles = record.unconfirmed && recordOf(record.id) === record && isTheirs(record);
-  if (settles) await markRecord(record.id, { unconfirmed: false });
+  if (refund && hasArrived(draft, refund)) return confirm(draft, refund);
+  // If the draft was sent again while we were asking, this reply says nothing of the new attempt.
+  const canUnlock = draft.unconfirmed && draftOf(draft.id) === draft && isOfCurrentHolder(draft);
+  if (canUnlock) await markDraft(draft.id, { unconfirmed: false });
   return null;
 }
 
-/** Finds out whether a record has arrived, if the server can be asked. It sends nothing. */
-export async function settleRecord(id) {
-  const record = recordOf(id);
-  return mayHaveArrived(record) && !activityOf(id).sending ? askServer(record).catch(() => null) : null;
+/** Finds out whether a draft has arrived, if the server can be asked. It sends nothing. */
+export async function checkArrival(id) {
+  const draft = draftOf(id);
+  return mayHaveArrived(draft) && !activityOf(id).sending ? askServer(draft).catch(() => null) : null;
 }
 
-async function upload(record, files) {
+async function upload(draft, files) {
   const parts = await Promise.all(files.map(uploadPart));
   const missing = files.find((_, index) => !parts[index]);
   if (missing) throw new ApiError(422, { code: 'file_missing', field: missing.id });
 
-  // The files of one call go up one after another.
+  // The files of a call upload in order, so the call's progress tells each file's.
   function onProgress(share) {
     noteActivity();
     let bytes = share * files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-    const progress = { ...activityOf(record.id).progress };
+    const progress = { ...activityOf(draft.id).progress };
     for (const { id, sizeBytes } of files) {
       progress[id] = Math.min(1, Math.max(0, bytes / sizeBytes));
       bytes -= sizeBytes;
     }
-    setActivity(record.id, { progress });
+    setActivity(draft.id, { progress });
   }
   const named = files.map(({ id, name }, index) => ({ id, name, part: parts[index] }));
-  const refund = await api.uploadDocuments(record.refundId ?? record.id, named, { onProgress });
+  const refund = await api.uploadDocuments(draft.refundId ?? draft.id, named, { onProgress });
   onProgress(1);
   return refund;
 }
 
-/** Makes the call that commits. The doubt is stored first, so that it outlives the app. */
-async function commit(record, call) {
-  await markRecord(record.id, { unconfirmed: true });
+/** `unconfirmed` is saved before the call, so that after a crash we ask the server before allowing edits. */
+async function commit(draft, call) {
+  await markDraft(draft.id, { unconfirmed: true });
   try {
-    return await confirm(record, await call());
+    return await confirm(draft, await call());
   } catch (error) {
-    // A refusal says nothing of an earlier attempt.
-    if (!isTemporary(error)) await markRecord(record.id, { unconfirmed: record.unconfirmed });
+    // This attempt was refused, but an earlier unconfirmed one may still have arrived.
+    if (!isTemporary(error)) await markDraft(draft.id, { unconfirmed: draft.unconfirmed });
     throw error;
   }
 }
 
 async function deliverDraft(draft) {
-  await markRecord(draft.id, { staged: true });
+  await markDraft(draft.id, { staged: true });
   const staged = await api.stageRefund(draftRequest(draft));
   if (hasArrived(draft, staged)) return confirm(draft, staged);
 
@@ -95,19 +95,20 @@ async function deliverDraft(draft) {
 
 const deliverAnswer = (answer) => commit(answer, () => upload(answer, answer.files));
 
-// An earlier submit, held up on its way, has arrived after all.
-const OVERTAKEN = ['already_sent', 'wrong_state'];
+// These refusals mean that an earlier, delayed submit has arrived.
+const ALREADY_SENT_CODES = ['already_sent', 'wrong_state'];
 
 async function send(id, deliver) {
-  if (!recordOf(id) || activityOf(id).sending) return null;
+  if (!draftOf(id) || activityOf(id).sending) return null;
   setActivity(id, { sending: true, refusals: [] });
   try {
-    return await deliver(recordOf(id));
+    return await deliver(draftOf(id));
   } catch (error) {
-    const record = recordOf(id);
-    const inDoubt = record && error.status !== 401 && (record.unconfirmed || OVERTAKEN.includes(error.code));
-    const refund = inDoubt && (await askServer(record).catch(() => null));
-    if (refund || !recordOf(id)) return refund || null;
+    const draft = draftOf(id);
+    const shouldAsk =
+      draft && error.status !== 401 && (draft.unconfirmed || ALREADY_SENT_CODES.includes(error.code));
+    const refund = shouldAsk && (await askServer(draft).catch(() => null));
+    if (refund || !draftOf(id)) return refund || null;
     throw error;
   } finally {
     setActivity(id, { sending: false, progress: {} });

@@ -1,18 +1,18 @@
 import { attachPicked } from './attaching';
-import { shelvedNames, unshelve } from './fileShelf';
+import { listDraftFiles, deleteDraftFile } from './draftFiles';
+import { loadDrafts, useDraftStore } from './draftStore';
 import { storedName } from './fileTypes';
 import { leftInPicker } from './pickers';
-import { loadRecords, useRecordStore } from './recordStore';
 
-async function sweepOrphans(records) {
-  const named = new Set(records.flatMap(({ files }) => files.map(storedName)));
-  await Promise.all((await shelvedNames()).filter((name) => !named.has(name)).map(unshelve));
+async function sweepOrphans(drafts) {
+  const named = new Set(drafts.flatMap(({ files }) => files.map(storedName)));
+  await Promise.all((await listDraftFiles()).filter((name) => !named.has(name)).map(deleteDraftFile));
 }
 
 export async function restoreDrafts() {
-  await loadRecords();
-  const { records, whole } = useRecordStore.getState();
-  // A record that could not be read may name any of the files. A sweep that fails is tried at the next start.
-  if (whole) await sweepOrphans(Object.values(records)).catch(() => {});
-  for (const { id, picking } of Object.values(records)) if (picking) attachPicked(id, leftInPicker);
+  await loadDrafts();
+  const { drafts, allReadable } = useDraftStore.getState();
+  // A draft that could not be read may name any of the files. A sweep that fails is tried at the next start.
+  if (allReadable) await sweepOrphans(Object.values(drafts)).catch(() => {});
+  for (const { id, picking } of Object.values(drafts)) if (picking) attachPicked(id, leftInPicker);
 }

@@ -1,27 +1,26 @@
-// How a draft, or the files chosen for an answer, rests in storage: one key each, so that a record that cannot
-// be read harms no other and is never written over.
+// The stored form of drafts. Each has its own key, so an unreadable one harms no other and is never overwritten.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const PREFIX = 'draft:';
 const VERSION = 1;
 
 function decode(text) {
-  const { version, ...record } = JSON.parse(text);
-  if (version !== VERSION || !Array.isArray(record.files)) throw new Error('Not a form that this app knows');
-  return record;
+  const { version, ...draft } = JSON.parse(text);
+  if (version !== VERSION || !Array.isArray(draft.files)) throw new Error('Not a form that this app knows');
+  return draft;
 }
 
-/** `whole` is false when something was left unread: it is damaged, or a newer app wrote it. */
-export async function readRecords() {
+/** `allReadable` is false when something was left unread: it is damaged, or a newer app wrote it. */
+export async function readDrafts() {
   const keys = await AsyncStorage.getAllKeys().catch(() => null);
-  const readings = await Promise.allSettled(
+  const results = await Promise.allSettled(
     (keys ?? []).filter((key) => key.startsWith(PREFIX)).map((key) => AsyncStorage.getItem(key).then(decode)),
   );
-  const records = readings.flatMap(({ value }) => value ?? []);
-  return { records, whole: keys !== null && records.length === readings.length };
+  const drafts = results.flatMap(({ value }) => value ?? []);
+  return { drafts, allReadable: keys !== null && drafts.length === results.length };
 }
 
-export const writeRecord = (record) =>
-  AsyncStorage.setItem(PREFIX + record.id, JSON.stringify({ version: VERSION, ...record }));
+export const writeDraft = (draft) =>
+  AsyncStorage.setItem(PREFIX + draft.id, JSON.stringify({ version: VERSION, ...draft }));
 
-export const eraseRecord = (id) => AsyncStorage.removeItem(PREFIX + id);
+export const eraseDraft = (id) => AsyncStorage.removeItem(PREFIX + id);

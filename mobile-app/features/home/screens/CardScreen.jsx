@@ -9,7 +9,7 @@ import { Text } from '../../../shared/components/Text';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { MemberChips, useSavedCards } from '../../household';
 import { BeneficiaryCard } from '../components/BeneficiaryCard';
-import { useFullBrightness } from '../services/useFullBrightness';
+import { useFullBrightness } from '../hooks/useFullBrightness';
 
 const LARGEST_CODE = 320;
 const MARGINS = 72;

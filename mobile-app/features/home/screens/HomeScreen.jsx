@@ -9,7 +9,7 @@ import { useHousehold, useSavedCards } from '../../household';
 import { LatestMovements } from '../../refunds';
 import { CardCarousel } from '../components/CardCarousel';
 import { Shortcuts } from '../components/Shortcuts';
-import { useSavedForOffline } from '../services/useSavedForOffline';
+import { useSavedForOffline } from '../hooks/useSavedForOffline';
 
 const CARD_SKELETON = { count: 1, height: 200 };
 

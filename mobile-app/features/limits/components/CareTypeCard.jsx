@@ -12,7 +12,7 @@ import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
-import { STATUS_TONES } from '../services/standing';
+import { STATUS_TONES } from '../services/usageSummary';
 
 function OwnLimit({ careType: { limitQty, usedQty, pendingQty, status } }) {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { Icon } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
-import { standingOf, STATUS_TONES } from '../services/standing';
-import { useStandingWords } from '../services/useStandingWords';
+import { useUsageWords } from '../hooks/useUsageWords';
+import { summarizeUsage, STATUS_TONES } from '../services/usageSummary';
 import { Measure } from './Measure';
 
 const BADGED = ['nearly_used', 'used_up', 'not_covered'];
@@ -17,9 +17,9 @@ const BADGED = ['nearly_used', 'used_up', 'not_covered'];
 export function CategoryCard({ usage, tariff, onPress }) {
   const { t } = useTranslation();
   const stacked = useLargeText();
-  const standing = standingOf(usage);
-  const { remarks, sentence } = useStandingWords(usage, standing, tariff);
-  const { measures, status, closed, hasFigures } = standing;
+  const summary = summarizeUsage(usage);
+  const { remarks, sentence } = useUsageWords(usage, summary, tariff);
+  const { measures, status, closed, hasFigures } = summary;
   const badge = BADGED.includes(status) && (
     <Badge label={t(`limits.status.${status}`)} tone={STATUS_TONES[status]} />
   );

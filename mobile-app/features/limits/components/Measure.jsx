@@ -6,10 +6,10 @@ import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { themedStyles } from '../../../shared/hooks/useTheme';
-import { STATUS_TONES } from '../services/standing';
+import { STATUS_TONES } from '../services/usageSummary';
 import { Swatch } from './Swatch';
 
-// Characters, in a column of the smallest phone.
+// How many characters fit in a column on the smallest phone.
 const FITS_AS_TITLE = 8;
 
 /** In a `closed` category nothing more is refunded, so what the other limit has left must not stand out. */

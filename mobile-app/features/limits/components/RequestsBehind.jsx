@@ -6,23 +6,23 @@ import { Notice } from '../../../shared/components/Notice';
 import { QueryPlaceholder } from '../../../shared/components/QueryView';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { useCanSend } from '../../../shared/hooks/useSession';
-import { addsUpTo } from '../services/useRequestsBehind';
+import { addsUpTo } from '../hooks/useRequestsBehind';
 import { Ledger } from './Ledger';
 
 export function RequestsBehind({ usage, limits, requests, onRefresh }) {
   const { t } = useTranslation();
   const canRefresh = useCanSend();
-  const { query, settled } = requests;
+  const { query, loaded } = requests;
   const agree = addsUpTo(usage, requests);
 
   const { refetch } = limits;
-  const figuresLag = !agree && settled && canRefresh && query.dataUpdatedAt > limits.dataUpdatedAt;
+  const figuresLag = !agree && loaded && canRefresh && query.dataUpdatedAt > limits.dataUpdatedAt;
   useEffect(() => {
     if (figuresLag) refetch();
   }, [figuresLag, refetch]);
 
   if (!agree && !query.data) return <QueryPlaceholder query={query} />;
-  if (!agree && !settled) return <Skeleton />;
+  if (!agree && !loaded) return <Skeleton />;
   return (
     <>
       {!agree && !limits.isFetching && (

@@ -11,14 +11,14 @@ import { useCareTypes } from '../../tariff';
 import { CareTypeCard } from '../components/CareTypeCard';
 import { CategoryCard } from '../components/CategoryCard';
 import { RequestsBehind } from '../components/RequestsBehind';
-import { findUsage, useLimits } from '../services/limits';
-import { careTypesIn, standingOf } from '../services/standing';
-import { useRequestsBehind } from '../services/useRequestsBehind';
+import { findUsage, useLimits } from '../hooks/useLimits';
+import { useRequestsBehind } from '../hooks/useRequestsBehind';
+import { careTypesIn, summarizeUsage } from '../services/usageSummary';
 
 function CareTypes({ usage, tariff }) {
   const { t } = useTranslation();
   const yearIsOpen = usage.year >= yearOf(earliestCareDate(useToday()));
-  const claimable = yearIsOpen && standingOf(usage).status !== 'not_covered';
+  const claimable = yearIsOpen && summarizeUsage(usage).status !== 'not_covered';
   return (
     <Section title={t('limits.careType.title')}>
       <QueryView query={tariff}>

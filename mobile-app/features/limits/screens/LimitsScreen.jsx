@@ -15,7 +15,7 @@ import { useCareTypes } from '../../tariff';
 import { CategoryCard } from '../components/CategoryCard';
 import { Legend } from '../components/Legend';
 import { YearNote } from '../components/YearNote';
-import { useLimits } from '../services/limits';
+import { useLimits } from '../hooks/useLimits';
 
 const SKELETON = { count: 3, height: 180 };
 

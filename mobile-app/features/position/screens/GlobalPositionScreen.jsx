@@ -8,7 +8,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { YearChips } from '../../../shared/components/YearChips';
 import { useThisYear } from '../../../shared/hooks/useToday';
 import { PositionSummary } from '../components/PositionSummary';
-import { useGlobalPosition } from '../services/position';
+import { useGlobalPosition } from '../hooks/useGlobalPosition';
 
 const YEARS_OFFERED = 4;
 

@@ -8,7 +8,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { useFieldScrolling } from '../../../shared/hooks/useFieldScrolling';
 import { useCanSend } from '../../../shared/hooks/useSession';
-import { useContactForm } from '../services/useContactForm';
+import { useContactForm } from '../hooks/useContactForm';
 import { ContactFields } from './ContactFields';
 
 export function ContactForm({ member }) {

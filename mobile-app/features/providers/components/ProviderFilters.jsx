@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chips } from '../../../shared/components/Chips';
 import { SelectField } from '../../../shared/components/SelectField';
 import { SearchField } from '../../../shared/components/TextField';
-import { useSpecialties } from '../services/providers';
+import { useSpecialties } from '../hooks/useProviders';
 
 const RADII = SEARCH_RADII_KM.map((value) => ({ value, label: `${value} km` }));
 

@@ -1,2 +1,2 @@
-// The map library has no web build, so in a browser the list stands alone.
+// The map library has no web build, so in a browser only the list shows.
 export const ProviderMap = () => null;

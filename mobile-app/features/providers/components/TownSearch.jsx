@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../shared/components/ListRow';
 import { Text } from '../../../shared/components/Text';
 import { SearchField } from '../../../shared/components/TextField';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
-import { useSettled } from '../../../shared/hooks/useSettled';
-import { findTown, usePlaces } from '../services/providers';
+import { findTown, usePlaces } from '../hooks/useProviders';
 
 const whereItLies = ({ name, municipality, district }) =>
   [name, district].includes(municipality) ? district : `${municipality}, ${district}`;
@@ -19,10 +19,10 @@ export function TownSearch({ onChoose }) {
   const errorText = useErrorText();
   const [typed, setTyped] = useState('');
   const text = singleSpaced(typed);
-  const settled = useSettled(text);
-  const places = usePlaces(settled);
+  const debounced = useDebouncedValue(text);
+  const places = usePlaces(debounced);
   const lookUp = useMutation({ mutationFn: findTown, onSuccess: onChoose, gcTime: 0 });
-  const nothingMatches = settled === text && !places.isFetching && places.data?.length === 0;
+  const nothingMatches = debounced === text && !places.isFetching && places.data?.length === 0;
 
   return (
     <>

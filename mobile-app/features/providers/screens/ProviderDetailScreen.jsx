@@ -13,8 +13,8 @@ import { Screen } from '../../../shared/components/Screen';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { phoneLink, useOpenLink } from '../../../shared/hooks/useOpenLink';
+import { findListedProvider } from '../hooks/useProviders';
 import { directionsLink } from '../services/directions';
-import { findListedProvider } from '../services/providers';
 
 function NotListed() {
   const { t } = useTranslation();

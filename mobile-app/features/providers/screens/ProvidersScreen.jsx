@@ -10,7 +10,7 @@ import { OriginPicker, townName } from '../components/OriginPicker';
 import { ProviderFilters } from '../components/ProviderFilters';
 import { ProviderMap } from '../components/ProviderMap';
 import { ProviderRow } from '../components/ProviderRow';
-import { useProviderSearch } from '../services/useProviderSearch';
+import { useProviderSearch } from '../hooks/useProviderSearch';
 
 const renderItem = ({ item }) => <ProviderRow provider={item} />;
 

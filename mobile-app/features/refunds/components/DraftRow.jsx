@@ -6,7 +6,7 @@ import { Card } from '../../../shared/components/Card';
 import { space } from '../../../shared/constants/theme';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { themedStyles } from '../../../shared/hooks/useTheme';
-import { useDraftFacts } from '../services/draftFacts';
+import { useDraftSummary } from '../hooks/useDraftSummary';
 import { DeleteDraftButton } from './DeleteDraftButton';
 import { RowSummary } from './RowSummary';
 
@@ -14,7 +14,7 @@ export function DraftRow({ draft }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const goTo = useGoTo();
-  const facts = useDraftFacts(draft);
+  const facts = useDraftSummary(draft);
   const { id } = draft;
   // Every draft has these two buttons, so a screen reader also says whose they are.
   const named = (label) => ({

@@ -9,7 +9,7 @@ import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
-import { useLatestMovements } from '../services/refunds';
+import { useLatestMovements } from '../hooks/useRefunds';
 import { STATE_LOOKS } from './stateLooks';
 
 function MovementRow({ movement: { refundId, state, careTypeName, beneficiaryName, amountCents, at } }) {

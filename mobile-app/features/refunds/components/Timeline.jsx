@@ -49,7 +49,7 @@ export function Timeline({ refund }) {
     ...entered.map(({ state, at, message }, index) => {
       const travelled = index < entered.length - 1;
       const title = t(`refunds.states.${state}`);
-      // The present state's message stands at the top of the screen.
+      // The present state's message is left out: it shows at the top of the screen.
       return { title, when: stamp(at), message: travelled && message, look: STATE_LOOKS[state], travelled };
     }),
     ...stepsAhead(refund.state).map((step) => ({ title: t(`refunds.timeline.${step}`) })),

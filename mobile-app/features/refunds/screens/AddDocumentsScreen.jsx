@@ -10,8 +10,8 @@ import { useCanSend } from '../../../shared/hooks/useSession';
 import { AttachButtons, DocumentList } from '../../documents';
 import { StorageNotices } from '../../drafts';
 import { OfficeMessage } from '../components/OfficeMessage';
-import { useAnswering } from '../services/answering';
-import { useRefund } from '../services/refunds';
+import { useAnswering } from '../hooks/useAnswering';
+import { useRefund } from '../hooks/useRefunds';
 
 export function AddDocumentsScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function AddDocumentsScreen({ route, navigation }) {
     if (done) navigation.popTo('RefundDetail', { id });
   }, [done, navigation, id]);
 
-  // A file's own error stands under that file.
+  // A file's own error shows under that file.
   const fault = files.some((file) => file.id === error?.field)
     ? t('refunds.answer.fileRefused')
     : errorText(error);

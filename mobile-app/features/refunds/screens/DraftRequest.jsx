@@ -10,12 +10,12 @@ import { useAttachments } from '../../drafts';
 import { DeleteDraftButton } from '../components/DeleteDraftButton';
 import { InvoiceFacts } from '../components/RequestFacts';
 import { RequestHead } from '../components/RequestHead';
-import { useDraftFacts } from '../services/draftFacts';
+import { useDraftSummary } from '../hooks/useDraftSummary';
 
 export function DraftRequest({ draft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const facts = useDraftFacts(draft);
+  const facts = useDraftSummary(draft);
   const attachments = useAttachments(draft.id);
   const resume = () => navigation.replace('RefundWizard', { draftId: draft.id });
   return (

@@ -1,5 +1,5 @@
-import { useDraft, useSettling } from '../../drafts';
-import { useSaveRefund } from '../services/refundCache';
+import { useDraft, useArrivalCheck } from '../../drafts';
+import { useSaveRefund } from '../hooks/useJustSent';
 import { DraftRequest } from './DraftRequest';
 import { SentRequest } from './SentRequest';
 
@@ -7,6 +7,6 @@ import { SentRequest } from './SentRequest';
 export function RefundDetailScreen({ route }) {
   const { id } = route.params;
   const draft = useDraft(id);
-  useSettling(useSaveRefund());
+  useArrivalCheck(useSaveRefund());
   return draft ? <DraftRequest draft={draft} /> : <SentRequest key={id} id={id} />;
 }

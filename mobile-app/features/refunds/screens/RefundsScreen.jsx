@@ -11,12 +11,12 @@ import { ListScreen } from '../../../shared/components/Screen';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { itemsIn } from '../../../shared/hooks/useHolderQuery';
 import { useCanSend } from '../../../shared/hooks/useSession';
-import { StorageNotices, useDrafts, useSettling } from '../../drafts';
+import { StorageNotices, useDrafts, useArrivalCheck } from '../../drafts';
 import { DraftRow } from '../components/DraftRow';
 import { NewRefundButton } from '../components/NewRefundButton';
 import { RefundRow } from '../components/RefundRow';
-import { useSaveRefund } from '../services/refundCache';
-import { useRefundPages } from '../services/refunds';
+import { useSaveRefund } from '../hooks/useJustSent';
+import { useRefundPages } from '../hooks/useRefunds';
 
 const ROW_SKELETON = { height: 110 };
 
@@ -30,10 +30,10 @@ export function RefundsScreen() {
   const query = useRefundPages(state ? { state } : {});
   const canLoad = useCanSend();
   const drafts = useDrafts();
-  useSettling(useSaveRefund());
+  useArrivalCheck(useSaveRefund());
 
   const sent = itemsIn(query.data);
-  // The list may show a request before its draft has heard that it arrived.
+  // A request can be in the list before its draft is confirmed and erased, and must not show twice.
   const unsent = state ? [] : drafts.filter((draft) => !sent.some(({ id }) => id === draft.id));
   const rows = [...unsent, ...sent];
   const empty = rows.length === 0 && query.data !== undefined;

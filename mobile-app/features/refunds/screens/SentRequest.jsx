@@ -15,8 +15,8 @@ import { RequestHead } from '../components/RequestHead';
 import { SendAgain } from '../components/SendAgain';
 import { SentMoment } from '../components/SentMoment';
 import { Timeline } from '../components/Timeline';
-import { useJustSent } from '../services/justSent';
-import { useRefund } from '../services/refunds';
+import { useJustSent } from '../hooks/useJustSent';
+import { useRefund } from '../hooks/useRefunds';
 
 function Documents({ documents }) {
   const { t } = useTranslation();

@@ -1,9 +1,6 @@
-// Requests as the query cache holds them: what the phone already knows, and what a reply changes.
+// Requests in the query cache: what the phone already knows, and what a reply changes.
 import { yearOf } from '@beneficiary/rules';
-import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { itemsIn } from '../../../shared/hooks/useHolderQuery';
-import { noteJustSent } from './justSent';
 
 const LISTS = ['refunds'];
 const CHANGED_WITH_A_REQUEST = [LISTS, ['movements'], ['limits'], ['globalPosition']];
@@ -16,7 +13,7 @@ function fits(refund, filters) {
   return Object.entries(filters).every(([name, value]) => !value || String(facts[name]) === String(value));
 }
 
-/** A filtered list, as far as the unfiltered one tells it. An empty one counts only when nothing is unread. */
+/** A filtered list, as far as the unfiltered one tells it. An empty result is trusted only if every page is loaded. */
 export function knownList(client, filters) {
   const all = client.getQueryData(listKey({}));
   const items = itemsIn(all).filter((refund) => fits(refund, filters));
@@ -31,10 +28,10 @@ export const knownRow = (client, id) =>
     .flatMap(([, list]) => itemsIn(list).filter((refund) => refund.id === id))
     .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt))[0];
 
-/** The list with the request's new state in it. One that it did not hold joins at the top, if it is the newest. */
+/** The list with the request's new state in it. One that it did not have joins at the top, if it is the newest. */
 function withRefund(list, refund, filters) {
-  const held = itemsIn(list);
-  const joins = !held.some(({ id, createdAt }) => id === refund.id || createdAt > refund.createdAt);
+  const listed = itemsIn(list);
+  const joins = !listed.some(({ id, createdAt }) => id === refund.id || createdAt > refund.createdAt);
   const pages = list.pages.map((page, index) => ({
     ...page,
     items: [...(joins && index === 0 ? [refund] : []), ...page.items]
@@ -44,19 +41,12 @@ function withRefund(list, refund, filters) {
   return { ...list, pages };
 }
 
-/** Gives `saveRefund(refund)`, which shows a request just sent everywhere at once and refreshes what it affects. */
-export function useSaveRefund() {
-  const client = useQueryClient();
-  return useCallback(
-    (refund) => {
-      noteJustSent(refund.id);
-      client.setQueryData(refundKey(refund.id), refund);
-      for (const { queryKey, state } of client.getQueryCache().findAll({ queryKey: LISTS })) {
-        const patch = (list) => list && withRefund(list, refund, queryKey[1]);
-        client.setQueryData(queryKey, patch, { updatedAt: state.dataUpdatedAt });
-      }
-      for (const queryKey of CHANGED_WITH_A_REQUEST) client.invalidateQueries({ queryKey });
-    },
-    [client],
-  );
+/** Shows a request just sent everywhere at once, and refreshes what it affects. */
+export function cacheRefund(client, refund) {
+  client.setQueryData(refundKey(refund.id), refund);
+  for (const { queryKey, state } of client.getQueryCache().findAll({ queryKey: LISTS })) {
+    const patch = (list) => list && withRefund(list, refund, queryKey[1]);
+    client.setQueryData(queryKey, patch, { updatedAt: state.dataUpdatedAt });
+  }
+  for (const queryKey of CHANGED_WITH_A_REQUEST) client.invalidateQueries({ queryKey });
 }

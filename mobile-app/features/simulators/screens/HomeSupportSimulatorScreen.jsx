@@ -16,8 +16,8 @@ import { useFormat } from '../../../shared/hooks/useFormat';
 import { LiveResult } from '../components/LiveResult';
 import { NothingPublished } from '../components/NothingPublished';
 import { SupportCard } from '../components/SupportCard';
-import { useSupportBrackets } from '../services/supportBrackets';
-import { useTypedNumber } from '../services/useTypedNumber';
+import { useSupportBrackets } from '../hooks/useSupportBrackets';
+import { useTypedNumber } from '../hooks/useTypedNumber';
 
 function SupportForm({ brackets, scrollRef }) {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { EstimateCard, useEstimate } from '../../limits';
 import { CareTypeSelect, useCareTypes } from '../../tariff';
 import { LiveResult } from '../components/LiveResult';
 import { NothingPublished } from '../components/NothingPublished';
-import { useTypedNumber } from '../services/useTypedNumber';
+import { useTypedNumber } from '../hooks/useTypedNumber';
 
 export function RefundSimulatorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();

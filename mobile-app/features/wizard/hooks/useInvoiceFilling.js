@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { draftOf, editDraft, markFile, useDraftField, useFileReading } from '../../drafts';
+import { draftOf, editDraft, markFile, useDraftField, useInvoiceReading } from '../../drafts';
 import { buyerOf, fillFrom } from '../services/readings';
 
 /** Has every attached file read, and fills the draft from each reading once, whichever step is showing. */
 export function useInvoiceFilling(id, members) {
-  useFileReading(id);
+  useInvoiceReading(id);
   const fresh = useDraftField(id, 'files')?.find(({ invoice, filled }) => invoice?.usable && !filled);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-// What a step works with. Only the step that is showing reads the whole draft, so a key renders nothing else.
+// What a step works with. Only the step that is showing reads the whole draft, so typing re-renders nothing else.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
@@ -32,7 +32,7 @@ export function useStep(name, wizard) {
     return tried ? t(`wizard.required.${field}`) : undefined;
   }
 
-  /** Goes on to `to`, or to the first step still incomplete. Gives the field at fault if this step holds it up. */
+  /** Goes on to `to`, or to the first step still incomplete. Gives the field at fault if this step has one. */
   function next(to) {
     const fault = facts.faults.find((candidate) => stepOf(candidate) === name);
     if (!fault) return void editDraft(id, { step: to ?? firstStepAtFault(facts.faults) ?? 'review' });

@@ -1,17 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { buzzError } from '../../../shared/services/device/haptics';
-import { draftOf, markDraft, sendDraft, useSettling } from '../../drafts';
+import { draftOf, markDraft, sendDraft, useArrivalCheck } from '../../drafts';
 import { HOUSEHOLD_KEY } from '../../household';
 import { useSaveRefund } from '../../refunds';
 import { faultsInRefusal, firstStepAtFault } from '../services/steps';
 
-/** `refusal` is the last sending's failure. Its faults hold until the draft is next edited. */
+/** `refusal` is the last sending's failure. Its faults apply until the draft is next edited. */
 export function useSubmission(id) {
   const client = useQueryClient();
   const saveRefund = useSaveRefund();
   const [refusal, setRefusal] = useState(null);
-  useSettling(saveRefund);
+  useArrivalCheck(saveRefund);
 
   function showRefusal(error) {
     const draft = draftOf(id);
@@ -19,7 +19,7 @@ export function useSubmission(id) {
     buzzError();
     setRefusal({ error, faults, draftUpdatedAt: draft.updatedAt });
     if (faults.length > 0) markDraft(id, { step: firstStepAtFault(faults) });
-    // The phone let it through, so what it knows of the household or the tariff is out of date.
+    // The phone's own checks passed, so its copy of the household or the tariff is out of date.
     if ([404, 422].includes(error.status)) {
       for (const queryKey of [HOUSEHOLD_KEY, ['careTypes']]) client.invalidateQueries({ queryKey });
     }

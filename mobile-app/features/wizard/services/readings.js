@@ -1,4 +1,4 @@
-// What the invoice codes in a draft's files say, against what the draft holds.
+// What the invoice codes in a draft's files say, compared with the draft's fields.
 import { invoiceKey, tidyTaxId } from '@beneficiary/rules';
 import { amountTextOf, draftRequest } from '../../drafts';
 
@@ -15,8 +15,8 @@ const fieldsOf = (invoice, members) => ({
   amountText: amountTextOf(invoice.totalCents),
 });
 
-const where = (fields, holds) =>
-  Object.fromEntries(Object.entries(fields).filter(([field, value]) => holds(field, value)));
+const where = (fields, matches) =>
+  Object.fromEntries(Object.entries(fields).filter(([field, value]) => matches(field, value)));
 
 /** The fields that a reading fills: only empty ones, so that nothing typed is ever replaced. */
 export const fillFrom = (invoice, draft, members) =>
@@ -40,7 +40,7 @@ const AGREES = {
     draftRequest(read).amountClaimedCents === draftRequest(draft).amountClaimedCents,
 };
 
-/** `[{ field, value, file }]` for each field that no file bears out. An invoice and its receipt may differ. */
+/** `[{ field, value, file }]` for each field that no file agrees with. An invoice and its receipt may differ. */
 export function disagreements(draft, members) {
   const readings = usableFiles(draft.files).map((file) => ({ file, read: fieldsOf(file.invoice, members) }));
   return Object.entries(AGREES).flatMap(([field, agrees]) => {

@@ -37,7 +37,7 @@ export function faultsOf(draft, circumstances) {
 /** The server's refusal as faults of the steps. The server names a file by its id. */
 export const faultsInRefusal = (error, files) =>
   (error.errors ?? [])
-    // Sending again mends this one.
+    // Not shown, since the next sending uploads the missing file.
     .filter(({ code }) => code !== 'document_missing')
     .map(({ field, code }) => {
       if (files.some(({ id }) => id === field)) return { field: 'file', code, fileId: field };

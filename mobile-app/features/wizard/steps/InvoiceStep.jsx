@@ -9,7 +9,7 @@ import { useStep } from '../hooks/useStep';
 
 // Room for "PT 123 456 789", as it may be pasted.
 const TAX_ID_INPUT_LENGTH = 20;
-// These are faults however much more is typed.
+// Typing more cannot fix these, so they show at once.
 const FINAL = ['tax_id_invalid', 'tax_id_is_buyers', 'too_long', 'duplicate_invoice'];
 
 export function InvoiceStep({ wizard }) {

@@ -23,7 +23,7 @@ export async function beginSession(reply) {
     holderId: tokens.holderId,
     signInCount: signInCount + 1,
     notice: null,
-    // Where another holder left off is theirs.
+    // A different holder must not land on the previous holder's screen.
     place: holderId && holderId !== tokens.holderId ? null : place,
   }));
 }
@@ -31,7 +31,7 @@ export async function beginSession(reply) {
 export async function restoreSession() {
   const tokens = await readTokens();
   if (!tokens) return;
-  // The keychain outlives a reinstall, and the session store does not.
+  // Tokens without their holder are left from before a reinstall, which clears everything but the keychain.
   if (tokens.holderId !== useSessionStore.getState().holderId) await forgetTokens();
   else if (Date.now() >= tokens.lapsesAt)
     await forgetTokens().then(() => useSessionStore.setState({ notice: 'lapsed' }));

@@ -7,7 +7,7 @@ import { useHousehold } from '../../household';
 import { useCareTypes } from '../../tariff';
 
 /** A draft in the fields of a sent request, as far as it is filled in, with a `note` on its deadline. */
-export function useDraftFacts(draft) {
+export function useDraftSummary(draft) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();

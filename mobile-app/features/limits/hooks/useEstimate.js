@@ -1,6 +1,6 @@
 import { estimateRefund } from '@beneficiary/rules';
 import { useHolderId } from '../../../shared/hooks/useSession';
-import { findUsage, useLimits } from './limits';
+import { findUsage, useLimits } from './useLimits';
 
 /**
  * The rules' estimate for one act, with what it was worked out from; null until there is a care type and a price.

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useHolderPages, useHolderQuery } from '../../../shared/hooks/useHolderQuery';
 import { api } from '../../../shared/services/apiClient';
-import { knownList, knownRow, listKey, refundKey } from './refundCache';
+import { knownList, knownRow, listKey, refundKey } from '../services/refundCache';
 
 const LATEST_MOVEMENTS = 5;
 const SHORT_LIST_PAGES = 5;
@@ -18,8 +18,8 @@ export function useRefundPages(filters = {}) {
     queryFn: ({ pageParam }) => api.listRefunds({ ...filters, cursor: pageParam ?? undefined }),
     initialData: () => knownList(client, filters),
     initialDataUpdatedAt: () => client.getQueryState(listKey({}))?.dataUpdatedAt,
-    // Rows taken from the unfiltered list may not be all there are, so the server is asked at once. But a refresh
-    // reads every page again, which is too much for each return to a list scrolled far back.
+    // Rows copied from the unfiltered list may be incomplete, so they refresh at once. A long list waits, because a
+    // refresh fetches every page again.
     staleTime: ({ state }) => (state.data?.pages.length > SHORT_LIST_PAGES ? LONG_LIST_FRESH_MS : 0),
   });
 }

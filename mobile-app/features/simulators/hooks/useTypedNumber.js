@@ -5,7 +5,7 @@ import { useErrorText } from '../../../shared/hooks/useErrorText';
 const UNFINISHED = /^[0., ]*$/;
 
 /**
- * Gives `[parsed, fieldProps]` for a field that `parse` reads on every key. A number pad is rarely left, so a fault
+ * Gives `[parsed, fieldProps]` for a field that `parse` reads on every key. Users rarely leave this field, so a fault
  * shows at once, unless the number has only begun.
  */
 export function useTypedNumber(parse) {

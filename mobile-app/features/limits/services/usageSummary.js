@@ -1,4 +1,4 @@
-// Where a member stands in a category, arranged for showing.
+// A member's use of a category's limits, arranged for display.
 import { firstToRunOut, limitStatus } from '@beneficiary/rules';
 
 const WORST_FIRST = ['not_covered', 'used_up', 'nearly_used', 'available', 'no_limit'];
@@ -31,7 +31,7 @@ function outlookOf(usage, status, measures) {
  * A LimitUsage as its two `measures`, money and quantity. The category's `status` is the worse of theirs, since both
  * apply; `outlook` names the one that has ended the refunds, or will.
  */
-export function standingOf(usage) {
+export function summarizeUsage(usage) {
   const measures = [
     measure('money', usage.limitCents, usage.usedCents, usage.pendingCents, usage.remainingCents),
     measure('quantity', usage.limitQty, usage.usedQty, usage.pendingQty, usage.remainingQty),

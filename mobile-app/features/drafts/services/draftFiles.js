@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { storedName } from './fileTypes';
 
-const shelf = () => new Directory(Paths.document, 'drafts');
-const onShelf = (file) => new File(shelf(), storedName(file));
+const folder = () => new Directory(Paths.document, 'drafts');
+const draftFile = (file) => new File(folder(), storedName(file));
 
 /** The size and the first bytes of what a picker or the image encoder gave. */
 export async function peek(uri, length) {
@@ -17,9 +17,9 @@ export async function peek(uri, length) {
   }
 }
 
-export async function shelve(uri, file) {
-  shelf().create({ idempotent: true });
-  await new File(uri).copy(onShelf(file));
+export async function saveDraftFile(uri, file) {
+  folder().create({ idempotent: true });
+  await new File(uri).copy(draftFile(file));
 }
 
 /** Deletes a picker's or the encoder's copy, which would otherwise linger in the cache. */
@@ -29,7 +29,7 @@ export function discardCopy(uri) {
 }
 
 /** Null when the file is gone. */
-export const fileUri = async (file) => (onShelf(file).exists ? onShelf(file).uri : null);
+export const fileUri = async (file) => (draftFile(file).exists ? draftFile(file).uri : null);
 
 /**
  * Axios sends through React Native's XMLHttpRequest, which reports progress and streams a `{ uri, name, type }`
@@ -41,10 +41,10 @@ export async function uploadPart(file) {
 }
 
 export const openFile = (file) =>
-  shareAsync(onShelf(file).uri, { mimeType: file.mimeType, dialogTitle: file.name });
+  shareAsync(draftFile(file).uri, { mimeType: file.mimeType, dialogTitle: file.name });
 
-export const shelvedNames = async () => (shelf().exists ? shelf().list() : []).map(({ name }) => name);
+export const listDraftFiles = async () => (folder().exists ? folder().list() : []).map(({ name }) => name);
 
-export async function unshelve(name) {
-  new File(shelf(), name).delete();
+export async function deleteDraftFile(name) {
+  new File(folder(), name).delete();
 }

@@ -1,6 +1,6 @@
 import { useHolderQuery } from '../../../shared/hooks/useHolderQuery';
 import { api } from '../../../shared/services/apiClient';
-import { saveCards } from './cardStore';
+import { saveCards } from '../services/cardStore';
 
 export const HOUSEHOLD_KEY = ['household'];
 

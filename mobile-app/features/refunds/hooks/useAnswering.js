@@ -2,8 +2,8 @@ import { checkDocumentCount } from '@beneficiary/rules';
 import { useState } from 'react';
 import { ApiError } from '../../../shared/services/apiError';
 import { buzzError, buzzSuccess } from '../../../shared/services/device/haptics';
-import { useAnswer, useSettling } from '../../drafts';
-import { useSaveRefund } from './refundCache';
+import { useAnswer, useArrivalCheck } from '../../drafts';
+import { useSaveRefund } from './useJustSent';
 
 /** A request's saved answer, with `submit()` and the `error` of the last try, until its files change. */
 export function useAnswering(refundId) {
@@ -11,7 +11,7 @@ export function useAnswering(refundId) {
   const saveRefund = useSaveRefund();
   const [failure, setFailure] = useState(null);
   const fileIds = answer.files.map(({ id }) => id).join();
-  useSettling(saveRefund);
+  useArrivalCheck(saveRefund);
 
   async function submit() {
     setFailure(null);

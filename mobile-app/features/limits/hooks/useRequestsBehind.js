@@ -24,7 +24,7 @@ export function useRequestsBehind(filters) {
   const refunds = itemsIn(data);
   return {
     query,
-    settled: !query.isFetching && !wantsMore,
+    loaded: !query.isFetching && !wantsMore,
     used: ledger(refunds, USED_STATES, 'amountRefundedCents'),
     pending: ledger(refunds, PENDING_STATES, 'amountClaimedCents'),
   };

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useThisYear } from '../../../shared/hooks/useToday';
-import { careTypesIn } from './standing';
+import { careTypesIn } from '../services/usageSummary';
 
 /** The `remarks` under a category's figures, and the whole category as the one `sentence` that a screen reader says. */
-export function useStandingWords(usage, { measures, status, closed, outlook, hasFigures }, tariff) {
+export function useUsageWords(usage, { measures, status, closed, outlook, hasFigures }, tariff) {
   const { t } = useTranslation();
   const format = useFormat();
   const { category, year } = usage;

@@ -1,10 +1,10 @@
 import { DEFAULT_RADIUS_KM, singleSpaced } from '@beneficiary/rules';
 import { hashKey } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { useOnline } from '../../../shared/hooks/useSession';
-import { useSettled } from '../../../shared/hooks/useSettled';
-import { useLastList, useProviders } from './providers';
 import { useOrigin } from './useOrigin';
+import { useLastList, useProviders } from './useProviders';
 
 /** The Providers tab's state. `shown` is the list on screen and the search behind it; null while there is none. */
 export function useProviderSearch() {
@@ -15,7 +15,7 @@ export function useProviderSearch() {
 
   const { town } = origin;
   const { radiusKm, specialty } = filters;
-  const q = useSettled(singleSpaced(filters.typed));
+  const q = useDebouncedValue(singleSpaced(filters.typed));
   const search = useMemo(() => ({ town, radiusKm, specialty, q }), [town, radiusKm, specialty, q]);
   const results = useProviders(origin.point, search);
 

@@ -2,7 +2,7 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import { storedName } from './fileTypes';
 
-const shelf = createStore('drafts', 'files');
+const store = createStore('drafts', 'files');
 const addresses = new Map();
 
 const blobAt = async (uri) => (await fetch(uri)).blob();
@@ -13,13 +13,13 @@ export async function peek(uri, length) {
 }
 
 // The bytes are copied, since a picked file is only a reference to one that may change.
-export const shelve = async (uri, file) =>
-  set(storedName(file), await (await blobAt(uri)).arrayBuffer(), shelf);
+export const saveDraftFile = async (uri, file) =>
+  set(storedName(file), await (await blobAt(uri)).arrayBuffer(), store);
 
 export const discardCopy = (uri) => URL.revokeObjectURL(uri);
 
 export async function uploadPart(file) {
-  const bytes = await get(storedName(file), shelf);
+  const bytes = await get(storedName(file), store);
   return bytes ? new Blob([bytes], { type: file.mimeType }) : null;
 }
 
@@ -36,10 +36,10 @@ export async function openFile(file) {
   window.open(uri, '_blank', 'noopener');
 }
 
-export const shelvedNames = () => keys(shelf);
+export const listDraftFiles = () => keys(store);
 
-export async function unshelve(name) {
+export async function deleteDraftFile(name) {
   URL.revokeObjectURL(addresses.get(name));
   addresses.delete(name);
-  await del(name, shelf);
+  await del(name, store);
 }

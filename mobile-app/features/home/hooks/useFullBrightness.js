@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
-import { raiseBrightness, restoreBrightness } from './brightness';
+import { raiseBrightness, restoreBrightness } from '../services/brightness';
 
 /** Full brightness while the screen is in front. Every way out restores it: Back, the home button, a lapse. */
 export function useFullBrightness() {

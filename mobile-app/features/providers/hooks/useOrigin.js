@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { findPosition } from './position';
+import { findPosition } from '../services/position';
 
 /**
  * What the search is centred on: the `town` that the user chose, else the phone's position. When there is no

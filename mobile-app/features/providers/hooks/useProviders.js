@@ -7,14 +7,14 @@ import { api } from '../../../shared/services/apiClient';
 const LAST_LIST_KEY = ['lastProviders'];
 const SEARCH_KEY = 'providers';
 const SAVED_PROVIDERS = 200;
-const PASSING = { meta: { saved: false }, gcTime: 60_000 };
+const NOT_SAVED = { meta: { saved: false }, gcTime: 60_000 };
 
 export const useSpecialties = () =>
   useQuery({ queryKey: ['specialties'], queryFn: () => api.listSpecialties() });
 
 export const usePlaces = (typed) =>
   useQuery({
-    ...PASSING,
+    ...NOT_SAVED,
     queryKey: ['places', typed],
     queryFn: () => api.findPlaces(typed),
     enabled: typed.length > 1,
@@ -24,7 +24,7 @@ export const usePlaces = (typed) =>
 /** The one place that a name or a postcode means. It fails with `unknown_town` or `ambiguous_town`. */
 export const findTown = async (town) => (await api.searchProviders({ town })).centre;
 
-/** Its data is `{ search, providers }`, as they last stood on screen. */
+/** Its data is `{ search, providers }`, as last shown. */
 export const useLastList = () => useQuery({ queryKey: LAST_LIST_KEY, queryFn: skipToken });
 
 /** `search` is `{ town, radiusKm, specialty, q }`. Its data is the providers loaded so far, nearest first. */
@@ -34,7 +34,7 @@ export function useProviders(point, search) {
   const query = { ...point, radiusKm, ...(specialty && { specialty }), ...(q && { q }) };
   const results = useInfiniteQuery({
     ...BY_CURSOR,
-    ...PASSING,
+    ...NOT_SAVED,
     queryKey: [SEARCH_KEY, query],
     queryFn: ({ pageParam }) => api.searchProviders({ ...query, cursor: pageParam }),
     select: itemsIn,

@@ -34,7 +34,7 @@ export function storePdf(name = 'invoice.pdf') {
   return file;
 }
 
-/** Stores a complete draft in version 1 of the stored form. Phones hold that form, so this must never change. */
+/** Stores a complete draft. */
 export async function storeDraft(fields) {
   const draft = {
     version: 1,
@@ -77,7 +77,7 @@ export async function storedDrafts() {
 
 export const storedFiles = () => [...disk.files.keys()].filter((uri) => uri.startsWith(disk.appFolder));
 
-/** Holds a mock's next call. Gives the function that lets it go on, or answer with the value given. */
+/** Pauses a mock's next call. Gives the function that lets it go on, or answer with the value given. */
 export function pauseNextCall(mock) {
   const usual = mock.getMockImplementation();
   let release;

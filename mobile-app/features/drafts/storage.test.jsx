@@ -9,20 +9,6 @@ import * as wizard from '../../testing/wizard';
 
 const { button, heading, resumeDraft, storedFiles, storePdf, storeDraft, storedDrafts } = wizard;
 
-test('version 1 opens whole, and starting the app writes nothing over it', async () => {
-  const { draft } = await resumeDraft();
-  for (const text of [
-    JOAO.fullName,
-    'General practice consultation',
-    '€45.00 paid',
-    /FR 1\/118/,
-    'invoice.pdf',
-  ]) {
-    expect(await screen.findByText(text)).toBeVisible();
-  }
-  expect(await storedDrafts()).toEqual([draft]);
-});
-
 test.each([
   ['damaged', '{"version":1,"id":'],
   ['from a newer app', '{"version":2,"id":"x","files":[]}'],

@@ -1,4 +1,4 @@
-// 500 sendings through the app's own code and the real backend, with a fault at every point.
+// Sendings through the app's own code and the real backend, with a fault at every point.
 import axios from 'axios';
 import fc from 'fast-check';
 import { fork } from 'node:child_process';
@@ -7,7 +7,7 @@ import { NETWORK_FAULTS, startBadNetwork } from '../../testing/faults/badNetwork
 import { startApp } from '../../testing/faults/mortalApp';
 import { disk, resetDisk, willPick } from '../../testing/phoneFiles';
 
-const SENDINGS = 500;
+const SENDINGS = process.env.LONG_TESTS === '1' ? 500 : 40;
 const ANSWER_EVERY = 5;
 const MOST_TAPS = 60;
 const FAULT_PERCENT = { write: 4, stage: 20, upload: 20, submit: 45, ask: 30 };
@@ -27,7 +27,8 @@ function faultFor(point) {
   if (!tapping && ['stage', 'upload', 'submit'].includes(point)) harm.withoutATap += 1;
   if (calm || roll(100) >= FAULT_PERCENT[point]) return null;
   const faults = point === 'write' ? STORAGE_FAULTS : NETWORK_FAULTS;
-  const fault = faults[roll(faults.length)];
+  // Faults not yet met come first, so that the short run meets them all too.
+  const fault = faults.find((name) => !faultsMet[`${point}: ${name}`]) ?? faults[roll(faults.length)];
   faultsMet[`${point}: ${fault}`] = (faultsMet[`${point}: ${fault}`] ?? 0) + 1;
   return fault;
 }

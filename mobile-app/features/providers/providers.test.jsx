@@ -46,12 +46,12 @@ describe('the position', () => {
   });
 
   test('that never arrives gives way to town search', async () => {
+    jest.useFakeTimers();
     Location.getCurrentPositionAsync.mockReturnValue(NEVER);
     await open();
     await screen.findByText('Finding your location…');
-    expect(
-      await screen.findByText(/Your location could not be found/, {}, { timeout: 60_000 }),
-    ).toBeVisible();
+    await act(() => jest.advanceTimersByTimeAsync(8_000));
+    expect(screen.getByText(/Your location could not be found/)).toBeVisible();
     expect(await townField()).toBeVisible();
   });
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { ApiError } from '../../shared/services/apiError';
+import { setClock } from '../../testing/clock';
 import { restartApp, setOffline, signInAt } from '../../testing/launchApp';
 import { disk } from '../../testing/phoneFiles';
 import { failWith, server, standIn } from '../../testing/standIn';
@@ -141,9 +142,8 @@ test('a running upload counts as activity, and renews the session', async () => 
   const finishUpload = pauseNextCall(standIn.uploadDocuments);
   await user.press(await button('Submit'));
   await waitFor(() => expect(standIn.uploadDocuments).toHaveBeenCalled());
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * 60_000);
+  setClock(Date.now() + 2 * 60_000);
   await act(async () => standIn.uploadDocuments.mock.calls[0][2].onProgress(0.5));
-  clock.mockRestore();
   expect(standIn.refreshSession).toHaveBeenCalledTimes(1);
   await button(/invoice\.pdf.*50%/);
   await act(async () => finishUpload());

@@ -27,11 +27,11 @@ const TEST_SETTINGS = {
  * The real app on a free loopback port, over a fresh database. `visitor`, `operator` and what `signIn` resolves
  * to are HTTP clients. Start one for a file, and give each test a household of its own.
  */
-export async function startTestApp({ now = TEST_NOW, settings: ownSettings, log } = {}) {
+export async function startTestApp({ now = TEST_NOW, settings: ownSettings, log, dump } = {}) {
   let nowMs = Date.parse(now);
   const clock = createClock({ now: () => nowMs });
   const settings = { ...TEST_SETTINGS, ...ownSettings };
-  const db = await openTestDatabase();
+  const db = await openTestDatabase(dump);
   const app = await buildApp({ db, clock, settings, log });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const client = (token) => createHttpClient(`${url}/api`, token);

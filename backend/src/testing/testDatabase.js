@@ -19,7 +19,7 @@ async function snapshotPath() {
 }
 
 /** Loading a snapshot takes a fifth of the time that making a database does. */
-async function openEmbedded() {
+async function openEmbeddedMigrated() {
   const path = await snapshotPath();
   if (existsSync(path)) return openDatabase({ snapshot: new Blob([await readFile(path)]) });
 
@@ -38,7 +38,6 @@ async function openOnServer() {
   await server.exec(`create database ${name} template template0 encoding 'UTF8'`);
   const url = Object.assign(new URL(SERVER_URL), { pathname: `/${name}` }).href;
   const db = await openDatabase({ url });
-  await migrate(db);
 
   async function close() {
     await db.close();
@@ -48,4 +47,11 @@ async function openOnServer() {
   return { ...db, url, close };
 }
 
-export const openTestDatabase = () => (onPostgres ? openOnServer() : openEmbedded());
+/** `dump` is what pg_dump wrote of an earlier release's database, to start from in place of an empty one. */
+export async function openTestDatabase(dump) {
+  if (!onPostgres && !dump) return openEmbeddedMigrated();
+  const db = await (onPostgres ? openOnServer() : openDatabase());
+  if (dump) await db.exec(`${dump}; reset search_path; reset check_function_bodies`);
+  await migrate(db);
+  return db;
+}

@@ -9,7 +9,7 @@ export function toPage(rows, size, cursorOf) {
   return { items: rows.slice(0, size), next: String(cursorOf(rows[size - 1])) };
 }
 
-export const wholeList = (items) => ({ items, next: null });
+export const singlePage = (items) => ({ items, next: null });
 
 /** The cursor of lists ordered by `(created_at, seq)`. */
 export const creationCursor = ({ createdAt, seq }) => `${Date.parse(createdAt)}_${seq}`;

@@ -40,7 +40,7 @@ export function printOutcome({ id, state, amountRefundedCents, iban }) {
 const leftOf = (left, limit, format = String) =>
   limit === null ? 'no limit' : `${format(left)} of ${format(limit)} left`;
 
-function printDecisionAids({ careType, estimate, limits }) {
+function printTariffAndLimits({ careType, estimate, limits }) {
   const own = limits.careTypes.find(({ code }) => code === careType.code);
   printFacts({
     Tariff: `${formatRate(careType.refundRate)}, up to ${euros(careType.capPerActCents)} an act`,
@@ -77,7 +77,7 @@ export function printRefund(refund) {
       refund.rejectionReason && refund.rejectionReason + (refund.resendable ? ' (may be sent again)' : ''),
   });
   printLine();
-  printDecisionAids(refund);
+  printTariffAndLimits(refund);
   printSection('Timeline', refund.timeline, {
     When: ({ at }) => at,
     State: ({ state }) => state,

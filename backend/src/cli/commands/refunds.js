@@ -20,7 +20,7 @@ function transitionAction(command, to, decisionOf = () => ({})) {
   });
 }
 
-function addReadingCommands(refunds) {
+function addQueryCommands(refunds) {
   operatorAction(
     refunds
       .command('list')
@@ -51,7 +51,7 @@ function addReadingCommands(refunds) {
 
 export function addRefundCommands(program) {
   const refunds = program.command('refunds').description("the back office's side of refund requests");
-  addReadingCommands(refunds);
+  addQueryCommands(refunds);
 
   transitionAction(
     refunds.command('review').description('start reviewing a submitted request'),

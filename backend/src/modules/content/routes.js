@@ -1,4 +1,4 @@
-import { wholeList } from '../../shared/paging.js';
+import { singlePage } from '../../shared/paging.js';
 import { cursor, instant, list, nullable, object, string } from '../../shared/schemas.js';
 import { listContacts, listFaq, listNews } from './content.js';
 
@@ -22,13 +22,13 @@ export async function contentRoutes(app, { db, clock }) {
   app.get('/faq', {
     config: { access: 'public' },
     schema: { summary: 'Frequently asked questions', response: { 200: list(faqItem) } },
-    handler: async () => wholeList(await listFaq(db)),
+    handler: async () => singlePage(await listFaq(db)),
   });
 
   app.get('/contacts', {
     config: { access: 'public' },
     schema: { summary: 'Ways to reach the scheme', response: { 200: list(contactChannel) } },
-    handler: async () => wholeList(await listContacts(db)),
+    handler: async () => singlePage(await listContacts(db)),
   });
 
   app.get('/news', {

@@ -20,7 +20,7 @@ const BY_MEMBER = `
 
 /** What a household spent and was given back for the care of one year. */
 export async function globalPosition(db, householdId, year) {
-  const byMember = await db.query(BY_MEMBER, [householdId, year, USED_STATES]);
+  const byMember = await db.read(BY_MEMBER, [householdId, year, USED_STATES]);
   const total = (field) => byMember.reduce((sum, member) => sum + member[field], 0);
   return {
     householdId,

@@ -10,15 +10,14 @@ const position = object({
   byMember: array(object({ beneficiaryId: uuid, beneficiaryName: string, ...amounts })),
 });
 
-export async function globalPositionRoutes(app, { clock }) {
+export async function globalPositionRoutes(app, { db, clock }) {
   app.get('/global-position', {
-    config: { access: 'holder', singleRead: true },
+    config: { access: 'holder' },
     schema: {
       summary: "The household's expenses, discounts and refunds for a year's care",
       querystring: object({}, { year }),
       response: { 200: position },
     },
-    handler: ({ reader, holder, query }) =>
-      globalPosition(reader, holder.householdId, query.year ?? clock.year()),
+    handler: ({ holder, query }) => globalPosition(db, holder.householdId, query.year ?? clock.year()),
   });
 }

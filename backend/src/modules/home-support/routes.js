@@ -1,5 +1,5 @@
 import { SUPPORT_TYPES } from '@beneficiary/rules';
-import { wholeList } from '../../shared/paging.js';
+import { singlePage } from '../../shared/paging.js';
 import { integer, list, number, object, oneOf } from '../../shared/schemas.js';
 import { listSupportBrackets } from './brackets.js';
 
@@ -15,6 +15,6 @@ export async function homeSupportRoutes(app, { db }) {
   app.get('/support-brackets', {
     config: { access: 'public' },
     schema: { summary: 'Income brackets for homes and home support', response: { 200: list(bracket) } },
-    handler: async () => wholeList(await listSupportBrackets(db)),
+    handler: async () => singlePage(await listSupportBrackets(db)),
   });
 }

@@ -24,7 +24,7 @@ const ACTIVE_MEMBERS = `
   order by m.role desc, m.beneficiary_number`;
 
 /** The active members, holder first. */
-export const listMembers = (db, householdId) => db.query(ACTIVE_MEMBERS, [householdId]);
+export const listMembers = (db, householdId) => db.read(ACTIVE_MEMBERS, [householdId]);
 
 /** An active member's contact data, or undefined if the household has no such member. */
 export async function findContact(db, householdId, memberId) {

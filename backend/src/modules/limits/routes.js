@@ -1,4 +1,4 @@
-import { wholeList } from '../../shared/paging.js';
+import { singlePage } from '../../shared/paging.js';
 import { array, integer, list, nullable, object, string, uuid, year } from '../../shared/schemas.js';
 import { listLimitUsage } from './usage.js';
 
@@ -19,17 +19,17 @@ export const limitUsageSchema = object({
   careTypes: array(object({ code: string, limitQty: limit, usedQty: integer, pendingQty: integer })),
 });
 
-export async function limitRoutes(app, { clock }) {
+export async function limitRoutes(app, { db, clock }) {
   app.get('/limits', {
-    config: { access: 'holder', singleRead: true },
+    config: { access: 'holder' },
     schema: {
       summary: 'What is used, pending and left in each category, for every member or for one',
       querystring: object({}, { beneficiaryId: uuid, year }),
       response: { 200: list(limitUsageSchema) },
     },
-    async handler({ reader, holder, query }) {
+    async handler({ holder, query }) {
       const wanted = { year: query.year ?? clock.year(), beneficiaryId: query.beneficiaryId };
-      return wholeList(await listLimitUsage(reader, holder.householdId, wanted));
+      return singlePage(await listLimitUsage(db, holder.householdId, wanted));
     },
   });
 }

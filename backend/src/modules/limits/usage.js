@@ -36,7 +36,7 @@ function usageOfMember(facts, beneficiaryId, year, askedCode) {
 
 /** A LimitUsage for each category of each active member, or of one. */
 export async function listLimitUsage(db, householdId, { year, beneficiaryId }) {
-  const [facts] = await db.query(YEAR_FACTS, [householdId, year]);
+  const [facts] = await db.read(YEAR_FACTS, [householdId, year]);
   const wanted = beneficiaryId?.toLowerCase();
   const members = facts.members.filter(({ id, active }) => active && (!wanted || id === wanted));
   if (members.length === 0) throw notFound();
@@ -45,7 +45,7 @@ export async function listLimitUsage(db, householdId, { year, beneficiaryId }) {
 
 /** The LimitUsage that a member's care counts against, even if the member or the care type is retired. */
 export async function usageForCare(db, { householdId, beneficiaryId, year, careType }) {
-  const [facts] = await db.query(YEAR_FACTS, [householdId, year]);
+  const [facts] = await db.read(YEAR_FACTS, [householdId, year]);
   const usage = usageOfMember(facts, beneficiaryId, year, careType.code);
   return usage.find(({ category }) => category === careType.category);
 }

@@ -18,7 +18,7 @@ function readPlaces(csv) {
   });
 }
 
-/** Brings the places table up to the file. Nodes that start together take turns, and only the first has work. */
+/** Brings the places table up to the file. Of nodes that start together, only the first has work. */
 export async function loadPlaces(db) {
   const csv = await readFile(PLACES_FILE);
   const digest = createHash('sha256').update(csv).digest('hex');

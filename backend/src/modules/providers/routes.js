@@ -1,6 +1,6 @@
 import { DEFAULT_RADIUS_KM, SEARCH_RADII_KM } from '@beneficiary/rules';
 import { invalid } from '../../shared/errors.js';
-import { wholeList } from '../../shared/paging.js';
+import { singlePage } from '../../shared/paging.js';
 import { array, list, nullable, number, object, string, text } from '../../shared/schemas.js';
 import { findTown, suggestPlaces } from './places.js';
 import { listSpecialties, searchProviders } from './search.js';
@@ -68,7 +68,7 @@ export async function providerRoutes(app, { db }) {
       summary: "The providers' specialties, by name",
       response: { 200: list(object({ name: string })) },
     },
-    handler: async () => wholeList(await listSpecialties(db)),
+    handler: async () => singlePage(await listSpecialties(db)),
   });
 
   app.get('/places', {
@@ -78,6 +78,6 @@ export async function providerRoutes(app, { db }) {
       querystring: object({ q: searchText }),
       response: { 200: list(object({ name: string, municipality: string, district: string, ...position })) },
     },
-    handler: async ({ query }) => wholeList(await suggestPlaces(db, query.q)),
+    handler: async ({ query }) => singlePage(await suggestPlaces(db, query.q)),
   });
 }

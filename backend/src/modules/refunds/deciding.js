@@ -12,7 +12,7 @@ import { assertValid, fieldProblem } from '../../shared/errors.js';
 import { lockMemberUsage, usageForCare } from '../limits/index.js';
 import { findCareType } from '../tariff/index.js';
 import { checkInvoice } from './invoiceChecks.js';
-import { readRefund } from './reading.js';
+import { readRefund } from './queries.js';
 import { BACK_OFFICE } from './rows.js';
 import { assertTransition, enterState, lockRefund } from './states.js';
 
@@ -34,7 +34,7 @@ function approvalProblem(code, { tariffCents, payableCents, formulaCents, actsLe
     : fieldProblem(409, code, 'amountRefundedCents', `The limits leave ${formatEuros(payableCents)} to pay`);
 }
 
-async function settleApproval(tx, refund, decision) {
+async function approve(tx, refund, decision) {
   const quantity = decision.quantity ?? 1;
   await lockMemberUsage(tx, refund.beneficiaryId);
   const { estimate } = await assess(tx, refund, quantity);
@@ -44,8 +44,8 @@ async function settleApproval(tx, refund, decision) {
 }
 
 /** What a decision fixes on the request. Fields meant for another decision are ignored. */
-function settle(tx, refund, decision) {
-  if (decision.to === 'approved') return settleApproval(tx, refund, decision);
+function outcomeOf(tx, refund, decision) {
+  if (decision.to === 'approved') return approve(tx, refund, decision);
   if (decision.to !== 'rejected') return {};
   return { rejectionReason: decision.rejectionReason.trim(), resendable: decision.resendable };
 }
@@ -56,7 +56,7 @@ export const decideRefund = ({ db, clock }, operator, id, decision) =>
     assertTransition(refund, decision.to, 'operator');
     assertValid(validateDecision(decision, refund));
     await enterState(tx, id, {
-      ...(await settle(tx, refund, decision)),
+      ...(await outcomeOf(tx, refund, decision)),
       to: decision.to,
       at: clock.instant(),
       actor: operatorActor(operator),

@@ -13,7 +13,7 @@ export async function checkInvoice(db, householdId, typed) {
     id: typed.id?.toLowerCase(),
     beneficiaryId: typed.beneficiaryId?.toLowerCase(),
   };
-  const earlier = await db.query(WITH_PROVIDER, [householdId, tidyTaxId(request.providerTaxId)]);
+  const earlier = await db.read(WITH_PROVIDER, [householdId, tidyTaxId(request.providerTaxId)]);
   const related = (relation) => earlier.filter((other) => invoiceRelation(request, other) === relation);
   const last = earlier.find(({ beneficiaryId }) => beneficiaryId === request.beneficiaryId) ?? earlier[0];
   return {

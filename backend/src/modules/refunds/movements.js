@@ -17,7 +17,7 @@ const OF_HOUSEHOLD = `
 
 /** Newest first. */
 export async function listMovements(db, householdId, { limit, cursor }) {
-  const rows = await db.query(OF_HOUSEHOLD, [
+  const rows = await db.read(OF_HOUSEHOLD, [
     householdId,
     ...readCreationCursor(cursor, AFTER_ALL),
     limit + 1,

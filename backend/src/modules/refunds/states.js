@@ -12,7 +12,7 @@ const LOCK = `${FIND} for update`;
 /** A request's own fields, or undefined. */
 export const findRefund = async (db, scope, id) => (await db.query(FIND, [id, scope]))[0];
 
-/** Every change starts here, so changes to one request take turns. */
+/** Every change starts here, so one request is never changed twice at once. */
 export async function lockRefund(tx, scope, id) {
   const [refund] = await tx.query(LOCK, [id, scope]);
   if (!refund) throw notFound();
@@ -42,9 +42,9 @@ const ENTER_STATE = `
   insert into movements (refund_id, household_id, member_id, state, at, actor, message)
   select id, household_id, member_id, $2, $3, $4, $5 from changed`;
 
-/** The only way a state changes: one statement writes the state, what it settles, and its movement. */
-export function enterState(tx, id, { to, at, actor, message, ...settled }) {
-  const { iban, quantity, amountRefundedCents, rejectionReason, resendable } = settled;
+/** The only way a state changes: one statement writes the state, its outcome, and its movement. */
+export function enterState(tx, id, { to, at, actor, message, ...outcome }) {
+  const { iban, quantity, amountRefundedCents, rejectionReason, resendable } = outcome;
   const values = [
     id,
     to,

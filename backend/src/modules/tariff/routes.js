@@ -1,4 +1,4 @@
-import { wholeList } from '../../shared/paging.js';
+import { singlePage } from '../../shared/paging.js';
 import { integer, list, nullable, number, object, string, year } from '../../shared/schemas.js';
 import { listCareTypes } from './careTypes.js';
 
@@ -19,6 +19,6 @@ export async function tariffRoutes(app, { db, clock }) {
       querystring: object({}, { year }),
       response: { 200: list(careTypeSchema) },
     },
-    handler: async ({ query }) => wholeList(await listCareTypes(db, query.year ?? clock.year())),
+    handler: async ({ query }) => singlePage(await listCareTypes(db, query.year ?? clock.year())),
   });
 }

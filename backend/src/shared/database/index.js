@@ -10,7 +10,7 @@ const DEFAULT_POOL_SIZE = 10;
  *   instants come back as ISO strings, bigints as numbers, and bytea as a Buffer. Pass JSON as a string.
  * - `read(text, values)`: the same, for a short SELECT that waits for no lock. It may share a round trip.
  * - `exec(script)`: statements without values, not prepared.
- * - `transaction(work)`: `work` gets its own `{ query, exec }`, and must use nothing else until it ends.
+ * - `transaction(work)`: `work` gets its own `{ query, read, exec }`, and must use nothing else until it ends.
  * - `close()`.
  */
 export async function openDatabase({ url, poolSize = DEFAULT_POOL_SIZE, dataDir, snapshot } = {}) {

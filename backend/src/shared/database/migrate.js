@@ -3,7 +3,7 @@ import Postgrator from 'postgrator';
 
 export const MIGRATIONS_DIR = fileURLToPath(new URL('../../../migrations/', import.meta.url));
 
-/** One transaction under one lock: nodes that start together take turns, and a failure changes nothing. */
+/** One transaction under one lock: nodes that start together wait for each other, and a failure changes nothing. */
 export const migrate = (db) =>
   db.transaction(async (tx) => {
     await tx.query(`select pg_advisory_xact_lock(hashtext('migrations'))`);

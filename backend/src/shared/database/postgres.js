@@ -20,15 +20,13 @@ function rethrow(error) {
   throw error instanceof pg.DatabaseError && !PASSING_FAULTS.test(error.code) ? error : busy(error);
 }
 
-// The rows are moved out of pg's result. V8 comes to place that in the old heap, where even once dead it would keep
-// them all alive until the next full collection.
 const rowsFrom = (run) => (text, values) =>
-  run({ name: statementName(text), text, values }).then(({ rows }) => rows.splice(0), rethrow);
+  run({ name: statementName(text), text, values }).then(({ rows }) => rows, rethrow);
 
-const connectionOver = (client) => ({
-  query: rowsFrom((statement) => client.query(statement)),
-  exec: (script) => client.query(script).then(() => {}, rethrow),
-});
+function connectionOver(client) {
+  const query = rowsFrom((statement) => client.query(statement));
+  return { query, read: query, exec: (script) => client.query(script).then(() => {}, rethrow) };
+}
 
 export function connectPostgres(url, poolSize) {
   const pool = new pg.Pool({

@@ -16,7 +16,7 @@ import {
 import { limitUsageSchema } from '../../limits/index.js';
 import { careTypeSchema } from '../../tariff/index.js';
 import { decideRefund, readForDecision } from '../deciding.js';
-import { listSentRefunds, readRefund } from '../reading.js';
+import { listSentRefunds, readRefund } from '../queries.js';
 import { BACK_OFFICE } from '../rows.js';
 import { downloadRoute } from './download.js';
 import {

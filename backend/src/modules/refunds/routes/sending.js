@@ -3,7 +3,7 @@ import { notFound } from '../../../shared/errors.js';
 import { array, integer, noContent, object, string, uuid } from '../../../shared/schemas.js';
 import { filesBody } from '../../../shared/uploads.js';
 import { attachDocuments } from '../attaching.js';
-import { readRefund } from '../reading.js';
+import { readRefund } from '../queries.js';
 import { deleteDraft, stageRefund } from '../staging.js';
 import { findRefund } from '../states.js';
 import { submitRefund } from '../submitting.js';

@@ -28,7 +28,7 @@ const DETAIL = `
   from (select * from refunds r where ${ONE_IN_SCOPE}) r ${WITH_NAMES}`;
 
 export async function readRefund(db, scope, id) {
-  const [refund] = await db.query(DETAIL, [id, scope]);
+  const [refund] = await db.read(DETAIL, [id, scope]);
   if (!refund) throw notFound();
   const { careTypeCode, careTypeName, quantity, amountClaimedCents, amountRefundedCents } = refund;
   refund.lineItems = [
@@ -62,7 +62,7 @@ async function assertMemberOf(db, householdId, memberId) {
 export async function listHouseholdRefunds(db, householdId, filter) {
   const { cursor, state = null, beneficiaryId = null, category = null, year = null } = filter;
   const position = readCreationCursor(cursor, AFTER_ALL);
-  const rows = await db.query(OF_HOUSEHOLD, [householdId, ...position, state, beneficiaryId, category, year]);
+  const rows = await db.read(OF_HOUSEHOLD, [householdId, ...position, state, beneficiaryId, category, year]);
   if (rows.length === 0 && beneficiaryId) await assertMemberOf(db, householdId, beneficiaryId);
   return toPage(rows, PAGE_SIZE, creationCursor);
 }

@@ -13,13 +13,13 @@ import {
 } from '../../../shared/schemas.js';
 import { checkInvoice } from '../invoiceChecks.js';
 import { listMovements } from '../movements.js';
-import { listHouseholdRefunds, readRefund } from '../reading.js';
+import { listHouseholdRefunds, readRefund } from '../queries.js';
 import { downloadRoute } from './download.js';
 import { idParams, listedRefund, movement, refundDetail, sentState } from './schemas.js';
 
-const config = { access: 'holder', singleRead: true };
+const config = { access: 'holder' };
 
-export function addReadingRoutes(app, { db }) {
+export function addQueryRoutes(app, { db }) {
   app.get('/refunds', {
     config,
     schema: {
@@ -27,13 +27,13 @@ export function addReadingRoutes(app, { db }) {
       querystring: object({}, { state: sentState, beneficiaryId: uuid, category: text(200), year, cursor }),
       response: { 200: list(listedRefund) },
     },
-    handler: ({ reader, holder, query }) => listHouseholdRefunds(reader, holder.householdId, query),
+    handler: ({ holder, query }) => listHouseholdRefunds(db, holder.householdId, query),
   });
 
   app.get('/refunds/:id', {
     config,
     schema: { summary: 'A request or a staged draft', params: idParams, response: { 200: refundDetail } },
-    handler: ({ reader, holder, params }) => readRefund(reader, holder.householdId, params.id),
+    handler: ({ holder, params }) => readRefund(db, holder.householdId, params.id),
   });
 
   app.get(
@@ -51,7 +51,7 @@ export function addReadingRoutes(app, { db }) {
       ),
       response: { 200: list(movement) },
     },
-    handler: ({ reader, holder, query }) => listMovements(reader, holder.householdId, query),
+    handler: ({ holder, query }) => listMovements(db, holder.householdId, query),
   });
 
   app.post('/invoice-checks', {
@@ -76,6 +76,6 @@ export function addReadingRoutes(app, { db }) {
         }),
       },
     },
-    handler: ({ reader, holder, body }) => checkInvoice(reader, holder.householdId, body),
+    handler: ({ holder, body }) => checkInvoice(db, holder.householdId, body),
   });
 }

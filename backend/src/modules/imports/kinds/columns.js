@@ -1,4 +1,4 @@
-// The parts that kinds are described with. A file's sound rows wait in the table `staged`, each with its `line`.
+// The parts that kinds are described with. A file's valid rows wait in the table `staged`, each with its `line`.
 import { yesOrNo } from '../parsing/cells.js';
 
 const snakeCase = (heading) => heading.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -20,8 +20,8 @@ export const check = (code, field, sql) => ({ code, field, sql });
 export const checkEach = (code, field, condition) =>
   check(code, field, `select line, '' as detail from staged s where ${condition}`);
 
-/** A check that would mislead while rows are left out for faults of their own. */
-export const ofWholeFile = (someCheck) => ({ ...someCheck, needsEveryRow: true });
+/** Skips a check when the file has invalid rows, since without them it would report false faults. */
+export const needsEveryRow = (someCheck) => ({ ...someCheck, needsEveryRow: true });
 
 export const noRepeats = (code, field, names) =>
   check(

@@ -4,7 +4,7 @@ import { active, optional, plainKind, required } from './columns.js';
 
 const id = required('id', 'text', identifier);
 
-// A tap calls or writes to the value, so it must be fit for that.
+// Tapping a contact dials or e-mails it, so the value must be a valid number or address.
 const CHANNEL_READERS = { phone, email: contactField('email'), counter: line };
 
 export const faq = plainKind('faq', {

@@ -10,7 +10,7 @@ import {
   taxId,
 } from '../parsing/cells.js';
 import { date } from '../parsing/dateCells.js';
-import { active, check, extra, noRepeats, ofWholeFile, optional, required } from './columns.js';
+import { active, check, extra, noRepeats, needsEveryRow, optional, required } from './columns.js';
 
 const TYPED_CONTACT_FIELDS = {
   mobile: ['text', mobile],
@@ -27,7 +27,7 @@ const IDENTITY = ['role', 'full_name', 'birth_date', 'card_valid_until', 'nation
 const importedContact = `jsonb_strip_nulls(jsonb_build_object(
   ${contactColumns.map(({ heading, name }) => `'${heading}', s.${name}`)}))`;
 
-/** What the file said last time too must not undo a change that was accepted since. */
+/** A value that is the same as in the last import is ignored, so that it cannot undo a change accepted since. */
 const contactValue = ({ heading, name }) =>
   `case when to_jsonb(s.${name}) is not distinct from m.imported_contact -> '${heading}'
      then m.${name} else s.${name} end`;
@@ -48,7 +48,7 @@ const HOUSEHOLDS_AFTER = `
   from members_after group by household_number collate "C" having bool_or(active)`;
 
 const holderCheck = (code, howMany) =>
-  ofWholeFile(check(code, 'role', `${HOUSEHOLDS_AFTER} and count(*) filter (where is_holder) ${howMany}`));
+  needsEveryRow(check(code, 'role', `${HOUSEHOLDS_AFTER} and count(*) filter (where is_holder) ${howMany}`));
 
 export const members = {
   columns: [
@@ -74,7 +74,7 @@ export const members = {
     noRepeats('duplicate_key', 'beneficiaryNumber', ['beneficiary_number']),
     noRepeats('duplicate_value', 'nationalId', ['national_id']),
     noRepeats('duplicate_value', 'cardQrPayload', ['card_qr_payload']),
-    ofWholeFile(
+    needsEveryRow(
       check(
         'value_taken',
         'nationalId',

@@ -1,6 +1,6 @@
 import { fieldErrors, SUPPORT_TYPES } from '@beneficiary/rules';
 import { euros, oneOf, percentage } from '../parsing/cells.js';
-import { check, ofWholeFile, required } from './columns.js';
+import { check, needsEveryRow, required } from './columns.js';
 
 /** Compares where a bracket begins with the cent after the end of the one below it. */
 const startCheck = (code, comparison) =>
@@ -22,7 +22,7 @@ export const supportBrackets = {
     required('rate', 'integer', percentage, 'rate_basis_points'),
   ],
   checkRow: (row) => fieldErrors({ incomeTo: row.incomeTo < row.incomeFrom && 'bracket_reversed' }),
-  checks: [ofWholeFile(startCheck('bracket_gap', '>')), startCheck('bracket_overlap', '<')],
+  checks: [needsEveryRow(startCheck('bracket_gap', '>')), startCheck('bracket_overlap', '<')],
   target: {
     table: 'support_brackets',
     key: ['support_type', 'income_from_cents'],

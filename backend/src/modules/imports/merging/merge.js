@@ -1,7 +1,7 @@
 // A kind's `target` names a `table`, its `key` and its `values`; `rows` selects them from the staged rows.
 // Only rows that are new or differ are written, so the others are neither locked nor rewritten.
 
-// After this many new rows, plans that were made for a small table must be made again.
+// After this many new rows the table is analysed, so that PostgreSQL stops planning for a small one.
 const MANY_ROWS = 1000;
 
 const of = (alias, names) => names.map((name) => `${alias}.${name}`).join(', ');

@@ -14,7 +14,7 @@ export async function stageRows(tx, kind, batches) {
   await kind.prepare?.(tx);
 }
 
-/** The faults that show only beside other rows, the file's or the database's. */
+/** Finds the faults that need a row compared with others, in the file or in the database. */
 export async function crossCheck(tx, kind, { hasEveryRow }) {
   const faults = [];
   for (const { code, field, sql, needsEveryRow } of kind.checks) {

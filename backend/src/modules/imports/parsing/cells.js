@@ -51,7 +51,7 @@ export function beneficiaryNumber(cell) {
   return checked(digits.padStart(9, '0'), !/^\d{1,9}$/.test(digits) && 'beneficiary_number_invalid');
 }
 
-/** 0012 and 12 are one household, or a spreadsheet would move everyone to a new one. */
+/** Spreadsheets drop leading zeros, so 0012 and 12 must be the same household. */
 export const householdNumber = (cell) => identifier(cell.replace(/^0+(?=\d+$)/, ''));
 
 export const nationalId = (cell) => tidyNationalId(plainDigits(cell)) ?? new Fault('national_id_invalid');

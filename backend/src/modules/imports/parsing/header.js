@@ -6,7 +6,7 @@ import { fault } from '../faults.js';
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_LINES = 50;
 
-/** What is left of bytes that were not UTF-8, or of UTF-16. */
+/** Finds the characters that appear when another encoding, such as UTF-16, is decoded as UTF-8. */
 export const isUndecoded = (text) => text.includes('\ufffd') || text.includes('\0');
 
 /** "Full name", "FULL_NAME" and "fullName" are one column. */
@@ -16,7 +16,7 @@ function splitLine(text, delimiter) {
   try {
     return parse(text, { delimiter, trim: true })[0] ?? [];
   } catch (error) {
-    // A title need not be well-formed CSV.
+    // A title line above the header need not be valid CSV.
     if (error instanceof CsvError) return [];
     throw error;
   }

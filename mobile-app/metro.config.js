@@ -14,8 +14,10 @@ if (DEMO_URL) {
   config.server.enhanceMiddleware = (metro) => (incoming, response, next) => {
     const { url: path, method, headers } = incoming;
     if (!/^\/(api|key-provider)\//.test(path)) return metro(incoming, response, next);
+    // Under the demo's own policy a form is posted with `Origin: null`, which Expo's server cannot parse.
+    const policy = { 'referrer-policy': 'same-origin' };
     const call = request(DEMO_URL, { path, method, headers }, (reply) =>
-      reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
+      reply.pipe(response.writeHead(reply.statusCode, { ...reply.headers, ...policy })),
     );
     incoming.pipe(call.on('error', next));
   };

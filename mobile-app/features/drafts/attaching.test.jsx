@@ -6,7 +6,7 @@ import { lapseSession } from '../../shared/services/session/sessionStore';
 import { launchApp, restartApp, signInAt } from '../../testing/launchApp';
 import { aPdf, aPhoto, disk, sizeOfPhoto, willPick } from '../../testing/phoneFiles';
 import { standIn } from '../../testing/standIn';
-import { button, heading, pauseNextCall, resumeDraft, storedFiles, storedDrafts } from '../../testing/wizard';
+import { button, heading, pauseNextCall, resumeDraft, storedDrafts, storedFiles } from '../../testing/wizard';
 
 const onDocuments = async () => (await resumeDraft({ step: 'documents', files: [] })).user;
 

@@ -4,8 +4,8 @@ import { restoreDrafts } from './services/startUp';
 loadAtStartUp(restoreDrafts);
 
 export { StorageNotices } from './components/StorageNotices';
-export { useAnswer, useAttachments, useInvoiceReading, useFileUri } from './hooks/useAttachments';
-export { useDraft, useDraftField, useDrafts, useSendingState, useArrivalCheck } from './hooks/useDrafts';
+export { useAnswer, useAttachments, useFileUri, useInvoiceReading } from './hooks/useAttachments';
+export { useArrivalCheck, useDraft, useDraftField, useDrafts, useSendingState } from './hooks/useDrafts';
 export { markFile } from './services/attaching';
 export { openFile } from './services/draftFiles';
 export { amountTextOf, deleteDraft, draftRequest, openDraft, startDraftFrom } from './services/drafts';

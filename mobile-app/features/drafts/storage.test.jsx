@@ -7,7 +7,7 @@ import { disk } from '../../testing/phoneFiles';
 import { server } from '../../testing/standIn';
 import * as wizard from '../../testing/wizard';
 
-const { button, heading, resumeDraft, storedFiles, storePdf, storeDraft, storedDrafts } = wizard;
+const { button, heading, resumeDraft, storedDrafts, storedFiles, storeDraft, storePdf } = wizard;
 
 test.each([
   ['damaged', '{"version":1,"id":'],

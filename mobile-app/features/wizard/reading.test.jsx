@@ -6,7 +6,7 @@ import { aPdf, willPick } from '../../testing/phoneFiles';
 import { server, standIn } from '../../testing/standIn';
 import * as wizard from '../../testing/wizard';
 
-const { aReading, button, heading, pauseNextCall, resumeDraft, storedFiles, storedDrafts } = wizard;
+const { aReading, button, heading, pauseNextCall, resumeDraft, storedDrafts, storedFiles } = wizard;
 
 async function startFrom(invoice, params) {
   server.invoice = invoice;

@@ -5,7 +5,7 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { HOLDER_IBAN, INES, JOAO, makeRefund, today } from '../../testing/fixtures';
 import { launchApp } from '../../testing/launchApp';
 import { server } from '../../testing/standIn';
-import { button, heading, pauseNextCall, resumeDraft, storeDraft, storedDrafts } from '../../testing/wizard';
+import { button, heading, pauseNextCall, resumeDraft, storedDrafts, storeDraft } from '../../testing/wizard';
 import { Shortcuts } from '../home/components/Shortcuts';
 import { DraftRow } from '../refunds/components/DraftRow';
 import { useStepNavigation } from './hooks/useStepNavigation';

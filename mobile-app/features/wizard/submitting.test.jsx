@@ -7,7 +7,7 @@ import { disk } from '../../testing/phoneFiles';
 import { failWith, server, standIn } from '../../testing/standIn';
 import * as wizard from '../../testing/wizard';
 
-const { button, heading, pauseNextCall, resumeDraft, storedFiles, storePdf, storedDrafts } = wizard;
+const { button, heading, pauseNextCall, resumeDraft, storedDrafts, storedFiles, storePdf } = wizard;
 
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },

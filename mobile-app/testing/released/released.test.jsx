@@ -54,20 +54,6 @@ test('the session, the theme and the open draft come back, with its invoice read
   expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
-test('offline, the saved cards open', async () => {
-  failWith('timeout');
-  const user = await launchUpdatedApp(DAY);
-  await user.press(await button('Saved cards'));
-  for (const [name, number, value] of [
-    ['Inês Conceição Exemplo', /000000101/, 'card-101'],
-    ['João Exemplo', /000000102/, 'card-102'],
-  ]) {
-    await user.press(await screen.findByRole('radio', { name }));
-    await expectTexts(number, /24 Jun 2029/);
-    expect((await screen.findByLabelText(`QR code of ${name}`)).findByProps({ value })).toBeDefined();
-  }
-});
-
 test('offline, the drafts and the saved replies show', async () => {
   failWith('timeout');
   const user = await launchUpdatedApp(60_000);
@@ -90,6 +76,20 @@ test('offline, the drafts and the saved replies show', async () => {
   await user.press(await tab('Home'));
   await user.press(await button('Limits'));
   await button(/^Dental: €282.40 left/);
+});
+
+test('offline, the saved cards open', async () => {
+  failWith('timeout');
+  const user = await launchUpdatedApp(DAY);
+  await user.press(await button('Saved cards'));
+  for (const [name, number, value] of [
+    ['Inês Conceição Exemplo', /000000101/, 'card-101'],
+    ['João Exemplo', /000000102/, 'card-102'],
+  ]) {
+    await user.press(await screen.findByRole('radio', { name }));
+    await expectTexts(number, /24 Jun 2029/);
+    expect((await screen.findByLabelText(`QR code of ${name}`)).findByProps({ value })).toBeDefined();
+  }
 });
 
 test.each([

@@ -21,7 +21,7 @@ export function BenefitsDrawer({ navigation }) {
   }
   return (
     <ScrollView
-      // A closed drawer is only off screen, where it would still take the keyboard's and the screen reader's focus.
+      // A closed drawer is only off screen, and would still take keyboard and screen reader focus.
       aria-hidden={closed}
       inert={closed}
       role="navigation"

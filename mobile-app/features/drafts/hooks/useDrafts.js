@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useCanSend, useHolderId } from '../../../shared/hooks/useSession';
-import { activityOf, isLocked, draftOf, useDraftStore } from '../services/draftStore';
-import { mayHaveArrived, checkArrival } from '../services/sending';
+import { activityOf, draftOf, isLocked, useDraftStore } from '../services/draftStore';
+import { checkArrival, mayHaveArrived } from '../services/sending';
 
 const ASK_AGAIN_MS = 5_000;
 

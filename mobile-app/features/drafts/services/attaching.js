@@ -2,7 +2,7 @@
 import { MAX_DOCUMENTS_PER_SENDING } from '@beneficiary/rules';
 import { api } from '../../../shared/services/apiClient';
 import { deleteDraftFile, uploadPart } from './draftFiles';
-import { activityOf, editDraft, isLocked, markDraft, draftOf, setActivity } from './draftStore';
+import { activityOf, draftOf, editDraft, isLocked, markDraft, setActivity } from './draftStore';
 import { storedName } from './fileTypes';
 import { keepFile } from './keepFile';
 import { CameraDenied, PICKERS } from './pickers';

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
 import { api } from '../../../shared/services/apiClient';
 import { forgetFiles } from './attaching';
-import { removeFromStore, isLocked, addDraft, draftOf, setActivity } from './draftStore';
+import { addDraft, draftOf, isLocked, removeFromStore, setActivity } from './draftStore';
 
 const BLANK = {
   kind: 'request',
@@ -28,12 +28,8 @@ export const amountTextOf = (cents) => formatPlainAmount(cents, i18next.language
 /** Gives the id of a new draft with a rejected request's data. Its files are chosen anew. */
 export function startDraftFrom(refund) {
   const { amountClaimedCents, ...fields } = requestFields(refund);
-  return openDraft({
-    ...fields,
-    amountText: amountTextOf(amountClaimedCents),
-    step: 'documents',
-    touched: true,
-  });
+  const amountText = amountTextOf(amountClaimedCents);
+  return openDraft({ ...fields, amountText, step: 'documents', touched: true });
 }
 
 /** The draft in the API's fields. The amount is null while what is typed is not one. */

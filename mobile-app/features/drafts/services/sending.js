@@ -5,8 +5,8 @@ import { ApiError, isTemporary } from '../../../shared/services/apiError';
 import { noteActivity } from '../../../shared/services/session/lifecycle';
 import { useSessionStore } from '../../../shared/services/session/sessionStore';
 import { uploadPart } from './draftFiles';
-import { deleteWithFiles, draftRequest, hasFile, matchesSent, keepLaterChanges } from './drafts';
-import { activityOf, markDraft, draftOf, setActivity } from './draftStore';
+import { deleteWithFiles, draftRequest, hasFile, keepLaterChanges, matchesSent } from './drafts';
+import { activityOf, draftOf, markDraft, setActivity } from './draftStore';
 
 export const answerId = (refundId) => `answer-${refundId}`;
 

@@ -1,5 +1,5 @@
 import { attachPicked } from './attaching';
-import { listDraftFiles, deleteDraftFile } from './draftFiles';
+import { deleteDraftFile, listDraftFiles } from './draftFiles';
 import { loadDrafts, useDraftStore } from './draftStore';
 import { storedName } from './fileTypes';
 import { leftInPicker } from './pickers';

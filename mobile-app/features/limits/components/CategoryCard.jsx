@@ -9,7 +9,7 @@ import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useUsageWords } from '../hooks/useUsageWords';
-import { summarizeUsage, STATUS_TONES } from '../services/usageSummary';
+import { STATUS_TONES, summarizeUsage } from '../services/usageSummary';
 import { Measure } from './Measure';
 
 const BADGED = ['nearly_used', 'used_up', 'not_covered'];

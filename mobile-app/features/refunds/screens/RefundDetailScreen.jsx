@@ -1,4 +1,4 @@
-import { useDraft, useArrivalCheck } from '../../drafts';
+import { useArrivalCheck, useDraft } from '../../drafts';
 import { useSaveRefund } from '../hooks/useJustSent';
 import { DraftRequest } from './DraftRequest';
 import { SentRequest } from './SentRequest';

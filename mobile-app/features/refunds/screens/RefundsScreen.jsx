@@ -11,7 +11,7 @@ import { ListScreen } from '../../../shared/components/Screen';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { itemsIn } from '../../../shared/hooks/useHolderQuery';
 import { useCanSend } from '../../../shared/hooks/useSession';
-import { StorageNotices, useDrafts, useArrivalCheck } from '../../drafts';
+import { StorageNotices, useArrivalCheck, useDrafts } from '../../drafts';
 import { DraftRow } from '../components/DraftRow';
 import { NewRefundButton } from '../components/NewRefundButton';
 import { RefundRow } from '../components/RefundRow';

@@ -9,11 +9,10 @@ const get = (path, params) => http.get(path, { params });
 const itemsOf = async (path, params) => (await get(path, params)).items;
 
 /** Each file is `{ id, name, part }`, where `part` is what this platform's FormData accepts. */
-function upload(path, files, { onProgress, signal } = {}) {
+function upload(path, files, { onProgress } = {}) {
   const form = new FormData();
   for (const { id, name, part } of files) form.append(id, part, name);
   return http.post(path, form, {
-    signal,
     timeout: TRANSFER_TIMEOUT_MS,
     headers: { 'Content-Type': 'multipart/form-data' },
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
@@ -42,7 +41,7 @@ export const api = {
       responseType: 'arraybuffer',
       timeout: TRANSFER_TIMEOUT_MS,
     }),
-  readInvoice: async (file, options) => (await upload('/invoice-readings', [file], options)).invoice,
+  readInvoice: async (file) => (await upload('/invoice-readings', [file])).invoice,
   checkInvoice: (invoice) => http.post('/invoice-checks', invoice),
   listMovements: (limit) => itemsOf('/movements', { limit }),
 

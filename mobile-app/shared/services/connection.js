@@ -38,7 +38,7 @@ export function watchConnection() {
   onlineManager.setEventListener(() => undefined);
   const unsubscribe = useConnectionStore.subscribe((now, before) => {
     onlineManager.setOnline(now.online);
-    if (now.unansweredCalls > before.unansweredCalls) check();
+    if (now.failures > before.failures) check();
   });
   const listeners = [
     addNetworkStateListener(check),

@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 
-/** `unansweredCalls` only grows, and each rise triggers a check of the connection. */
-export const useConnectionStore = create(() => ({ online: true, unansweredCalls: 0 }));
+/** `failures` counts the calls that got no reply. Each one triggers a check of the connection. */
+export const useConnectionStore = create(() => ({ online: true, failures: 0 }));
 
 export const noteReply = () => useConnectionStore.setState({ online: true });
-export const noteNoReply = () =>
-  useConnectionStore.setState(({ unansweredCalls }) => ({ unansweredCalls: unansweredCalls + 1 }));
+export const noteNoReply = () => useConnectionStore.setState(({ failures }) => ({ failures: failures + 1 }));

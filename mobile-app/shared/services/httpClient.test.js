@@ -60,11 +60,11 @@ test.each([
 });
 
 test('a dropped connection is no reply, and has the connection checked', async () => {
-  const { unansweredCalls } = useConnectionStore.getState();
+  const { failures } = useConnectionStore.getState();
   const call = http.get('/household');
   const [request] = await nextRequest();
   request.socket.destroy();
 
   await expect(call).rejects.toMatchObject({ status: 0, code: 'no_reply' });
-  expect(useConnectionStore.getState().unansweredCalls).toBe(unansweredCalls + 1);
+  expect(useConnectionStore.getState().failures).toBe(failures + 1);
 });

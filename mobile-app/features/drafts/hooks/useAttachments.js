@@ -24,16 +24,16 @@ export function useInvoiceReading(id) {
  *
  * - `attach(source)` takes `camera`, `library` or `files`; `remove(fileId)`.
  * - `refusals`: `[{ name, code }]` since the last pick, to word with `errorText(code, { name })`.
- * - `preparing`: a photo is being compressed. `filesBeingRead`: the ids of files that await their invoice reading.
+ * - `preparing`: a photo is being compressed. `beingRead`: the ids of files that await their invoice reading.
  * - `progress`: from 0 to 1 by file id, while `sending`.
  * - `full`, `locked`, `unconfirmed`, `sent`.
  */
 export function useAttachments(id) {
   const files = useDraftField(id, 'files') ?? NO_FILES;
-  const { refusals, preparing, filesBeingRead, progress } = useDraftStore((state) => activityOf(id, state));
+  const { refusals, preparing, beingRead, progress } = useDraftStore((state) => activityOf(id, state));
   return {
     ...useSendingState(id),
-    ...{ files, refusals, preparing, filesBeingRead, progress },
+    ...{ files, refusals, preparing, beingRead, progress },
     full: files.length >= MAX_DOCUMENTS_PER_SENDING,
     attach: (source) => attachFiles(id, source),
     remove: (fileId) => removeFile(id, fileId),

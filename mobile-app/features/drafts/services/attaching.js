@@ -51,9 +51,9 @@ export const markFile = (id, fileId, changes) =>
 
 /** Has the backend read a file's invoice code. It also finds what the phone cannot, such as a password. */
 export async function readInvoice(id, file) {
-  const others = () => activityOf(id).filesBeingRead.filter((fileId) => fileId !== file.id);
-  if (activityOf(id).filesBeingRead.includes(file.id)) return;
-  setActivity(id, { filesBeingRead: [...others(), file.id] });
+  const others = () => activityOf(id).beingRead.filter((fileId) => fileId !== file.id);
+  if (activityOf(id).beingRead.includes(file.id)) return;
+  setActivity(id, { beingRead: [...others(), file.id] });
   try {
     const part = await uploadPart(file);
     if (part) await markFile(id, file.id, { invoice: await api.readInvoice({ ...file, part }) });
@@ -64,6 +64,6 @@ export async function readInvoice(id, file) {
       await removeFile(id, file.id);
     }
   } finally {
-    setActivity(id, { filesBeingRead: others() });
+    setActivity(id, { beingRead: others() });
   }
 }

@@ -11,14 +11,7 @@ export const useDraftStore = create(() => ({
   saveFailed: false,
 }));
 
-const IDLE = {
-  sending: false,
-  sent: false,
-  preparing: false,
-  progress: {},
-  refusals: [],
-  filesBeingRead: [],
-};
+const IDLE = { sending: false, sent: false, preparing: false, progress: {}, refusals: [], beingRead: [] };
 
 export const draftOf = (id) => useDraftStore.getState().drafts[id];
 export const activityOf = (id, state = useDraftStore.getState()) => state.activity[id] ?? IDLE;

@@ -13,8 +13,8 @@ export function MemberStep({ wizard }) {
   const { t } = useTranslation();
   const step = useStep('member', wizard);
   const attachments = useAttachments(wizard.id);
-  const { files, preparing, filesBeingRead } = attachments;
-  const busy = preparing || filesBeingRead.length > 0;
+  const { files, preparing, beingRead } = attachments;
+  const busy = preparing || beingRead.length > 0;
   const unread =
     !busy && files.length > 0 && !files.some(({ invoice }) => invoice) && !step.draft.invoiceNumber;
 

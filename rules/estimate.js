@@ -1,63 +1,97 @@
 // The one calculation behind the simulator, the wizard's Review and approval.
+import { yearOf } from './dates.js';
 import { remaining } from './limits.js';
-import { applyRate } from './money.js';
+import { applyRate, sumOf } from './money.js';
+import { tightest, usedInPeriod } from './periods.js';
 
-/** The tighter of the care type's and the category's quantity limits. */
-function tightestQuantity(careType, usage) {
-  const ownUsed = usage.careTypes.find(({ code }) => code === careType.code)?.usedQty ?? 0;
-  const limits = [
-    { name: 'care_type_quantity', left: remaining(careType.annualQtyLimit ?? null, ownUsed) },
-    { name: 'category_quantity', left: remaining(usage.limitQty, usage.usedQty) },
-  ].filter(({ left }) => left !== null);
-  return limits.sort((first, second) => first.left - second.left)[0];
+/** What can decide a line's refund. `operator` is the back office paying less than the rest allow. */
+export const DECIDERS = [
+  'rate',
+  'cap',
+  'care_type_quantity',
+  'category_quantity',
+  'category_money',
+  'not_covered',
+  'operator',
+];
+
+/** What a member has left for a care type, as it stands on the care date. Null is no limit. */
+export function allowanceFor(careType, { careDate, tariff, usage }) {
+  const year = yearOf(careDate);
+  const limits = tariff.limitsIn(careType.category, year);
+  const category = usage.find((candidate) => candidate.category === careType.category);
+  const own = usage.flatMap(({ careTypes }) => careTypes).find(({ code }) => code === careType.code);
+  const ownUsed = usedInPeriod(own?.usedQtyByYear ?? {}, year, careType.periodYears);
+  const { refundRate, capPerActCents, annualQtyLimit } = careType;
+  return {
+    isCovered: ![refundRate, capPerActCents, annualQtyLimit, limits.limitQty, limits.limitCents].includes(0),
+    careTypeQty: tightest(remaining(annualQtyLimit, ownUsed), own?.remainingInLaterPeriods ?? null),
+    categoryQty: category ? category.remainingQty : limits.limitQty,
+    categoryCents: category ? category.remainingCents : limits.limitCents,
+    hasPendingAgainstLimit:
+      (annualQtyLimit !== null && own?.pendingQty > 0) ||
+      (tightest(limits.limitQty, limits.limitCents) !== null && category?.pendingQty > 0),
+  };
 }
 
-/**
- * `careType` is the tariff of the care date's year. `usage` is the member's LimitUsage for its category in that
- * year; without it, limits are left out.
- *
- * - `tariffCents`: the rate and the cap alone.
- * - `formulaCents`: the same, or 0 when the acts do not fit in a quantity limit.
- * - `payableCents`: the formula's figure within the money left. It is the one to expect.
- * - `decidedBy`: `rate`, `cap`, `care_type_quantity`, `category_quantity`, `category_money` or `not_covered`.
- */
-export function estimateRefund({ priceCents, careType, usage, quantity = 1 }) {
-  const byRate = applyRate(priceCents, careType.refundRate);
-  const tariffCents = Math.min(byRate, careType.capPerActCents * quantity);
+function estimateLine(
+  { careTypeCode, quantity, claimedCents, refundedCents: asked },
+  careType,
+  allowance,
+  earlier,
+) {
+  const { category, refundRate, capPerActCents } = careType;
+  const ofType = earlier.filter((line) => line.careTypeCode === careTypeCode);
+  const ofCategory = earlier.filter((line) => line.category === category);
+  const typeActsLeft = remaining(allowance.careTypeQty, sumOf(ofType, 'refundedQuantity'));
+  const categoryActsLeft = remaining(allowance.categoryQty, sumOf(ofCategory, 'refundedQuantity'));
+  const centsLeft = remaining(allowance.categoryCents, sumOf(ofCategory, 'refundedCents'));
 
-  const acts = usage && tightestQuantity(careType, usage);
-  const actsFit = !acts || acts.left >= quantity;
-  const formulaCents = actsFit ? tariffCents : 0;
+  const byRate = (acts) => applyRate(claimedCents, refundRate, acts, quantity);
+  const formulaFor = (acts) => Math.min(byRate(acts), capPerActCents * acts);
+  const covered = tightest(quantity, typeActsLeft, categoryActsLeft);
+  const formulaCents = formulaFor(covered);
+  const allowedCents = tightest(formulaCents, centsLeft);
+  const refundedCents = asked ?? allowedCents;
 
-  const centsLeft = usage ? remaining(usage.limitCents, usage.usedCents) : null;
-  const payableCents = Math.min(formulaCents, centsLeft ?? formulaCents);
-
-  let decidedBy = tariffCents < byRate ? 'cap' : 'rate';
-  if (payableCents < formulaCents) decidedBy = 'category_money';
-  if (!actsFit) decidedBy = acts.name;
-  if (usage && [usage.limitQty, usage.limitCents, careType.annualQtyLimit].includes(0)) {
-    decidedBy = 'not_covered';
+  function decidedBy() {
+    if (!allowance.isCovered) return 'not_covered';
+    if (refundedCents < allowedCents) return 'operator';
+    if (allowedCents < formulaCents) return 'category_money';
+    if (covered < quantity) return covered === typeActsLeft ? 'care_type_quantity' : 'category_quantity';
+    return formulaCents < byRate(covered) ? 'cap' : 'rate';
   }
 
   return {
-    tariffCents,
-    formulaCents,
-    payableCents,
-    outOfPocketCents: priceCents - payableCents,
-    decidedBy,
-    actsLeft: acts?.left ?? null,
+    ...{ careTypeCode, category, quantity, claimedCents, refundRate, capPerActCents },
+    ...{ tariffCents: formulaFor(quantity), formulaCents, allowedCents, refundedCents },
+    refundedQuantity: refundedCents > 0 ? covered : 0,
+    decidedBy: decidedBy(),
+    actsLeft: tightest(typeActsLeft, categoryActsLeft),
     centsLeft,
-    limitsConsidered: Boolean(usage),
-    pendingMayReduce: Boolean(usage?.pendingQty) && (Boolean(acts) || centsLeft !== null),
+    pendingMayReduce: allowance.hasPendingAgainstLimit,
   };
 }
 
 /**
- * What an approval pays, given its estimate: `{ cents }`, or `{ error }` with `amount_above_tariff` or
- * `limit_exceeded`. With no amount asked for, it pays the most allowed.
+ * Takes the lines in order, each using up limits for the next. `usage` is the member's LimitUsage rows for the care
+ * date's year; a category without one is unused. A line with `refundedCents` is paid that, as an operator asks.
+ *
+ * Each line gets `tariffCents` (the rate and the cap alone), `formulaCents` (the same, for the acts covered),
+ * `allowedCents` (that, within the money left), `refundedCents`, `refundedQuantity` and `decidedBy`.
  */
-export function approvedAmount(estimate, askedCents) {
-  const cents = askedCents ?? estimate.payableCents;
-  if (cents > estimate.tariffCents) return { error: 'amount_above_tariff' };
-  return cents > 0 && cents <= estimate.payableCents ? { cents } : { error: 'limit_exceeded' };
+export function estimateRefund({ lineItems, careDate }, { tariff, usage }) {
+  const lines = [];
+  for (const line of lineItems) {
+    const careType = tariff.careTypeOn(line.careTypeCode, careDate);
+    lines.push(estimateLine(line, careType, allowanceFor(careType, { careDate, tariff, usage }), lines));
+  }
+  const payableCents = sumOf(lines, 'refundedCents');
+  return {
+    lineItems: lines,
+    year: yearOf(careDate),
+    payableCents,
+    outOfPocketCents: sumOf(lines, 'claimedCents') - payableCents,
+    pendingMayReduce: lines.some((line) => line.pendingMayReduce),
+  };
 }

@@ -1,34 +1,138 @@
-// Adds up a member's care against the limits, for the backend and the stand-in.
-import { remaining } from './limits.js';
+// Adds up a member's care against the limits of one year.
+import { yearOf } from './dates.js';
+import { isInPeriod, leftInPeriods, tightest, usedInPeriod, yearOfMoreRoom } from './periods.js';
 import { PENDING_STATES, USED_STATES } from './refundStates.js';
+import { dayShownFor } from './tariff.js';
 
-const sum = (items, field) => items.reduce((total, item) => total + item[field], 0);
+function sumByYear(lines, states, field) {
+  const sums = {};
+  for (const line of lines) {
+    if (states.includes(line.state)) sums[line.year] = (sums[line.year] ?? 0) + line[field];
+  }
+  return sums;
+}
 
-function totalsOf(care) {
-  const used = care.filter(({ state }) => USED_STATES.includes(state));
-  const pending = care.filter(({ state }) => PENDING_STATES.includes(state));
+/** Every period that holds the year, its own first. A late claim must fit the later ones too. */
+function periodsHolding(year, today, limitsIn) {
+  const lastYears = Array.from({ length: Math.max(1, yearOf(today) - year + 1) }, (_, index) => year + index);
+  return lastYears
+    .map((lastYear) => ({ lastYear, ...limitsIn(lastYear) }))
+    .filter(({ lastYear, periodYears }) => isInPeriod(year, lastYear, periodYears));
+}
+
+const fallsIn = (periods, { year }) =>
+  periods.some(({ lastYear, periodYears }) => isInPeriod(year, lastYear, periodYears));
+
+/** One limit's figures. `fields` name a period's limit, and what a used and a pending line count against it. */
+function measure(lines, periods, fields) {
+  const [own, ...later] = periods.map((period) => ({ ...period, limit: period[fields.limit] }));
+  const usedByYear = sumByYear(lines, USED_STATES, fields.used);
+  const leftLater = leftInPeriods(usedByYear, later);
   return {
-    usedQty: sum(used, 'quantity'),
-    usedCents: sum(used, 'amountRefundedCents'),
-    pendingQty: sum(pending, 'quantity'),
-    pendingCents: sum(pending, 'amountClaimedCents'),
+    usedByYear,
+    leftLater,
+    limit: own.limit,
+    used: usedInPeriod(usedByYear, own.lastYear, own.periodYears),
+    pending: usedInPeriod(sumByYear(lines, PENDING_STATES, fields.pending), own.lastYear, own.periodYears),
+    left: tightest(leftInPeriods(usedByYear, [own]), leftLater),
+    moreIn: yearOfMoreRoom(usedByYear, own.lastYear, own),
   };
 }
 
-/**
- * A member's LimitUsage for one category and year. `careTypes` are the category's, and `care` is the member's
- * requests of that year, in any category.
- */
-export function limitUsage({ beneficiaryId, year, category, limitQty, limitCents, careTypes, care }) {
-  const careOf = (codes) => care.filter(({ careTypeCode }) => codes.includes(careTypeCode));
-  const totals = totalsOf(careOf(careTypes.map(({ code }) => code)));
+const ACTS = { limit: 'limitQty', used: 'refundedQuantity', pending: 'quantity' };
+const MONEY = { limit: 'limitCents', used: 'refundedCents', pending: 'claimedCents' };
+
+/** Undefined unless the care type has lines in a period that holds the year. */
+function careTypeUsage(code, lines, { tariff, year, today }) {
+  const rowIn = (someYear) => tariff.careTypeOn(code, dayShownFor(someYear, today));
+  if (!rowIn(year)) return undefined;
+  const periods = periodsHolding(year, today, (lastYear) => {
+    const { annualQtyLimit, periodYears } = rowIn(lastYear);
+    return { limitQty: annualQtyLimit, periodYears };
+  });
+  const { category } = rowIn(year);
+  const categoryPeriod = { lastYear: year, ...tariff.limitsIn(category, year) };
+  if (!lines.some((line) => fallsIn([...periods, categoryPeriod], line))) return undefined;
+
+  const acts = measure(lines, periods, ACTS);
   return {
-    ...{ beneficiaryId, year, category, limitQty, limitCents, ...totals },
-    remainingQty: remaining(limitQty, totals.usedQty),
-    remainingCents: remaining(limitCents, totals.usedCents),
-    careTypes: careTypes.map(({ code, annualQtyLimit }) => {
-      const { usedQty, pendingQty } = totalsOf(careOf([code]));
-      return { code, limitQty: annualQtyLimit, usedQty, pendingQty };
-    }),
+    category,
+    code,
+    limitQty: acts.limit,
+    periodYears: periods[0].periodYears,
+    usedQty: acts.used,
+    pendingQty: acts.pending,
+    remainingQty: acts.left,
+    moreAvailableIn: acts.moreIn,
+    usedQtyByYear: acts.usedByYear,
+    remainingInLaterPeriods: acts.leftLater,
   };
+}
+
+const categoryPeriods = (category, { tariff, year, today }) =>
+  periodsHolding(year, today, (lastYear) => tariff.limitsIn(category, lastYear));
+
+/** A used-up limit holds the other back, so more comes free only when every used-up one has room. */
+function moreAvailableIn(measures) {
+  const blocking = measures.filter(({ left }) => left === 0).map(({ moreIn }) => moreIn);
+  if (blocking.length > 0) return blocking.includes(null) ? null : Math.max(...blocking);
+  return tightest(...measures.map(({ moreIn }) => moreIn));
+}
+
+function categoryUsage(category, lines, careTypes, whose) {
+  const periods = categoryPeriods(category, whose);
+  const [acts, money] = [measure(lines, periods, ACTS), measure(lines, periods, MONEY)];
+  return {
+    beneficiaryId: whose.beneficiaryId,
+    year: whose.year,
+    category,
+    periodYears: periods[0].periodYears,
+    limitQty: acts.limit,
+    usedQty: acts.used,
+    pendingQty: acts.pending,
+    remainingQty: acts.left,
+    limitCents: money.limit,
+    usedCents: money.used,
+    pendingCents: money.pending,
+    remainingCents: money.left,
+    moreAvailableIn: moreAvailableIn([acts, money]),
+    careTypes: careTypes.map(({ category: _category, ...figures }) => figures),
+  };
+}
+
+const distinct = (items, field) => [...new Set(items.map((item) => item[field]))].sort();
+const having = (items, field, value) => items.filter((item) => item[field] === value);
+
+/**
+ * A LimitUsage for each category in which the member has care that bears on the year. `care` is the lines of their
+ * used and pending requests, of any year, each with its request's `state` and `careDate`. `whose` is
+ * `{ beneficiaryId, year, today, tariff }`.
+ */
+export function limitsInUse(care, whose) {
+  const lines = care.map((line) => ({
+    ...line,
+    year: yearOf(line.careDate),
+    category: whose.tariff.careTypeOn(line.careTypeCode, line.careDate).category,
+  }));
+  const careTypes = distinct(lines, 'careTypeCode').flatMap(
+    (code) => careTypeUsage(code, having(lines, 'careTypeCode', code), whose) ?? [],
+  );
+  return distinct([...lines, ...careTypes], 'category').flatMap((category) => {
+    const [itsLines, itsTypes] = [lines, careTypes].map((items) => having(items, 'category', category));
+    const periods = categoryPeriods(category, whose);
+    const isInUse = itsTypes.length > 0 || itsLines.some((line) => fallsIn(periods, line));
+    return isInUse ? categoryUsage(category, itsLines, itsTypes, whose) : [];
+  });
+}
+
+/** The LimitUsage of a category, from a member's `limitsInUse`. */
+export const usageOfCategory = (category, inUse, whose) =>
+  inUse.find((usage) => usage.category === category) ?? categoryUsage(category, [], [], whose);
+
+/** A member's `limitsInUse`, with every other category of the year's tariff. */
+export function withUnusedCategories(inUse, whose) {
+  const offered = whose.tariff.categoriesOn(dayShownFor(whose.year, whose.today));
+  return [...new Set([...inUse.map(({ category }) => category), ...offered])].map((category) =>
+    usageOfCategory(category, inUse, whose),
+  );
 }

@@ -58,8 +58,11 @@ export const divideHalfUp = (dividend, divisor) =>
 export const toBasisPoints = (rate) => Math.round(rate * BASIS_POINTS_IN_WHOLE);
 export const fromBasisPoints = (basisPoints) => basisPoints / BASIS_POINTS_IN_WHOLE;
 
-export const applyRate = (cents, rate) =>
-  divideHalfUp(BigInt(cents) * BigInt(toBasisPoints(rate)), BASIS_POINTS_IN_WHOLE);
+/** The rate of an amount, or of `share` out of its `shares` equal parts, rounded once. */
+export const applyRate = (cents, rate, share = 1, shares = 1) =>
+  divideHalfUp(BigInt(cents) * BigInt(toBasisPoints(rate) * share), BASIS_POINTS_IN_WHOLE * shares);
+
+export const sumOf = (items, field) => items.reduce((total, item) => total + item[field], 0);
 
 /** A rate to read: `80%`, `72.5%`. */
 export const formatRate = (rate, language) =>

@@ -1,14 +1,14 @@
 // What a refund request must hold. Each check returns an error code, or null.
 import { earliestCareDate } from './claimWindow.js';
 import { isDate } from './dates.js';
-import { parseAmount } from './money.js';
+import { areSameLines, checkClaimedAmount, checkLineItems, claimOfLine, lineField } from './lineItems.js';
+import { sumOf } from './money.js';
 import { ANONYMOUS_BUYER_TAX_ID, checkTaxId, tidyTaxId } from './portugal/taxId.js';
-import { fieldErrors, hasControlCharacters, singleSpaced, withoutSpaces } from './text.js';
+import { fieldErrors, hasControlCharacters, singleSpaced } from './text.js';
 
-export const MAX_CLAIM_CENTS = 1_000_000;
 export const MAX_INVOICE_NUMBER_LENGTH = 60;
 
-/** What the holder states in a request, in the wizard's order. */
+/** What the holder states in a request besides its `lineItems`, in the wizard's order. */
 export const REQUEST_FIELDS = [
   'beneficiaryId',
   'careTypeCode',
@@ -18,34 +18,37 @@ export const REQUEST_FIELDS = [
   'amountClaimedCents',
 ];
 
-/** Those fields alone, from anything that has them. */
-export const requestFields = (source) =>
-  Object.fromEntries(REQUEST_FIELDS.map((field) => [field, source[field]]));
+/** The lines that the holder claimed. A request that lists none is one act. */
+export const claimedLines = ({ claimedLineItems, lineItems, careTypeCode, amountClaimedCents }) =>
+  (claimedLineItems ?? lineItems ?? [{ careTypeCode, quantity: 1, claimedCents: amountClaimedCents }]).map(
+    claimOfLine,
+  );
 
-export function checkCareDate(careDate, today) {
+/** What the holder stated, from a request in any form: as typed, or as the server gives it. */
+export function requestFields(source) {
+  const fields = Object.fromEntries(REQUEST_FIELDS.map((field) => [field, source[field]]));
+  const lineItems = claimedLines(source);
+  // A restated request's own `careTypeCode` is that of the scheme's first line.
+  return {
+    ...fields,
+    lineItems,
+    ...(source.claimedLineItems && { careTypeCode: lineItems[0].careTypeCode }),
+  };
+}
+
+export function checkCareDate(careDate, today, member) {
   if (!careDate) return 'required';
   if (!isDate(careDate)) return 'date_invalid';
   if (careDate > today) return 'care_date_future';
-  return careDate < earliestCareDate(today) ? 'care_date_too_old' : null;
+  if (careDate < earliestCareDate(today)) return 'care_date_too_old';
+  if (member && careDate < member.birthDate) return 'care_before_birth';
+  return member && careDate > member.cardValidUntil ? 'care_after_card' : null;
 }
 
-export function checkClaimedAmount(cents) {
-  if (cents === null || cents === undefined) return 'required';
-  if (!Number.isInteger(cents)) return 'amount_invalid';
-  if (cents <= 0) return 'amount_not_positive';
-  return cents > MAX_CLAIM_CENTS ? 'amount_too_high' : null;
-}
-
-/** Reads a typed price. Returns `{ cents }`, or `{ error }`. */
-export function parseClaimedAmount(text) {
-  const parsed = parseAmount(text);
-  const error = parsed.error ?? checkClaimedAmount(parsed.cents);
-  return error ? { error } : parsed;
-}
-
-export function checkProviderTaxId(text, patientTaxId) {
+/** `members` are the household's: their numbers are on the invoice too, as the buyer's. */
+export function checkProviderTaxId(text, members) {
   const taxId = tidyTaxId(text);
-  const isBuyers = taxId === ANONYMOUS_BUYER_TAX_ID || taxId === patientTaxId;
+  const isBuyers = taxId === ANONYMOUS_BUYER_TAX_ID || members.some((member) => member.taxId === taxId);
   return checkTaxId(taxId) ?? (isBuyers ? 'tax_id_is_buyers' : null);
 }
 
@@ -56,52 +59,59 @@ export function checkInvoiceNumber(text) {
   return invoiceNumber.length > MAX_INVOICE_NUMBER_LENGTH ? 'too_long' : null;
 }
 
-/** Two invoice numbers are the same when their keys are. */
-export const invoiceKey = (invoiceNumber) => withoutSpaces(invoiceNumber).toUpperCase();
-
 /** A request's fields as they are stored. */
 export const tidyRefundRequest = (request) => ({
   ...request,
+  lineItems: claimedLines(request),
   providerTaxId: tidyTaxId(request.providerTaxId),
   invoiceNumber: singleSpaced(request.invoiceNumber),
 });
 
-/** Whether `request`, as typed, states just what the `stored` one does. */
+/** Whether `request`, as typed, states just what the holder stated in the `stored` one. */
 export function isSameRequest(request, stored) {
-  const tidied = tidyRefundRequest(request);
-  return REQUEST_FIELDS.every((field) => tidied[field] === stored[field]);
+  const [typed, sent] = [tidyRefundRequest(request), requestFields(stored)];
+  return (
+    REQUEST_FIELDS.every((field) => typed[field] === sent[field]) &&
+    areSameLines(typed.lineItems, sent.lineItems)
+  );
 }
 
-const checkChoice = (chosen, found, goneCode) => (chosen ? (found ? null : goneCode) : 'required');
+/** The first line's care type, and an only line's amount, are at fault under the spec's names for them. */
+function checkLines(request, careDate, tariff) {
+  const lineItems = claimedLines(request);
+  const isOffered = (code) => !tariff || tariff.careTypeOn(code, careDate)?.active;
+  const { [lineField(0, 'careTypeCode')]: firstType, ...others } = checkLineItems(lineItems, isOffered);
+  if (others.lineItems) return { lines: others };
+
+  const totalError = checkClaimedAmount(request.amountClaimedCents);
+  if (totalError && lineItems.length === 1) delete others[lineField(0, 'claimedCents')];
+  const hasAmounts = !totalError && lineItems.every(({ claimedCents }) => !checkClaimedAmount(claimedCents));
+  const addsUp = !hasAmounts || sumOf(lineItems, 'claimedCents') === request.amountClaimedCents;
+  return {
+    careType: firstType || (request.careTypeCode === lineItems[0].careTypeCode ? null : 'lines_disagree'),
+    lines: others,
+    amount: totalError ?? (addsUp ? null : 'lines_disagree'),
+  };
+}
 
 /**
- * Every fault of a request, as `[{ field, code }]` in the wizard's order. `member` and `careType` are what the
- * request's ids lead to, if they still exist; the care type is that of the care date's year.
+ * Every fault of a request, as `[{ field, code }]`. `members` are the household's active ones. Without a `tariff`,
+ * care types are taken on trust.
  */
-export function validateRefundRequest(request, { today, member, careType }) {
+export function validateRefundRequest(request, { today, members, tariff }) {
+  const member = members.find(({ id }) => id === request.beneficiaryId);
+  const dateError = checkCareDate(request.careDate, today, member);
+  const { careType, lines, amount } = checkLines(request, dateError ? today : request.careDate, tariff);
   return fieldErrors({
-    beneficiaryId: checkChoice(request.beneficiaryId, member, 'unknown_member'),
-    careTypeCode: checkChoice(request.careTypeCode, careType, 'unknown_care_type'),
-    careDate: checkCareDate(request.careDate, today),
-    providerTaxId: checkProviderTaxId(request.providerTaxId, member?.taxId),
+    beneficiaryId: !member && (request.beneficiaryId ? 'unknown_member' : 'required'),
+    careTypeCode: careType,
+    ...lines,
+    careDate: dateError,
+    providerTaxId: checkProviderTaxId(request.providerTaxId, members),
     invoiceNumber: checkInvoiceNumber(request.invoiceNumber),
-    amountClaimedCents: checkClaimedAmount(request.amountClaimedCents),
+    amountClaimedCents: amount,
   });
 }
 
-/** Where a refund is paid, from the accepted IBANs; null when there is none. */
-export const payoutIban = (memberIban, holderIban) => memberIban || holderIban || null;
-
-/**
- * How an earlier sent request of the household bears on a new one: it is the `duplicate` that blocks it, a
- * `similar` one to point out (an invoice and its receipt have different numbers), or null.
- */
-export function invoiceRelation(request, earlier) {
-  if (earlier.id === request.id || earlier.providerTaxId !== tidyTaxId(request.providerTaxId)) return null;
-  const sameNumber = invoiceKey(earlier.invoiceNumber) === invoiceKey(request.invoiceNumber);
-  if (sameNumber && earlier.beneficiaryId === request.beneficiaryId && !earlier.resendable)
-    return 'duplicate';
-  const sameCare =
-    earlier.careDate === request.careDate && earlier.amountClaimedCents === request.amountClaimedCents;
-  return sameNumber || sameCare ? 'similar' : null;
-}
+/** Whose account a refund is paid to, of a member and their holder, each with an accepted `iban` or none. */
+export const payeeOf = (member, holder) => [member, holder].find((person) => person?.iban) ?? null;

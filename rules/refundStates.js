@@ -17,24 +17,25 @@ export const SENT_STATES = REFUND_STATES.filter((state) => state !== 'draft');
 export const PENDING_STATES = ['submitted', 'under_review', 'awaiting_documents'];
 export const USED_STATES = ['approved', 'paid'];
 
+/** What the timeline shows besides a change of state. */
+export const TIMELINE_EVENTS = [
+  'corrected',
+  'made_resendable',
+  'account_confirmed',
+  'account_changed',
+  'transfer_returned',
+];
+
 /** `actor` is `holder` or `operator`. */
 export const canTransition = (from, to, actor) => TRANSITIONS[from]?.[to] === actor;
 
 /** The kind of movement that entering a state writes. */
-export const movementKind = (state) => ({ submitted: 'submitted', paid: 'payment' })[state] ?? 'state_change';
+export const movementKind = (state, event) =>
+  (!event && { submitted: 'submitted', paid: 'payment' }[state]) || 'state_change';
 
-function checkApprovedAmount(cents, claimedCents) {
-  if (cents === null || cents === undefined) return null;
-  if (cents <= 0) return 'amount_not_positive';
-  return cents > claimedCents ? 'amount_above_claimed' : null;
-}
-
-/** What the back office's decision lacks, as `[{ field, code }]`. */
-export function validateDecision({ to, message, rejectionReason, amountRefundedCents }, refund) {
-  return fieldErrors({
+/** What the back office's decision lacks, as `[{ field, code }]`. An approval has rules of its own. */
+export const validateDecision = ({ to, message, rejectionReason }) =>
+  fieldErrors({
     message: to === 'awaiting_documents' && !message?.trim() && 'required',
     rejectionReason: to === 'rejected' && !rejectionReason?.trim() && 'required',
-    amountRefundedCents:
-      to === 'approved' && checkApprovedAmount(amountRefundedCents, refund.amountClaimedCents),
   });
-}

@@ -1,0 +1,71 @@
+// The scheme's rates, caps and limits over time. A row holds from its date or year until a later one takes over.
+import { makeDate, yearOf } from './dates.js';
+
+/** The `from` of a care type's row that has always held. */
+export const FROM_THE_START = '1000-01-01';
+export const MAX_PERIOD_YEARS = 10;
+/** The documents that a care type can require. */
+export const EVIDENCE_KINDS = ['prescription', 'report'];
+
+const NO_LIMITS = { limitQty: null, limitCents: null, periodYears: 1 };
+
+/** The day whose tariff stands for a year: today, or the day of that year nearest to it. */
+export function dayShownFor(year, today) {
+  if (year === yearOf(today)) return today;
+  return year < yearOf(today) ? makeDate(year, 12, 31) : makeDate(year, 1, 1);
+}
+
+function latestFirstBy(rows, key, start) {
+  const groups = new Map();
+  for (const row of [...rows].sort((first, second) => (first[start] < second[start] ? 1 : -1))) {
+    if (!groups.has(row[key])) groups.set(row[key], []);
+    groups.get(row[key]).push(row);
+  }
+  return groups;
+}
+
+/**
+ * `careTypes` are CareType rows with `from`, `active`, `periodYears` and `requires`. `categoryLimits` are
+ * `{ category, year, limitQty, limitCents, periodYears }`.
+ */
+export function createTariff({ careTypes, categoryLimits }) {
+  const rowsByCode = latestFirstBy(careTypes, 'code', 'from');
+  const limitsByCategory = latestFirstBy(categoryLimits, 'category', 'year');
+  let lastListed = {};
+
+  /** The row in force on a date, even if it retires the care type. */
+  const careTypeOn = (code, date) => rowsByCode.get(code)?.find(({ from }) => from <= date);
+
+  // Kept, since nearly every caller asks for the same day.
+  function listOn(date) {
+    if (lastListed.date !== date) {
+      const active = [...rowsByCode.keys()]
+        .map((code) => careTypeOn(code, date))
+        .filter((row) => row?.active);
+      lastListed = { date, active, categories: [...new Set(active.map(({ category }) => category))] };
+    }
+    return lastListed;
+  }
+
+  return {
+    careTypeOn,
+    /** What can be claimed for care on a date. */
+    careTypesOn: (date) => listOn(date).active,
+    categoriesOn: (date) => listOn(date).categories,
+    limitsIn(category, year) {
+      const { limitQty, limitCents, periodYears } =
+        limitsByCategory.get(category)?.find((row) => row.year <= year) ?? NO_LIMITS;
+      return { limitQty, limitCents, periodYears };
+    },
+  };
+}
+
+/** The tariff in a reply of `GET /care-types`. It answers for every day of that reply's year. */
+export const tariffFromReply = ({ items, otherRows, categoryLimits }) =>
+  createTariff({ careTypes: [...items, ...otherRows], categoryLimits });
+
+/** The documents that some line's care type requires. */
+export const requiredEvidence = ({ lineItems, careDate }, tariff) =>
+  EVIDENCE_KINDS.filter((kind) =>
+    lineItems.some(({ careTypeCode }) => tariff.careTypeOn(careTypeCode, careDate)?.requires.includes(kind)),
+  );

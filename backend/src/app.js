@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { auditRoutes, recordAuditedRoutes } from './modules/audit/index.js';
@@ -24,6 +25,9 @@ import { createValidatorCompiler, toSchemaProblem } from './shared/validation.js
 const MAX_JSON_BYTES = 64 * 1024;
 // The time to send a request's body. The largest import has to fit.
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
+
+// A smaller reply fits in a packet or two as it is. Requests are never unpacked, and files are sent as they are stored.
+const COMPRESSION = { threshold: 2048, encodings: ['gzip'], globalDecompression: false };
 
 /** Each is a Fastify plugin, `(app, context)`, mounted under /api. */
 const MODULE_ROUTES = [
@@ -73,6 +77,7 @@ export async function buildApp({ db, clock, settings, log, extraRoutes = [] }) {
       recordAuditedRoutes(api, context);
       await collectOpenApi(api);
       await api.register(multipart);
+      await api.register(compress, COMPRESSION);
       for (const routes of [...MODULE_ROUTES, ...extraRoutes]) await api.register(routes, context);
     },
     { prefix: '/api' },

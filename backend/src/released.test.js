@@ -22,6 +22,13 @@ function withoutNewFields(actual, expected) {
   );
 }
 
+// `/limits` used to list unused care types too, all with zeroes.
+for (const { careTypes } of ['2026', '2027'].flatMap(
+  (year) => released.holder[`/limits?year=${year}`].items,
+)) {
+  careTypes.splice(0, Infinity, ...careTypes.filter(({ usedQty, pendingQty }) => usedQty + pendingQty > 0));
+}
+
 for (const [caller, client] of Object.entries({ operator: server.operator, holder })) {
   test(`the ${caller} is told every value that 0.1.0 told them`, async () => {
     for (const [path, expected] of Object.entries(released[caller])) {

@@ -12,11 +12,25 @@ const OPTIONS = {
   formats: { uuid: isUuid, date: isDate, binary: true },
 };
 
+/** Ids are compared as text, so each is put in lower case as it is checked. */
+const LOWER_CASE = {
+  keyword: 'x-lower-case',
+  type: 'string',
+  modifying: true,
+  schema: false,
+  validate(text, { parentData, parentDataProperty }) {
+    parentData[parentDataProperty] = text.toLowerCase();
+    return true;
+  },
+};
+
 /** An address holds only text, so its values are converted. A body's are not: `true` is not one cent. */
 export function createValidatorCompiler() {
-  const forBodies = new Ajv(OPTIONS);
+  const forBodies = new Ajv(OPTIONS).addKeyword(LOWER_CASE);
   // With strict numbers, text that converts to Infinity would skip the minimum and the maximum.
-  const forAddresses = new Ajv({ ...OPTIONS, coerceTypes: true, strictNumbers: false });
+  const forAddresses = new Ajv({ ...OPTIONS, coerceTypes: true, strictNumbers: false }).addKeyword(
+    LOWER_CASE,
+  );
   return ({ schema, httpPart }) => (httpPart === 'body' ? forBodies : forAddresses).compile(schema);
 }
 

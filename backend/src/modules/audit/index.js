@@ -1,2 +1,2 @@
 export { auditRoutes } from './routes.js';
-export { addAuditDetails, recordAuditedRoutes } from './recording.js';
+export { addAuditDetails, recordAuditedRoutes, setAuditSubject } from './recording.js';

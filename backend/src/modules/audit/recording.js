@@ -44,3 +44,7 @@ export const addAuditDetails = (db, request, details) =>
     request.auditEntryId,
     JSON.stringify(details),
   ]);
+
+/** For a call that finds its own subject. */
+export const setAuditSubject = (db, request, subject) =>
+  db.query('update audit_entries set subject = $2 where id = $1', [request.auditEntryId, subject]);

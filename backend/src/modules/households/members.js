@@ -29,5 +29,5 @@ export const listMembers = (db, householdId) => db.read(ACTIVE_MEMBERS, [househo
 /** An active member's contact data, or undefined if the household has no such member. */
 export async function findContact(db, householdId, memberId) {
   const members = await listMembers(db, householdId);
-  return members.find(({ id }) => id === memberId.toLowerCase())?.contact;
+  return members.find(({ id }) => id === memberId)?.contact;
 }

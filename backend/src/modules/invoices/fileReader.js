@@ -51,6 +51,11 @@ export function createFileReader({ decodingTimeoutMs = DECODING_TIMEOUT_MS } = {
       return { mimeType, invoice: await decoder.call({ bytes, pageCount }) };
     },
 
+    async readInvoices(bytes) {
+      const { invoice } = await this.readInvoice(bytes);
+      return { invoices: invoice ? [invoice] : [] };
+    },
+
     async close() {
       await Promise.all([pdfChecker.close(), decoder.close()]);
     },

@@ -1,2 +1,2 @@
 export { createFileReader } from './fileReader.js';
-export { invoiceRoutes } from './routes.js';
+export { invoiceRoutes, invoiceSchema } from './routes.js';

@@ -2,7 +2,7 @@ import { boolean, date, integer, nullable, object, string } from '../../shared/s
 import { createUploads, fileProblem, filesBody } from '../../shared/uploads.js';
 import { MAX_OPEN_READINGS } from './caps.js';
 
-const invoice = object({
+export const invoiceSchema = object({
   providerTaxId: string,
   buyerTaxId: nullable(string),
   date,
@@ -20,7 +20,7 @@ export async function invoiceRoutes(app, { fileReader }) {
     config: { access: 'holder', documentedBody: filesBody('One PDF, JPEG or PNG, under any field name') },
     schema: {
       summary: "Read an invoice's QR code. The file is not stored",
-      response: { 200: object({ invoice: nullable(invoice) }) },
+      response: { 200: object({ invoice: nullable(invoiceSchema) }) },
     },
     handler: (request) =>
       uploads.receive(request, 1, async ([file]) => {

@@ -1,3 +1,3 @@
 export { limitRoutes, limitUsageSchema } from './routes.js';
-export { usageForCare } from './usage.js';
+export { usageForRequest } from './usage.js';
 export { lockAllUsage, lockMemberUsage } from './locks.js';

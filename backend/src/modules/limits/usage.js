@@ -1,51 +1,54 @@
-import { limitUsage } from '@beneficiary/rules';
+import {
+  MAX_PERIOD_YEARS,
+  PENDING_STATES,
+  USED_STATES,
+  limitsInUse,
+  withUnusedCategories,
+  yearOf,
+} from '@beneficiary/rules';
 import { notFound } from '../../shared/errors.js';
 import { compareNames } from '../../shared/ordering.js';
+import { currentTariff } from '../tariff/index.js';
 
-// One statement, so that everything comes from one snapshot.
-const YEAR_FACTS = `
-  select
-    (select coalesce(json_agg(m), '[]') from (
-      select id, active from members where household_id = $1 order by role desc, beneficiary_number
-    ) m) as members,
-    (select coalesce(json_agg(c order by code), '[]') from (
-      select code, category, annual_qty_limit as "annualQtyLimit", active from care_types_in($2)
-    ) c) as "careTypes",
-    (select coalesce(json_agg(l), '[]') from (
-      select category, limit_qty as "limitQty", limit_cents as "limitCents" from category_limits_in($2)
-    ) l) as "categoryLimits",
-    (select coalesce(json_agg(r), '[]') from (
-      select member_id as "memberId", care_type_code as "careTypeCode", state, quantity,
-        amount_refunded_cents as "amountRefundedCents", amount_claimed_cents as "amountClaimedCents"
-      from refunds where household_id = $1 and care_year = $2 and state not in ('draft', 'rejected')
-    ) r) as care`;
+const COUNTED_STATES = [...USED_STATES, ...PENDING_STATES].map((state) => `'${state}'`);
 
-/** A retired care type is listed only while the member has care of it, or if it is `askedCode`. */
-function usageOfMember(facts, beneficiaryId, year, askedCode) {
-  const care = facts.care.filter(({ memberId }) => memberId === beneficiaryId);
-  const listed = facts.careTypes.filter(
-    ({ code, active }) => active || code === askedCode || care.some((item) => item.careTypeCode === code),
-  );
-  return [...new Set(listed.map(({ category }) => category))].sort(compareNames).map((category) => {
-    const limits = facts.categoryLimits.find((row) => row.category === category);
-    const careTypes = listed.filter((careType) => careType.category === category);
-    const unlimited = { category, limitQty: null, limitCents: null };
-    return limitUsage({ beneficiaryId, year, ...unlimited, ...limits, careTypes, care });
+/** The lines of member `m` from the year $2 on, whichever household sent them. */
+const CARE = `
+  select r.state, r.care_date as "careDate", l.care_type_code as "careTypeCode", l.quantity,
+    l.claimed_cents as "claimedCents", l.refunded_quantity as "refundedQuantity", l.refunded_cents as "refundedCents"
+  from refunds r join refund_lines l on l.refund_id = r.id
+  where r.member_id = m.id and r.care_year >= $2 and r.state in (${COUNTED_STATES})`;
+
+const OF_HOUSEHOLD = `
+  select m.id, (select coalesce(json_agg(c), '[]') from (${CARE}) c) as care
+  from members m where m.household_id = $1 and m.active and ($3::uuid is null or m.id = $3)
+  order by m.role desc, m.beneficiary_number`;
+
+const OF_MEMBER_BUT_ONE = `select c.* from members m, lateral (${CARE} and r.id <> $3) c where m.id = $1`;
+
+const earliestYearInPeriods = (year) => year - MAX_PERIOD_YEARS + 1;
+
+/** A LimitUsage for each category of each active member, or of one. `inUse` leaves out those with no care. */
+export async function listLimitUsage({ db, clock }, householdId, { year, beneficiaryId = null, inUse }) {
+  // The tariff is read second, so that it knows every care type that the lines name.
+  const members = await db.read(OF_HOUSEHOLD, [householdId, earliestYearInPeriods(year), beneficiaryId]);
+  if (members.length === 0) throw notFound();
+  const tariff = await currentTariff(db);
+
+  return members.flatMap(({ id, care }) => {
+    const whose = { beneficiaryId: id, year, today: clock.today(), tariff };
+    const used = limitsInUse(care, whose);
+    const listed = inUse ? used : withUnusedCategories(used, whose);
+    return listed.sort((first, second) => compareNames(first.category, second.category));
   });
 }
 
-/** A LimitUsage for each category of each active member, or of one. */
-export async function listLimitUsage(db, householdId, { year, beneficiaryId }) {
-  const [facts] = await db.read(YEAR_FACTS, [householdId, year]);
-  const wanted = beneficiaryId?.toLowerCase();
-  const members = facts.members.filter(({ id, active }) => active && (!wanted || id === wanted));
-  if (members.length === 0) throw notFound();
-  return members.flatMap(({ id }) => usageOfMember(facts, id, year));
-}
-
-/** The LimitUsage that a member's care counts against, even if the member or the care type is retired. */
-export async function usageForCare(db, { householdId, beneficiaryId, year, careType }) {
-  const [facts] = await db.read(YEAR_FACTS, [householdId, year]);
-  const usage = usageOfMember(facts, beneficiaryId, year, careType.code);
-  return usage.find(({ category }) => category === careType.category);
+/** The limits that a request's `lineItems` count against, with those lines as pending whatever its state. */
+export async function usageForRequest({ db, clock }, { id, beneficiaryId, careDate, lineItems }, tariff) {
+  const year = yearOf(careDate);
+  const others = await db.query(OF_MEMBER_BUT_ONE, [beneficiaryId, earliestYearInPeriods(year), id]);
+  const own = lineItems
+    .filter(({ careTypeCode }) => tariff.careTypeOn(careTypeCode, careDate))
+    .map((line) => ({ ...line, careDate, state: 'under_review' }));
+  return limitsInUse([...others, ...own], { beneficiaryId, year, today: clock.today(), tariff });
 }

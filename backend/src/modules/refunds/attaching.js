@@ -3,7 +3,8 @@ import { invalid } from '../../shared/errors.js';
 import { tidyFileName } from '../../shared/fileNames.js';
 import { fileProblem } from '../../shared/uploads.js';
 import { isUuid } from '../../shared/uuid.js';
-import { assertTransition, enterState, lockRefund } from './states.js';
+import { assertAttemptOpen } from './attempts.js';
+import { assertTransition, recordStep, lockRefund } from './states.js';
 
 /** Files swapped between attempts stay staged until submit; past this many, the oldest make room. */
 export const MAX_STAGED_FILES = 15;
@@ -35,7 +36,7 @@ async function inspectAll(fileReader, files) {
  * Adds files to a draft, or answers Awaiting documents: all of them or none. Each is read once to be judged and
  * again to be stored, so that only one is in memory at a time.
  */
-export async function attachDocuments({ db, clock, fileReader }, holder, refundId, files) {
+export async function attachDocuments({ db, clock, fileReader }, holder, refundId, files, attemptId) {
   const documents = await inspectAll(fileReader, files);
   await db.transaction(async (tx) => {
     const refund = await lockRefund(tx, holder.householdId, refundId);
@@ -43,10 +44,11 @@ export async function attachDocuments({ db, clock, fileReader }, holder, refundI
     const added = documents.filter((document) => !stored.some(({ id }) => id === document.id));
     if (added.length === 0) return;
 
+    assertAttemptOpen(refund, attemptId);
     const at = clock.instant();
     if (refund.state !== 'draft') {
       assertTransition(refund, 'under_review', 'holder');
-      await enterState(tx, refundId, { to: 'under_review', at, actor: holderActor(holder) });
+      await recordStep(tx, [refundId], { state: 'under_review', at, actor: holderActor(holder) });
     }
     for (const { id, fileName, mimeType, read } of added) {
       const content = await read();

@@ -1,16 +1,25 @@
-// How a request is read. Its care type's name and category are those of the care date's year.
+// How a request is read. Its care types are named as the tariff had them on the care date.
+import { referenceOf, sumOf } from '@beneficiary/rules';
+import { currentTariff } from '../tariff/index.js';
+
+/** The lines of `refunds r`, as JSON. */
+export const LINE_ITEMS = `(
+  select json_agg(l) from (
+    select care_type_code as "careTypeCode", quantity, claimed_cents as "claimedCents",
+      refunded_quantity as "refundedQuantity", refunded_cents as "refundedCents", calculation
+    from refund_lines where refund_id = r.id order by position
+  ) l)`;
+
+/** The columns of `refunds r` that say what was claimed, and from whom. */
+export const CLAIM_COLUMNS = `
+  r.id, r.household_id as "householdId", r.member_id as "beneficiaryId", r.state, r.care_date as "careDate",
+  r.provider_tax_id as "providerTaxId", r.invoice_number as "invoiceNumber", r.resendable,
+  r.amount_claimed_cents as "amountClaimedCents", r.replaces_id as "replacesId", r.replaced_by_id as "replacedById"`;
 
 export const REFUND_COLUMNS = `
-  r.id, r.seq, r.member_id as "beneficiaryId", m.full_name as "beneficiaryName", r.state, r.source,
-  r.care_type_code as "careTypeCode", c.name as "careTypeName", c.category, r.care_date as "careDate",
-  r.provider_tax_id as "providerTaxId", r.invoice_number as "invoiceNumber", r.quantity,
-  r.amount_claimed_cents as "amountClaimedCents", r.amount_refunded_cents as "amountRefundedCents",
-  r.rejection_reason as "rejectionReason", r.resendable, r.created_at as "createdAt", r.updated_at as "updatedAt"`;
-
-/** Follows a `refunds r`, for the names in REFUND_COLUMNS. */
-export const WITH_NAMES = `
-  join members m on m.id = r.member_id
-  cross join lateral care_type_in(r.care_type_code, r.care_year) c`;
+  ${CLAIM_COLUMNS}, r.seq, r.source, (select full_name from members where id = r.member_id) as "beneficiaryName",
+  r.amount_refunded_cents as "amountRefundedCents", r.rejection_reason as "rejectionReason",
+  r.created_at as "createdAt", r.updated_at as "updatedAt", ${LINE_ITEMS} as "lineItems"`;
 
 /** Whose requests a query may touch: a household's own, or for the back office all that were sent. */
 export const BACK_OFFICE = null;
@@ -18,3 +27,40 @@ export const BACK_OFFICE = null;
 /** Request $1, within the scope $2: a household's id, or BACK_OFFICE. */
 export const ONE_IN_SCOPE = `
   r.id = $1 and case when $2::uuid is null then r.state <> 'draft' else r.household_id = $2 end`;
+
+const NO_CALCULATION = {
+  decidedBy: null,
+  refundRate: null,
+  capPerActCents: null,
+  formulaCents: null,
+  allowedCents: null,
+};
+
+function nameLines(lines, careDate, tariff, language) {
+  for (const line of lines) {
+    const careType = tariff.careTypeOn(line.careTypeCode, careDate);
+    line.careTypeName = tariff.careTypeName(careType, language);
+    line.category = careType.category;
+    Object.assign(line, line.calculation ?? NO_CALCULATION);
+  }
+}
+
+/** Gives rows with `lineItems`, `careDate` and `seq` what follows from those. The spec's care type is the first line's. */
+export async function completeRows(db, rows, language) {
+  if (rows.length === 0) return rows;
+  const tariff = await currentTariff(db);
+  for (const row of rows) {
+    nameLines(row.lineItems, row.careDate, tariff, language);
+    nameLines(row.claimedLineItems ?? [], row.careDate, tariff, language);
+    const [{ careTypeCode, careTypeName, category }] = row.lineItems;
+    const reference = row.state === 'draft' ? null : referenceOf(row.seq);
+    Object.assign(row, {
+      careTypeCode,
+      careTypeName,
+      category,
+      reference,
+      quantity: sumOf(row.lineItems, 'quantity'),
+    });
+  }
+  return rows;
+}

@@ -1,18 +1,17 @@
 import { canTransition } from '@beneficiary/rules';
 import { Problem, notFound } from '../../shared/errors.js';
-import { ONE_IN_SCOPE } from './rows.js';
+import { CLAIM_COLUMNS, ONE_IN_SCOPE } from './rows.js';
 
 const FIND = `
-  select id, household_id as "householdId", member_id as "beneficiaryId", state,
-    care_type_code as "careTypeCode", care_date as "careDate", provider_tax_id as "providerTaxId",
-    invoice_number as "invoiceNumber", amount_claimed_cents as "amountClaimedCents"
+  select ${CLAIM_COLUMNS}, r.attempt_id as "attemptId", r.closed_attempt_ids as "closedAttemptIds",
+    r.checked_flags as "checkedFlags", r.payment_run_id as "paymentRunId"
   from refunds r where ${ONE_IN_SCOPE}`;
-const LOCK = `${FIND} for update`;
+const LOCK = `${FIND} for no key update`;
 
-/** A request's own fields, or undefined. */
+/** A request's own row, without its lines; or undefined. */
 export const findRefund = async (db, scope, id) => (await db.query(FIND, [id, scope]))[0];
 
-/** Every change starts here, so one request is never changed twice at once. */
+/** Every change starts here, so that one request is never changed twice at once. */
 export async function lockRefund(tx, scope, id) {
   const [refund] = await tx.query(LOCK, [id, scope]);
   if (!refund) throw notFound();
@@ -26,39 +25,25 @@ export function assertTransition({ state }, to, role) {
     throw wrongState(`The ${role} cannot take a request from ${state} to ${to}`);
 }
 
-const ENTER_STATE = `
-  with changed as (
-    update refunds set state = $2, updated_at = $3,
-      created_at = case when state = 'draft' then $3 else created_at end,
-      iban = coalesce($6, iban),
-      iban_household_id = case when $6 is null then iban_household_id else household_id end,
-      quantity = coalesce($7, quantity),
-      amount_refunded_cents = coalesce($8, amount_refunded_cents),
-      rejection_reason = coalesce($9, rejection_reason),
-      resendable = coalesce($10, resendable)
-    where id = $1
-    returning id, household_id, member_id
-  )
-  insert into movements (refund_id, household_id, member_id, state, at, actor, message)
-  select id, household_id, member_id, $2, $3, $4, $5 from changed`;
+/** The bank may already have the run's file. */
+export function assertNotInPaymentRun({ paymentRunId }) {
+  if (paymentRunId !== null) throw wrongState(`The request is in payment run ${paymentRunId}`);
+}
 
-/** The only way a state changes: one statement writes the state, its outcome, and its movement. */
-export function enterState(tx, id, { to, at, actor, message, ...outcome }) {
-  const { iban, quantity, amountRefundedCents, rejectionReason, resendable } = outcome;
-  const values = [
-    id,
-    to,
-    at,
-    actor,
-    message,
-    iban,
-    quantity,
-    amountRefundedCents,
-    rejectionReason,
-    resendable,
-  ];
+/**
+ * The only way that sent requests change: one statement writes their `state`, the columns in `set`, and a movement
+ * for each. An `event` says what happened when the state stays as it was.
+ */
+export function recordStep(tx, ids, { state, at, actor, message, event, set = {} }) {
+  const values = [ids, state, at, actor, message?.trim() || null, event ?? null];
+  const assignments = Object.keys(set).map((column, index) => `, ${column} = $${values.length + index + 1}`);
   return tx.query(
-    ENTER_STATE,
-    values.map((value) => value ?? null),
+    `with changed as (
+       update refunds set state = $2, updated_at = $3 ${assignments.join('')} where id = any ($1::uuid[])
+       returning id, household_id, member_id, seq
+     )
+     insert into movements (refund_id, household_id, member_id, state, at, actor, message, event)
+     select id, household_id, member_id, $2, $3, $4, $5, $6 from changed order by seq`,
+    [...values, ...Object.values(set)],
   );
 }

@@ -1,2 +1,2 @@
-export { findCareType } from './careTypes.js';
+export { currentTariff } from './currentTariff.js';
 export { careTypeSchema, tariffRoutes } from './routes.js';

@@ -46,6 +46,7 @@ export const networkCare = {
     table: 'network_care',
     key: ['id'],
     values: ['member_id', 'care_date', 'provider_id', 'amount_paid_cents', 'discount_cents'],
-    rows: 'select s.*, m.id as member_id from staged s join members m using (beneficiary_number)',
+    onlyOnInsert: ['household_id'],
+    rows: 'select s.*, m.id as member_id, m.household_id from staged s join members m using (beneficiary_number)',
   },
 };

@@ -1,3 +1,4 @@
+import { languageOf } from '../../../shared/languages.js';
 import { PAGE_SIZE } from '../../../shared/paging.js';
 import {
   array,
@@ -13,13 +14,13 @@ import {
 } from '../../../shared/schemas.js';
 import { checkInvoice } from '../invoiceChecks.js';
 import { listMovements } from '../movements.js';
-import { listHouseholdRefunds, readRefund } from '../queries.js';
+import { listHouseholdRefunds } from '../queries.js';
 import { downloadRoute } from './download.js';
-import { idParams, listedRefund, movement, refundDetail, sentState } from './schemas.js';
+import { holdersRefund, idParams, listedRefund, movement, sentState } from './schemas.js';
 
 const config = { access: 'holder' };
 
-export function addQueryRoutes(app, { db }) {
+export async function queryRoutes(app, { db, showRefund }) {
   app.get('/refunds', {
     config,
     schema: {
@@ -27,13 +28,14 @@ export function addQueryRoutes(app, { db }) {
       querystring: object({}, { state: sentState, beneficiaryId: uuid, category: text(200), year, cursor }),
       response: { 200: list(listedRefund) },
     },
-    handler: ({ holder, query }) => listHouseholdRefunds(db, holder.householdId, query),
+    handler: (request) =>
+      listHouseholdRefunds(db, request.holder.householdId, request.query, languageOf(request)),
   });
 
   app.get('/refunds/:id', {
     config,
-    schema: { summary: 'A request or a staged draft', params: idParams, response: { 200: refundDetail } },
-    handler: ({ holder, params }) => readRefund(db, holder.householdId, params.id),
+    schema: { summary: 'A request or a staged draft', params: idParams, response: { 200: holdersRefund } },
+    handler: (request) => showRefund(request, request.params.id),
   });
 
   app.get(
@@ -51,7 +53,7 @@ export function addQueryRoutes(app, { db }) {
       ),
       response: { 200: list(movement) },
     },
-    handler: ({ holder, query }) => listMovements(db, holder.householdId, query),
+    handler: (request) => listMovements(db, request.holder.householdId, request.query, languageOf(request)),
   });
 
   app.post('/invoice-checks', {
@@ -62,6 +64,7 @@ export function addQueryRoutes(app, { db }) {
         { providerTaxId: text(200) },
         {
           id: nullable(uuid),
+          replacesId: nullable(uuid),
           beneficiaryId: nullable(uuid),
           invoiceNumber: nullable(text(200)),
           careDate: nullable(text(200)),
@@ -73,9 +76,10 @@ export function addQueryRoutes(app, { db }) {
           lastCareTypeCode: nullable(string),
           duplicate: nullable(listedRefund),
           similar: array(listedRefund),
+          claimedCents: { ...integer, description: 'How much of the invoice they have claimed already' },
         }),
       },
     },
-    handler: ({ holder, body }) => checkInvoice(db, holder.householdId, body),
+    handler: (request) => checkInvoice(db, request.holder.householdId, request.body, languageOf(request)),
   });
 }

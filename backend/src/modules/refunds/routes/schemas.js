@@ -1,4 +1,4 @@
-import { REFUND_STATES, SENT_STATES } from '@beneficiary/rules';
+import { DECIDERS, EVIDENCE_KINDS, REFUND_STATES, SENT_STATES, TIMELINE_EVENTS } from '@beneficiary/rules';
 import {
   array,
   boolean,
@@ -6,6 +6,7 @@ import {
   instant,
   integer,
   nullable,
+  number,
   object,
   oneOf,
   string,
@@ -14,9 +15,28 @@ import {
 
 export const idParams = object({ id: uuid });
 export const sentState = oneOf(SENT_STATES);
+export const evidence = object({}, Object.fromEntries(EVIDENCE_KINDS.map((kind) => [kind, nullable(uuid)])));
+
+export const claimedLineFields = { careTypeCode: string, quantity: integer, claimedCents: integer };
+const namedLineFields = { ...claimedLineFields, careTypeName: string, category: string };
+const lineFields = {
+  ...namedLineFields,
+  refundedQuantity: nullable(integer),
+  refundedCents: nullable(integer),
+};
+
+/** Null until approved, and for a refund that was imported or approved by 0.1.0. */
+export const calculationFields = {
+  decidedBy: nullable(oneOf(DECIDERS)),
+  refundRate: nullable(number),
+  capPerActCents: nullable(integer),
+  formulaCents: { ...nullable(integer), description: 'By the rate and the cap, for the acts covered' },
+  allowedCents: { ...nullable(integer), description: 'The same, within the money that was left' },
+};
 
 export const refundFields = {
   id: uuid,
+  reference: nullable(string),
   beneficiaryId: uuid,
   beneficiaryName: string,
   state: oneOf(REFUND_STATES),
@@ -28,23 +48,25 @@ export const refundFields = {
   providerTaxId: string,
   invoiceNumber: string,
   quantity: integer,
+  lineItems: array(object(lineFields)),
   amountClaimedCents: integer,
   amountRefundedCents: nullable(integer),
   rejectionReason: nullable(string),
   resendable: boolean,
+  replacesId: nullable(uuid),
+  replacedById: nullable(uuid),
   createdAt: instant,
   updatedAt: instant,
 };
 
-export const timelineFields = { state: sentState, at: instant, message: nullable(string) };
+const stepFields = {
+  state: sentState,
+  event: nullable(oneOf(TIMELINE_EVENTS)),
+  amountCents: nullable(integer),
+  at: instant,
+};
 
-const lineItem = object({
-  careTypeCode: string,
-  careTypeName: string,
-  quantity: integer,
-  claimedCents: integer,
-  refundedCents: nullable(integer),
-});
+export const timelineFields = { ...stepFields, message: nullable(string) };
 
 const document = object({
   id: uuid,
@@ -58,13 +80,26 @@ const document = object({
 export const detailFields = {
   ...refundFields,
   iban: nullable(string),
+  payeeName: nullable(string),
   timeline: array(object(timelineFields)),
-  lineItems: array(lineItem),
+  lineItems: array(object({ ...lineFields, ...calculationFields })),
+  claimedLineItems: {
+    ...nullable(array(object(namedLineFields))),
+    description: "The holder's own lines, if the back office restated them",
+  },
   documents: array(document),
+  evidence,
 };
 
 export const listedRefund = object(refundFields);
-export const refundDetail = object(detailFields);
+
+export const holdersRefund = object({
+  ...detailFields,
+  expected: {
+    ...nullable(object({ outcome: oneOf(['decided', 'paid']), by: date })),
+    description: 'When four in five like it were decided or paid, over the last 90 days',
+  },
+});
 
 export const movement = object({
   id: string,
@@ -72,8 +107,7 @@ export const movement = object({
   beneficiaryId: uuid,
   beneficiaryName: string,
   careTypeName: string,
+  lineCount: integer,
   kind: oneOf(['submitted', 'state_change', 'payment']),
-  state: sentState,
-  amountCents: nullable(integer),
-  at: instant,
+  ...stepFields,
 });

@@ -1,0 +1,46 @@
+// Changes to a decision that keep the request's state. Each needs a message, and shows in the timeline.
+import { PENDING_STATES } from '@beneficiary/rules';
+import { operatorActor } from '../../shared/actors.js';
+import { approveLines } from './approving.js';
+import { assertHasMessage, takeStep } from './deciding.js';
+import { currentAccount } from './payee.js';
+import { readSentInvoices } from './sentInvoices.js';
+import { assertNotInPaymentRun, wrongState } from './states.js';
+
+function makeResendable(tx, { state, resendable }) {
+  if (state !== 'rejected' || resendable) throw wrongState('Only a final rejection can be made resendable');
+  return { event: 'made_resendable', set: { resendable: true } };
+}
+
+/** `same` confirms an account whose owner has left. `current` takes the one that the household gives now. */
+async function chooseAccount(tx, refund, { account }) {
+  if (![...PENDING_STATES, 'approved'].includes(refund.state)) throw wrongState('Nothing is left to pay');
+  const others = refund.checkedFlags.filter((flag) => flag !== 'payee_retired');
+  return account === 'same'
+    ? { event: 'account_confirmed', set: { checked_flags: [...others, 'payee_retired'] } }
+    : { event: 'account_changed', set: { checked_flags: others, ...(await currentAccount(tx, refund)) } };
+}
+
+const KEEP_EARLIER_AMOUNT = `
+  update movements set replaced_cents = (select amount_refunded_cents from refunds where id = $1)
+  where refund_id = $1 and state = 'approved' and replaced_cents is null`;
+
+async function approveAgain(tx, refund, correction, clock) {
+  if (refund.state !== 'approved') throw wrongState('Only an approval that is not yet paid can be corrected');
+  await tx.query(KEEP_EARLIER_AMOUNT, [refund.id]);
+  return { event: 'corrected', set: await approveLines(tx, clock, refund, correction) };
+}
+
+/** `correction` has a `message`, and `resendable`, `account`, or else an approval's fields. */
+export async function correctRefund(context, operator, id, correction) {
+  const correct =
+    (correction.resendable && makeResendable) || (correction.account && chooseAccount) || approveAgain;
+  if (correct === approveAgain) await readSentInvoices(context, id, operatorActor(operator));
+
+  await takeStep(context, operator, id, async (tx, refund) => {
+    assertNotInPaymentRun(refund);
+    assertHasMessage(correction.message);
+    const step = await correct(tx, refund, correction, context.clock);
+    return { ...step, state: refund.state, message: correction.message };
+  });
+}

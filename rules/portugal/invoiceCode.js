@@ -1,9 +1,11 @@
 // The QR code on a Portuguese invoice (Portaria 195/2020): `CODE:value` fields joined by `*`.
 import { isDate } from '../dates.js';
+import { isSameInvoice } from '../invoices.js';
 import { parseAmount } from '../money.js';
 import { ANONYMOUS_BUYER_TAX_ID, checkTaxId, tidyTaxId } from './taxId.js';
 
-const INVOICES_AND_RECEIPTS = ['FT', 'FS', 'FR', 'RC', 'RG'];
+const RECEIPTS = ['RC', 'RG'];
+const INVOICES_AND_RECEIPTS = ['FT', 'FS', 'FR', ...RECEIPTS];
 const OTHER_DOCUMENTS = new Map([
   ['NC', 'credit_note'],
   ['PF', 'quote'],
@@ -45,4 +47,20 @@ export function unusableReason({ usable, documentType }) {
   if (usable) return null;
   if (INVOICES_AND_RECEIPTS.includes(documentType)) return 'annulled';
   return OTHER_DOCUMENTS.get(documentType) ?? 'not_an_invoice';
+}
+
+const isReceipt = ({ documentType }) => RECEIPTS.includes(documentType);
+
+/** Whether two documents read are copies of one, or an invoice and its receipt. Equal totals alone prove neither. */
+export function isOneInvoice(first, second) {
+  const agree = ['providerTaxId', 'buyerTaxId', 'totalCents', 'usable'].every(
+    (field) => first[field] === second[field],
+  );
+  return agree && (isSameInvoice(first, second) || (first.usable && isReceipt(first) !== isReceipt(second)));
+}
+
+/** The one to claim of the documents read: the invoice before its receipt. Null if none, or if they are not one. */
+export function mainInvoice(invoices) {
+  const areOne = invoices.every((first) => invoices.every((second) => isOneInvoice(first, second)));
+  return areOne ? (invoices.find((invoice) => !isReceipt(invoice)) ?? invoices[0] ?? null) : null;
 }

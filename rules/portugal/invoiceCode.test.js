@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { anyText, holdsFor } from '../testing/properties.js';
-import { parseInvoiceCode, unusableReason } from './invoiceCode.js';
+import { isOneInvoice, mainInvoice, parseInvoiceCode, unusableReason } from './invoiceCode.js';
 
 // An example from the tax authority's specification.
 const CODE =
@@ -61,4 +61,33 @@ test('only invoices and receipts that stand are usable', () => {
     'not_an_invoice',
   ]);
   assert.equal(unusableReason(readWith('E', 'A')), 'annulled');
+});
+
+const RECEIPT = { ...INVOICE, documentType: 'RG', invoiceNumber: 'RG A/7', date: '2019-08-20' };
+const NEXT_WEEK = { ...INVOICE, invoiceNumber: 'FS CDVF/12399', date: '2019-08-19' };
+
+test('an invoice is one with its copy and with its receipt, and with nothing else', () => {
+  for (const [other, expected] of [
+    [{ ...INVOICE }, true],
+    [RECEIPT, true],
+    [NEXT_WEEK, false],
+    [{ ...INVOICE, usable: false }, false],
+    [{ ...RECEIPT, totalCents: 40 }, false],
+    [{ ...RECEIPT, buyerTaxId: '123456789' }, false],
+    [{ ...RECEIPT, providerTaxId: '599990015' }, false],
+    [{ ...NEXT_WEEK, documentType: 'NC', usable: false }, false],
+  ]) {
+    assert.equal(isOneInvoice(INVOICE, other), expected, JSON.stringify(other));
+    assert.equal(isOneInvoice(other, INVOICE), expected, JSON.stringify(other));
+  }
+  assert.equal(isOneInvoice(RECEIPT, { ...RECEIPT, invoiceNumber: 'RG A/8' }), false);
+});
+
+test('the one to claim is the invoice before its receipt, and none among different invoices', () => {
+  assert.equal(mainInvoice([]), null);
+  assert.equal(mainInvoice([RECEIPT]), RECEIPT);
+  holdsFor(fc.shuffledSubarray([INVOICE, INVOICE, RECEIPT], { minLength: 2 }), (documents) => {
+    assert.equal(mainInvoice(documents), INVOICE);
+    assert.equal(mainInvoice([...documents, NEXT_WEEK]), null);
+  });
 });

@@ -19,7 +19,15 @@ const newHolder = async () => server.signIn((await addHousehold(server.db)).hold
 const signedOut = await newHolder();
 await signedOut.delete('/auth/session');
 
-const TABLES = ['members', 'contact_changes', 'refunds', 'movements', 'documents', 'category_limits'];
+const TABLES = [
+  'members',
+  'contact_changes',
+  'refunds',
+  'refund_lines',
+  'movements',
+  'documents',
+  'category_limits',
+];
 const contents = () =>
   Promise.all(
     TABLES.map((table) =>

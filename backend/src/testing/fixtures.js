@@ -1,5 +1,5 @@
 // Made-up rows, written straight to the database.
-import { foldText, taxIdCheckDigit } from '@beneficiary/rules';
+import { FROM_THE_START, foldText, taxIdCheckDigit } from '@beneficiary/rules';
 
 export const HOLDER_IBAN = 'PT50999900010000000000167';
 
@@ -45,8 +45,15 @@ export async function addHousehold(db, { holder = {}, dependants = [{}] } = {}) 
   return household;
 }
 
-export const addCareType = (db, careType) =>
-  insert(db, 'care_types', { name: careType.code, rateBasisPoints: 8000, capPerActCents: 2000, ...careType });
+/** Takes any column in camel case, such as `periodYears` and `requires`. It holds `from` a date, or from the start. */
+export const addCareType = (db, { from = FROM_THE_START, ...careType }) =>
+  insert(db, 'care_types', {
+    name: careType.code,
+    rateBasisPoints: 8000,
+    capPerActCents: 2000,
+    validFrom: from,
+    ...careType,
+  });
 
 export const addCategoryLimit = (db, limit) => insert(db, 'category_limits', limit);
 

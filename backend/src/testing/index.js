@@ -16,6 +16,8 @@ export {
   advanceTo,
   advancingCalls,
   bodyOf,
+  correct,
+  lineItem,
   refundFields,
   sendRefund,
   sendingCalls,

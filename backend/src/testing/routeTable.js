@@ -1,28 +1,45 @@
 // Every route of `serve`: who may call it, and a good call to it. The access test and the bad-request drill read it.
+import { randomUUID } from 'node:crypto';
 import { APP_RETURN_ADDRESS } from '../shared/settings.js';
 import { addHousehold } from './fixtures.js';
 import { formOf } from './httpClient.js';
 import {
   aFile,
+  advanceTo,
   bodyOf,
   refundFields,
   sendRefund,
   sendingCalls,
   stageWithFile,
-  transition,
 } from './sendings.js';
 
-/** A signed-in household with a request in review, a staged draft and a pending change. It needs the small tariff. */
+/** A signed-in household with requests in several states, a staged draft and a pending change. It needs the small tariff. */
 export async function setScene({ db, clock, signIn, operator }) {
   const { holder } = await addHousehold(db);
   const client = await signIn(holder);
   const newRequest = refundFields(holder, { careDate: clock.today() });
-  const sent = await sendRefund(client, holder, { careDate: clock.today() });
-  await bodyOf(transition(operator, sent.id, 'under_review'));
+  const requestIn = async (state) =>
+    advanceTo(operator, await sendRefund(client, holder, { careDate: clock.today() }), state);
+  const sent = await requestIn('under_review');
+  const awaiting = await requestIn('awaiting_documents');
+  const approved = await requestIn('approved');
+  // For `next` to take.
+  await requestIn('submitted');
   const draft = await stageWithFile(client, refundFields(holder, { careDate: clock.today() }));
   await bodyOf(client.post('/contact-changes', { beneficiaryId: holder.id, email: 'new@example.org' }));
   const [change] = await db.query('select id from contact_changes where member_id = $1', [holder.id]);
-  return { holder, client, newRequest, sent, draft, change, file: await aFile(), year: clock.year() };
+  return {
+    holder,
+    client,
+    newRequest,
+    sent,
+    awaiting,
+    approved,
+    draft,
+    change,
+    file: await aFile(),
+    year: clock.year(),
+  };
 }
 
 const none = () => ({});
@@ -81,15 +98,27 @@ export const ROUTE_TABLE = {
     params: { id: draft.id },
     body: sendingCalls(draft, [draft.file]).submit.json,
   })),
+  'POST /refunds/:id/attempts/:attemptId/close': itsHolder(({ draft }) => ({
+    params: { id: draft.id, attemptId: randomUUID() },
+  })),
   'DELETE /refunds/:id': itsHolder(({ draft }) => ({ params: { id: draft.id } }), 204),
 
   'GET /operator/audit': operator(),
   'GET /operator/refunds': operator(() => ({ query: { state: 'under_review' } })),
+  'POST /operator/refunds/next': operator(),
   'GET /operator/refunds/:id': operator(theRequest),
   'GET /operator/refunds/:id/documents/:documentId': operator(itsDocument),
   'POST /operator/refunds/:id/transitions': operator((scene) => ({
     ...theRequest(scene),
     body: { to: 'approved', quantity: 1 },
+  })),
+  'POST /operator/refunds/:id/corrections': operator(({ approved }) => ({
+    params: { id: approved.id },
+    body: { amountRefundedCents: 1500, message: 'Part of it was not care' },
+  })),
+  'POST /operator/refunds/:id/resume': operator(({ awaiting }) => ({
+    params: { id: awaiting.id },
+    body: { message: 'The prescription came by post' },
   })),
   'GET /operator/changes': operator(),
   'POST /operator/changes/:id/accept': operator(theChange),

@@ -2,11 +2,26 @@
 // Its calls are data, `{ path, json | files }`, so that each can make them with its own client.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { sumOf } from '@beneficiary/rules';
 import { makePlainPdf } from './invoices.js';
 
 let plainPdf;
 
-/** The body of a request that is valid at TEST_NOW, for an invoice of its own. */
+export const lineItem = (careTypeCode, claimedCents, quantity = 1) => ({
+  careTypeCode,
+  quantity,
+  claimedCents,
+});
+
+const specFieldsOf = (lineItems) => ({
+  careTypeCode: lineItems[0].careTypeCode,
+  amountClaimedCents: sumOf(lineItems, 'claimedCents'),
+});
+
+/**
+ * The body of a request that is valid at TEST_NOW, for an invoice of its own. `lineItems` give it the spec's two
+ * fields. It may also have an `attemptId`, and `evidence`, which only the submit call carries.
+ */
 export const refundFields = (member, fields) => ({
   id: randomUUID(),
   beneficiaryId: member.id,
@@ -15,6 +30,7 @@ export const refundFields = (member, fields) => ({
   providerTaxId: '599990015',
   invoiceNumber: `FT ${randomUUID().slice(0, 13)}`,
   amountClaimedCents: 3000,
+  ...(fields?.lineItems?.length > 0 && specFieldsOf(fields.lineItems)),
   ...fields,
 });
 
@@ -25,13 +41,19 @@ export const aFile = async (fields) => ({
   ...fields,
 });
 
-const uploadCall = (refundId, files) => ({ path: `/refunds/${refundId}/documents`, files });
+const uploadCall = (refundId, files, attemptId) => ({
+  path: `/refunds/${refundId}/documents${attemptId ? `?attemptId=${attemptId}` : ''}`,
+  files,
+});
 
 /** The holder's calls that send a request, in their order. */
-export const sendingCalls = (fields, files) => ({
+export const sendingCalls = ({ evidence, ...fields }, files) => ({
   stage: { path: '/refunds', json: fields },
-  upload: uploadCall(fields.id, files),
-  submit: { path: `/refunds/${fields.id}/submit`, json: { documentIds: files.map(({ id }) => id) } },
+  upload: uploadCall(fields.id, files, fields.attemptId),
+  submit: {
+    path: `/refunds/${fields.id}/submit`,
+    json: { documentIds: files.map(({ id }) => id), evidence, attemptId: fields.attemptId },
+  },
 });
 
 const STEPS_FROM_SUBMITTED = {
@@ -54,10 +76,14 @@ const transitionCall = (id, json) => ({ path: `/operator/refunds/${id}/transitio
 export const advancingCalls = (id, state, decision) =>
   STEPS_FROM_SUBMITTED[state].map((to) => transitionCall(id, { to, ...USUAL_DECISIONS[to], ...decision }));
 
-export const uploadFiles = (client, refundId, files) => client.call(uploadCall(refundId, files));
+export const uploadFiles = (client, refundId, files, attemptId) =>
+  client.call(uploadCall(refundId, files, attemptId));
 
 export const transition = (operator, id, to, decision) =>
   operator.call(transitionCall(id, { to, ...decision }));
+
+export const correct = (operator, id, correction) =>
+  operator.post(`/operator/refunds/${id}/corrections`, { message: 'Checked again', ...correction });
 
 /** The body of a call that must succeed. */
 export async function bodyOf(call) {
@@ -75,8 +101,9 @@ export async function stageWithFile(client, fields, fileFields) {
   return { id: fields.id, file, submit: () => client.call(submit) };
 }
 
-export async function sendRefund(client, member, fields) {
-  const { submit } = await stageWithFile(client, refundFields(member, fields));
+/** `fileFields` are `aFile`'s, such as the `bytes` of an invoice with a code, or the `id` that `evidence` names. */
+export async function sendRefund(client, member, fields, fileFields) {
+  const { submit } = await stageWithFile(client, refundFields(member, fields), fileFields);
   return bodyOf(submit());
 }
 

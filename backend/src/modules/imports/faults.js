@@ -57,6 +57,9 @@ const MESSAGES = {
   unknown_care_type: "No care type has this code in the care date's year. Import the care types first.",
   unknown_provider: 'No provider has this id. Import the providers first.',
   duplicate_invoice: 'A request made in the app has this member, provider and invoice.',
+  too_many_lines: 'The invoice has more than {} lines. Check the invoice numbers.',
+  lines_left_out:
+    'This refund already has {} lines of this care type. Give them all, with active = no on one that should go.',
   amount_above_claimed: 'The refund is greater than the amount claimed.',
   paid_before_care: 'The payment is dated before the care.',
   date_future: 'The date is in the future.',

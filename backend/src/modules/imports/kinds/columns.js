@@ -1,6 +1,9 @@
 // The parts that kinds are described with. A file's valid rows wait in the table `staged`, each with its `line`.
 import { yesOrNo } from '../parsing/cells.js';
 
+/** The instant at which the import began. */
+export const NOW = `current_setting('import.now')::timestamptz`;
+
 const snakeCase = (heading) => heading.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /** `heading` is the file's name for the column, and `name` the database's. */

@@ -113,6 +113,8 @@ export const members = {
            then t.${name} else s.${name} end`,
       ]),
     ),
-    before: { table: 'households', sql: 'insert into households (id, number) select * from new_households' },
+    before: [
+      { table: 'households', sql: 'insert into households (id, number) select * from new_households' },
+    ],
   },
 };

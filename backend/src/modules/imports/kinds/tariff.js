@@ -3,7 +3,7 @@ import { MAX_FAULTS } from '../faults.js';
 import { euros, identifier, line, percentage, quantityLimit, year } from '../parsing/cells.js';
 import { active, extra, noRepeats, optional, required } from './columns.js';
 
-const FROM_THE_START = 0;
+const FROM_THE_START = 1000;
 
 /** Limits find their care types by the category's name, so "dental" must become the "Dental" already known. */
 async function unifyCategories(tx) {
@@ -46,9 +46,9 @@ export const careTypes = {
   checks: [noRepeats('duplicate_key', 'code', ['code', 'year'])],
   target: {
     table: 'care_types',
-    key: ['code', 'year'],
+    key: ['code', 'valid_from'],
     values: ['name', 'category', 'rate_basis_points', 'cap_per_act_cents', 'annual_qty_limit', 'active'],
-    rows: 'select * from staged',
+    rows: 'select *, make_date(year, 1, 1) as valid_from from staged',
   },
 };
 

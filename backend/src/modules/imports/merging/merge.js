@@ -28,11 +28,11 @@ export async function planChanges(tx, target) {
 
 /** Rows that are in use are updated last, so that their locks are held for the shortest time. */
 export async function writeChanges(tx, target, { added, updated, removed }) {
-  const { table, key, values, onlyOnInsert = [], onUpdate = {}, before, after } = target;
+  const { table, key, values, onlyOnInsert = [], onUpdate = {}, before = [], after = [] } = target;
   const inserted = [...key, ...values, ...onlyOnInsert];
   const assignments = values.map((name) => `${name} = ${onUpdate[name] ?? `s.${name}`}`);
   const steps = [
-    before,
+    ...before,
     removed > 0 && { sql: `delete from ${leftOut(target)}` },
     added > 0 && {
       table,
@@ -41,7 +41,7 @@ export async function writeChanges(tx, target, { added, updated, removed }) {
     updated > 0 && {
       sql: `update ${table} t set ${assignments} from changes s where not is_new and ${sameKey(target)}`,
     },
-    after,
+    ...after,
   ];
 
   await tx.exec('set constraints all deferred');

@@ -8,6 +8,10 @@ import { fieldErrors } from './text.js';
 const isGiven = (value) => value !== null && value !== undefined;
 const SHORT_NAMES = { quantity: 'quantity', refundedCents: 'amountRefundedCents' };
 
+/** Whether an approval gives lines, a quantity or an amount of its own. */
+export const statesAmounts = ({ lineItems, quantity, amountRefundedCents }) =>
+  [lineItems, quantity, amountRefundedCents].some(isGiven);
+
 /** The lines to approve: the request's, unless the operator restates them. */
 export function linesToApprove(refund, { lineItems, quantity, amountRefundedCents }) {
   if (lineItems) return lineItems;

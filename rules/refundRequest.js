@@ -113,5 +113,11 @@ export function validateRefundRequest(request, { today, members, tariff }) {
   });
 }
 
-/** Whose account a refund is paid to, of a member and their holder, each with an accepted `iban` or none. */
-export const payeeOf = (member, holder) => [member, holder].find((person) => person?.iban) ?? null;
+/**
+ * Whose account a refund is paid to, of a member and their holder, each with an accepted `iban` or none. An IBAN that
+ * both have is the holder's.
+ */
+export function payeeOf(member, holder) {
+  if (member?.iban && member.iban !== holder?.iban) return member;
+  return holder?.iban ? holder : null;
+}

@@ -4,6 +4,20 @@ create index contact_changes_of_member on contact_changes (member_id);
 alter table movements drop constraint movements_household_id_member_id_fkey;
 alter table refunds drop constraint refunds_household_id_member_id_fkey;
 
+create temp table moved on commit drop as
+  select distinct member_id, iban_household_id as former_household_id from refunds where iban_household_id <> household_id;
+create index on moved (member_id);
+analyze moved;
+
+-- An IBAN that a former holder entered for a member gives way to the imported one. 0.1.0 did not record who entered it, so
+-- it is known by the former household having had it.
+update members m set iban = imported_contact ->> 'iban' from moved
+where m.id = moved.member_id and m.role = 'dependant' and m.iban is distinct from m.imported_contact ->> 'iban' and m.iban in (
+  select iban from members where household_id = former_household_id
+  union all select iban from refunds
+    where household_id = m.household_id and member_id = m.id and iban_household_id = former_household_id
+);
+
 update movements v set household_id = r.iban_household_id
   from refunds r where r.id = v.refund_id and r.iban_household_id <> r.household_id;
 update refunds set household_id = iban_household_id where iban_household_id <> household_id;
@@ -15,17 +29,23 @@ alter table refunds
   -- Whose account `iban` is.
   add payee_id uuid references members;
 
--- 0.1.0 did not record the owner. It was the member if the IBAN is, or was, theirs; otherwise their holder.
+-- 0.1.0 did not record the owner. It is someone whose IBAN it is or was, a holder before a dependant; otherwise the
+-- holder who sent the request.
 update refunds r set payee_id = (
   select m.id from (
-    select * from members where id = r.member_id union select * from members where household_id = r.household_id
+    select substr(actor, length('holder:') + 1)::uuid as id from movements where refund_id = r.id and state = 'submitted'
+  ) sender
+  cross join lateral (
+    select * from members where id in (r.member_id, sender.id)
+    union all select * from members where household_id = r.household_id
+    union all select members.* from moved join members on household_id = former_household_id where member_id = r.member_id
   ) m
   cross join lateral (
     select coalesce(r.iban in (m.iban, m.imported_contact ->> 'iban'), false) or exists (
       select from contact_changes c where c.member_id = m.id and c.state = 'accepted' and c.fields ->> 'iban' = r.iban
     ) as has_it
   ) account
-  order by has_it desc, has_it and m.id = r.member_id desc, m.role = 'holder' desc, m.active desc limit 1
+  order by has_it desc, m.id = sender.id desc, m.role = 'holder' desc, m.id = r.member_id desc, m.active desc limit 1
 ) where state in ('submitted', 'under_review', 'awaiting_documents', 'approved');
 
 -- What a member paid in the network likewise stays with the household that they were in.

@@ -21,8 +21,8 @@ create temp table resent on commit drop as
   select old.id as old_id, (
     select id from refunds where invoice_key = old.invoice_key and provider_tax_id = old.provider_tax_id
       and member_id = old.member_id and household_id = old.household_id and state <> 'draft'
-      and created_at > old.created_at
-    order by created_at limit 1
+      and (created_at, seq) > (old.created_at, old.seq)
+    order by created_at, seq limit 1
   ) as new_id
   from refunds old where state = 'rejected' and resendable;
 update refunds set replaced_by_id = new_id from resent where id = old_id;

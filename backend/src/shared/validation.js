@@ -34,10 +34,17 @@ export function createValidatorCompiler() {
   return ({ schema, httpPart }) => (httpPart === 'body' ? forBodies : forAddresses).compile(schema);
 }
 
+/** `/lineItems/1/quantity` is `lineItems.1.quantity`, as the rules name it. A list's own item goes by the list's name. */
+const fieldOf = ({ instancePath, params }) =>
+  [...instancePath.split('/'), params.missingProperty]
+    .filter(Boolean)
+    .join('.')
+    .replace(/\.\d+$/, '');
+
 export function toSchemaProblem(faults, httpPart) {
-  const listed = faults.slice(0, MAX_LISTED_FAULTS).map(({ instancePath, params, message }) => ({
-    field: instancePath.split('/')[1] ?? params.missingProperty ?? httpPart,
-    message: params.missingProperty ? 'is required' : message,
+  const listed = faults.slice(0, MAX_LISTED_FAULTS).map((fault) => ({
+    field: fieldOf(fault) || httpPart,
+    message: fault.params.missingProperty ? 'is required' : fault.message,
   }));
   return invalid(
     listed.map(({ field }) => ({ field, code: 'invalid' })),

@@ -43,12 +43,16 @@ export async function listLimitUsage({ db, clock }, householdId, { year, benefic
   });
 }
 
-/** The limits that a request's `lineItems` count against, with those lines as pending whatever its state. */
-export async function usageForRequest({ db, clock }, { id, beneficiaryId, careDate, lineItems }, tariff) {
+/** The limits that a request's `lineItems` bear on, with those lines counted as in its `state`. */
+export async function usageForRequest(
+  { db, clock },
+  { id, beneficiaryId, careDate, state, lineItems },
+  tariff,
+) {
   const year = yearOf(careDate);
   const others = await db.query(OF_MEMBER_BUT_ONE, [beneficiaryId, earliestYearInPeriods(year), id]);
   const own = lineItems
     .filter(({ careTypeCode }) => tariff.careTypeOn(careTypeCode, careDate))
-    .map((line) => ({ ...line, careDate, state: 'under_review' }));
+    .map((line) => ({ ...line, careDate, state }));
   return limitsInUse([...others, ...own], { beneficiaryId, year, today: clock.today(), tariff });
 }

@@ -78,7 +78,9 @@ export async function approveLines(tx, clock, locked, approval) {
 
   const tariff = await currentTariff(tx);
   const lineItems = linesToApprove(refund, approval);
-  const usage = await usageForRequest({ db: tx, clock }, { ...refund, lineItems }, tariff);
+  // As pending, so that a correction has the room that the approval took.
+  const undecided = { ...refund, lineItems, state: 'under_review' };
+  const usage = await usageForRequest({ db: tx, clock }, undecided, tariff);
   const assessment = assessApproval(refund, approval, { tariff, usage });
   if (assessment.errors.length > 0) throw refusal(assessment);
   assertWithinInvoice(assessment.estimate, findings);

@@ -1,8 +1,9 @@
 // Changes to a decision that keep the request's state. Each needs a message, and shows in the timeline.
-import { PENDING_STATES } from '@beneficiary/rules';
-import { operatorActor } from '../../shared/actors.js';
+import { PENDING_STATES, statesAmounts } from '@beneficiary/rules';
+import { invalid } from '../../shared/errors.js';
 import { approveLines } from './approving.js';
 import { assertHasMessage, takeStep } from './deciding.js';
+import { findFlags } from './flags.js';
 import { currentAccount } from './payee.js';
 import { readSentInvoices } from './sentInvoices.js';
 import { assertNotInPaymentRun, wrongState } from './states.js';
@@ -16,9 +17,16 @@ function makeResendable(tx, { state, resendable }) {
 async function chooseAccount(tx, refund, { account }) {
   if (![...PENDING_STATES, 'approved'].includes(refund.state)) throw wrongState('Nothing is left to pay');
   const others = refund.checkedFlags.filter((flag) => flag !== 'payee_retired');
-  return account === 'same'
-    ? { event: 'account_confirmed', set: { checked_flags: [...others, 'payee_retired'] } }
-    : { event: 'account_changed', set: { checked_flags: others, ...(await currentAccount(tx, refund)) } };
+  if (account === 'current') {
+    return {
+      event: 'account_changed',
+      set: { checked_flags: others, ...(await currentAccount(tx, refund)) },
+    };
+  }
+  // Confirmed in advance, the flag would never be looked at.
+  const { flags } = (await findFlags(tx, [refund.id])).get(refund.id);
+  if (!flags.includes('payee_retired')) throw wrongState("The account's owner has not left");
+  return { event: 'account_confirmed', set: { checked_flags: [...others, 'payee_retired'] } };
 }
 
 const KEEP_EARLIER_AMOUNT = `
@@ -31,11 +39,25 @@ async function approveAgain(tx, refund, correction, clock) {
   return { event: 'corrected', set: await approveLines(tx, clock, refund, correction) };
 }
 
+function correctorOf(correction) {
+  const asked = [
+    correction.resendable && makeResendable,
+    correction.account && chooseAccount,
+    statesAmounts(correction) && approveAgain,
+  ].filter(Boolean);
+  if (asked.length > 1) {
+    throw invalid(
+      [{ field: 'body', code: 'invalid' }],
+      'Correct one thing at a time: the amounts, the account or the rejection',
+    );
+  }
+  return asked[0] ?? approveAgain;
+}
+
 /** `correction` has a `message`, and `resendable`, `account`, or else an approval's fields. */
 export async function correctRefund(context, operator, id, correction) {
-  const correct =
-    (correction.resendable && makeResendable) || (correction.account && chooseAccount) || approveAgain;
-  if (correct === approveAgain) await readSentInvoices(context, id, operatorActor(operator));
+  const correct = correctorOf(correction);
+  if (correct === approveAgain) await readSentInvoices(context, id, operator);
 
   await takeStep(context, operator, id, async (tx, refund) => {
     assertNotInPaymentRun(refund);

@@ -20,7 +20,7 @@ export const assertHasMessage = (message) =>
 /** Fields meant for another decision are ignored. */
 export async function decideRefund(context, operator, id, decision) {
   const { to, message, rejectionReason, resendable } = decision;
-  if (to === 'approved') await readSentInvoices(context, id, operatorActor(operator));
+  if (to === 'approved') await readSentInvoices(context, id, operator);
 
   await takeStep(context, operator, id, async (tx, refund) => {
     assertTransition(refund, to, 'operator');

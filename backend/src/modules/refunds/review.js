@@ -1,6 +1,5 @@
 // A request with all that a decision needs.
 import { PENDING_STATES, estimateRefund, linesToApprove } from '@beneficiary/rules';
-import { operatorActor } from '../../shared/actors.js';
 import { usageForRequest } from '../limits/index.js';
 import { currentTariff } from '../tariff/index.js';
 import { findFlags } from './flags.js';
@@ -39,7 +38,7 @@ async function assess(context, refund) {
 /** Waits for the request's files to be read, so that no flag is missing. */
 export async function readForDecision(context, operator, id) {
   const { db } = context;
-  await readSentInvoices(context, id, operatorActor(operator));
+  await readSentInvoices(context, id, operator);
   const refund = await readRefund(db, BACK_OFFICE, id);
   const [[member], assessment, { duplicate, similar }, flagsById] = await Promise.all([
     db.query(MEMBER, [refund.beneficiaryId]),

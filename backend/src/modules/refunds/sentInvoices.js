@@ -1,6 +1,7 @@
 // The backend reads the invoice codes in a sent request's files itself: what the phone read is never trusted.
 import PQueue from 'p-queue';
 import { buffer } from 'node:stream/consumers';
+import { operatorActor } from '../../shared/actors.js';
 import { openDocument } from './downloads.js';
 import { BACK_OFFICE } from './rows.js';
 
@@ -13,37 +14,52 @@ const UNREAD = `
   join refunds r using (invoice_key, provider_tax_id) join documents d on d.refund_id = r.id
   where asked.id = $1 and r.state <> 'draft' and (r.id = $1 or r.state <> 'rejected') and d.invoices is null`;
 
-/** `owner` is who waits for the reading, so that the decoders can be shared fairly. */
-export async function readSentInvoices({ db, fileReader }, id, owner) {
+const STORE = 'update documents set invoices = $3 where refund_id = $1 and id = $2 and invoices is null';
+
+// The database stores no NUL, which a code can hold.
+const withoutNul = (key, value) => (typeof value === 'string' ? value.replaceAll('\0', '') : value);
+
+/** Reads the unread files, and stores each reading that `isFinal`. The decoders are shared fairly between `owner`s. */
+async function readUnread({ db, fileReader }, id, { isFinal, owner, signal }) {
   for (const document of await db.query(UNREAD, [id])) {
     const { content } = await openDocument(db, BACK_OFFICE, document.refundId, document.id);
-    const { invoices = [] } = await fileReader.readInvoices(await buffer(content), { owner });
-    await db.query('update documents set invoices = $3 where refund_id = $1 and id = $2', [
+    const reading = await fileReader.readInvoices(await buffer(content), { owner, signal });
+    if (!isFinal(reading)) continue;
+    await db.query(STORE, [
       document.refundId,
       document.id,
-      // The database stores no NUL, which a code can hold.
-      JSON.stringify(invoices, (key, value) => value?.replaceAll?.('\0', '') ?? value),
+      JSON.stringify(reading.invoices ?? [], withoutNul),
     ]);
   }
 }
+
+/** For an operator who waits. A file that cannot be read must not hold up the decision for good, so it has no codes. */
+export const readSentInvoices = (context, id, operator) =>
+  readUnread(context, id, { owner: operatorActor(operator), isFinal: () => true });
+
+// The file passed its checks when it was uploaded, so the machine may only have been busy.
+const isComplete = ({ error, gaveUp }) => !error && !gaveUp;
 
 /** → `readLater(id)`, which reads a request's files behind the calls, one request at a time. */
 export function readInBackground(app, context) {
   const queue = new PQueue({ concurrency: 1 });
   const waiting = new Set();
+  const closing = new AbortController();
+  const { signal } = closing;
   app.addHook('preClose', () => {
     queue.clear();
+    closing.abort();
     return queue.onIdle();
   });
 
   return function readLater(id) {
-    if (waiting.has(id) || waiting.size >= MAX_WAITING) return;
+    if (signal.aborted || waiting.has(id) || waiting.size >= MAX_WAITING) return;
     waiting.add(id);
     queue
       .add(() => {
         waiting.delete(id);
-        return readSentInvoices(context, id, 'background');
+        return readUnread(context, id, { owner: 'background', isFinal: isComplete, signal });
       })
-      .catch((err) => app.log.warn({ err }, "a sent request's files were not read"));
+      .catch((err) => signal.aborted || app.log.warn({ err }, "a sent request's files were not read"));
   };
 }

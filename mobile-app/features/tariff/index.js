@@ -1,2 +1,7 @@
 export { CareTypeSelect } from './components/CareTypeSelect';
+export { CareTypeTerms } from './components/CareTypeTerms';
+export { QuantityField } from './components/QuantityField';
 export { useCareTypes } from './hooks/useCareTypes';
+export { useCareTypeSearch } from './hooks/useCareTypeSearch';
+export { usageOf, useLimits } from './hooks/useLimits';
+export { TARIFF_KEY, useTariff } from './hooks/useTariff';

@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function OptionRow({ option, selected, onPress }) {
+export function OptionRow({ option, selected, onPress, children }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -23,6 +23,7 @@ export function OptionRow({ option, selected, onPress }) {
             {option.detail}
           </Text>
         )}
+        {children}
       </View>
       {selected && <Icon glyph={Check} tone="primary" />}
     </Touchable>

@@ -1,6 +1,6 @@
 // A picker of `{ value, label, detail }` options. The dropdown library sets no roles or states, so it only
-// places and filters the list: the button and the rows are ours.
-import { foldText } from '@beneficiary/rules';
+// places the list: the button, the rows and the search are ours.
+import { createSearch } from '@beneficiary/rules';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { createContext, useContext, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { Dropdown } from 'react-native-element-dropdown';
 import { radius, space } from '../constants/theme';
 import { useScreenReader } from '../hooks/useScreenReader';
 import { themedStyles, useTheme } from '../hooks/useTheme';
+import { Button } from './Button';
 import { Card } from './Card';
 import { FieldFrame } from './FieldFrame';
 import { OptionRow } from './OptionRow';
@@ -17,20 +18,46 @@ import { Text } from './Text';
 import { SearchField } from './TextField';
 
 const SEARCHABLE_FROM = 7;
+const IN_PLACE_PAGE = 20;
+const NO_OPTIONS = [];
 const Choice = createContext(null);
 
 function OptionCell({ item, onLayout }) {
-  const { value, choose } = useContext(Choice);
+  const { value, choose, renderMore } = useContext(Choice);
   return (
     <View onLayout={onLayout}>
-      <OptionRow option={item} selected={item.value === value} onPress={() => choose(item.value)} />
+      <OptionRow option={item} selected={item.value === value} onPress={() => choose(item.value)}>
+        {renderMore?.(item)}
+      </OptionRow>
     </View>
   );
 }
 
-const matches = (typed, words) => foldText(words).includes(foldText(typed));
+/** The list as a screen reader gets it: in the page, so a long one comes a part at a time. */
+function OptionsInPlace({ found }) {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(IN_PLACE_PAGE);
+  return (
+    <>
+      {found.slice(0, shown).map((item) => (
+        <OptionCell key={item.value} item={item} />
+      ))}
+      {found.length > shown && (
+        <Button
+          variant="plain"
+          label={t('common.showMore')}
+          onPress={() => setShown(shown + IN_PLACE_PAGE)}
+        />
+      )}
+    </>
+  );
+}
 
-export function SelectField({ label, hint, error, placeholder, options, value, onChange }) {
+/**
+ * For a long list, `find(typed)` gives the options to offer, and `options` need hold only the chosen one.
+ * `renderMore(option)` adds to an option's row.
+ */
+export function SelectField({ label, hint, error, placeholder, options, find, renderMore, value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -39,14 +66,12 @@ export function SelectField({ label, hint, error, placeholder, options, value, o
   const dropdown = useRef(null);
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState('');
-  // Copies, since the library writes to the options that it is given.
-  const found = useMemo(
-    () =>
-      options
-        .filter((option) => matches(typed, `${option.label} ${option.detail ?? ''}`))
-        .map((option) => ({ ...option })),
-    [options, typed],
+  const findAmongOptions = useMemo(
+    () => createSearch(options, (option) => [option.label, option.detail]),
+    [options],
   );
+  // Copies, since the library writes to the options that it is given.
+  const found = open ? (find ?? findAmongOptions)(typed).map((option) => ({ ...option })) : NO_OPTIONS;
 
   function close() {
     setOpen(false);
@@ -63,7 +88,7 @@ export function SelectField({ label, hint, error, placeholder, options, value, o
     setOpen(!open);
   }
 
-  const search = options.length >= SEARCHABLE_FROM && (
+  const search = (typed !== '' || found.length >= SEARCHABLE_FROM) && (
     <View style={styles.search}>
       <SearchField label={t('common.search')} value={typed} onChangeText={setTyped} />
     </View>
@@ -76,7 +101,7 @@ export function SelectField({ label, hint, error, placeholder, options, value, o
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Choice value={{ value, choose }}>
+      <Choice value={{ value, choose, renderMore }}>
         <View>
           {!inPlace && (
             <View aria-hidden style={styles.anchor}>
@@ -116,9 +141,7 @@ export function SelectField({ label, hint, error, placeholder, options, value, o
         {inPlace && open && (
           <Card role="radiogroup" aria-label={label}>
             {search}
-            {found.length === 0
-              ? nothingFound
-              : found.map((item) => <OptionCell key={item.value} item={item} />)}
+            {found.length === 0 ? nothingFound : <OptionsInPlace key={typed} found={found} />}
           </Card>
         )}
       </Choice>

@@ -1,35 +1,75 @@
-// What `useEstimate` gave: the refund to expect, what stays out of pocket, and what decided it.
+// What `useEstimate` gave: the refund to expect, what stays out of pocket, and what decided each line.
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Fact } from '../../../shared/components/Fact';
 import { FigureCard } from '../../../shared/components/FigureCard';
 import { Notice } from '../../../shared/components/Notice';
 import { Staleness } from '../../../shared/components/QueryView';
 import { Text } from '../../../shared/components/Text';
+import { space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { explainEstimate } from '../services/estimateWords';
+import { useLineExplanation } from '../../../shared/hooks/useLineExplanation';
+import { themedStyles } from '../../../shared/hooks/useTheme';
+
+function Reason({ line }) {
+  const text = useLineExplanation()(line);
+  const isCutShort = line.refundedCents < line.tariffCents || line.decidedBy === 'not_covered';
+  return isCutShort ? <Notice tone="warning" text={text} /> : <Text variant="small">{text}</Text>;
+}
+
+function Line({ line }) {
+  const styles = useStyles();
+  const { careTypeName, quantity, refundedCents } = line;
+  return (
+    <View accessible style={styles.line}>
+      <View style={styles.head}>
+        <Text variant="strong" style={styles.name}>
+          {quantity > 1 ? `${quantity} × ${careTypeName}` : careTypeName}
+        </Text>
+        <Text variant="strong">{useFormat().money(refundedCents)}</Text>
+      </View>
+      <Reason line={line} />
+    </View>
+  );
+}
 
 export function EstimateCard({ estimate }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (!estimate) return null;
 
-  const { payableCents, formulaCents, tariffCents, outOfPocketCents, priceCents, usage } = estimate;
-  const reason = explainEstimate(estimate, t, format);
+  const { lineItems, payableCents, outOfPocketCents, year, usageLeftOut } = estimate;
+  const isUpperBound = usageLeftOut && usageLeftOut !== 'visitor';
   return (
-    <FigureCard label={t('limits.estimate.title')} cents={payableCents} ofCents={priceCents}>
-      <Fact label={t('limits.estimate.outOfPocket')} value={format.money(outOfPocketCents)} />
-      {payableCents < formulaCents && (
-        <Fact label={t('limits.estimate.formula')} value={format.money(formulaCents)} variant="body" />
+    <FigureCard
+      label={isUpperBound ? t('estimate.atMost') : t('estimate.title')}
+      cents={payableCents}
+      ofCents={payableCents + outOfPocketCents}
+    >
+      <Fact
+        label={isUpperBound ? t('estimate.outOfPocketAtLeast') : t('estimate.outOfPocket')}
+        value={format.money(outOfPocketCents)}
+      />
+      {lineItems.length === 1 ? (
+        <Reason line={lineItems[0]} />
+      ) : (
+        lineItems.map((line, index) => <Line key={index} line={line} />)
       )}
-      {payableCents < tariffCents ? <Notice tone="warning" text={reason} /> : <Text>{reason}</Text>}
-      {estimate.pendingMayReduce && payableCents > 0 && (
-        <Notice text={t('limits.estimate.pending', { count: usage.pendingQty, category: usage.category })} />
+      {estimate.pendingMayReduce && payableCents > 0 && <Notice text={t('estimate.pending')} />}
+      {usageLeftOut ? (
+        payableCents > 0 && <Notice text={t(`estimate.usageLeftOut.${usageLeftOut}`)} />
+      ) : (
+        <Staleness query={estimate.limits} />
       )}
-      {estimate.limitsLeftOut && <Notice text={t(`limits.estimate.leftOut.${estimate.limitsLeftOut}`)} />}
-      {usage && <Staleness query={estimate.limits} />}
       <Text variant="small" tone="secondary">
-        {t('limits.estimate.caveat')}
+        {t('estimate.caveat', { year })}
       </Text>
     </FigureCard>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  line: { gap: space.xs, paddingTop: 12, borderTopWidth: 1, borderTopColor: colors.border },
+  head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+  name: { flexShrink: 1 },
+}));

@@ -1,26 +1,33 @@
-import { estimateRefund } from '@beneficiary/rules';
+import { checkLineItems, estimateRefund, fieldErrors, yearOf } from '@beneficiary/rules';
 import { useHolderId } from '../../../shared/hooks/useSession';
-import { findUsage, useLimits } from './useLimits';
+import { useToday } from '../../../shared/hooks/useToday';
+import { usageOf, useLimits, useTariff } from '../../tariff';
 
 /**
- * The rules' estimate for one act, with what it was worked out from; null until there is a care type and a price.
- * `year` is the care date's. `limitsLeftOut` is `visitor`, `loading`, `unavailable` or null.
+ * The rules' estimate, with each line's `careTypeName`; null until the lines are complete and the tariff is here.
+ * `usageLeftOut` says why the member's own use is not counted: `visitor`, `loading` or `unavailable`; else it is null.
  */
-export function useEstimate({ beneficiaryId, careType, priceCents, year }) {
+export function useEstimate({ beneficiaryId, careDate, lineItems }) {
+  const today = useToday();
+  const year = yearOf(careDate || today);
+  const tariff = useTariff(year).data;
   const limits = useLimits(year);
   const holderId = useHolderId();
-  if (!careType || !priceCents) return null;
+  const careTypeOf = (code) => tariff.careTypeOn(code, careDate);
+  if (!tariff || !careDate) return null;
+  if (fieldErrors(checkLineItems(lineItems, (code) => careTypeOf(code)?.active)).length > 0) return null;
 
-  const usage = findUsage(limits.data, beneficiaryId, careType.category);
+  const usage = limits.data && beneficiaryId ? usageOf(limits.data, beneficiaryId) : null;
   const holdersReason = limits.isFetching ? 'loading' : 'unavailable';
   const reason = holderId ? holdersReason : 'visitor';
+  const estimate = estimateRefund({ lineItems, careDate }, { tariff, usage: usage ?? [] });
   return {
-    ...estimateRefund({ priceCents, careType, usage }),
-    priceCents,
-    careType,
-    year,
-    usage,
+    ...estimate,
+    lineItems: estimate.lineItems.map((line) => ({
+      ...line,
+      careTypeName: careTypeOf(line.careTypeCode).name,
+    })),
     limits,
-    limitsLeftOut: usage ? null : reason,
+    usageLeftOut: usage ? null : reason,
   };
 }

@@ -7,11 +7,11 @@ import { Screen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { useToday } from '../../../shared/hooks/useToday';
 import { useHousehold } from '../../household';
-import { useCareTypes } from '../../tariff';
+import { useCareTypes, useLimits } from '../../tariff';
 import { CareTypeCard } from '../components/CareTypeCard';
 import { CategoryCard } from '../components/CategoryCard';
 import { RequestsBehind } from '../components/RequestsBehind';
-import { findUsage, useLimits } from '../hooks/useLimits';
+
 import { useRequestsBehind } from '../hooks/useRequestsBehind';
 import { careTypesIn, summarizeUsage } from '../services/usageSummary';
 
@@ -40,7 +40,9 @@ export function LimitCategoryScreen({ route: { params = {} } }) {
   const limits = useLimits(year);
   const tariff = useCareTypes(year);
   const requests = useRequestsBehind({ beneficiaryId, category, year });
-  const usage = findUsage(limits.data, beneficiaryId, category);
+  const usage = limits.data?.find(
+    (each) => each.beneficiaryId === beneficiaryId && each.category === category,
+  );
   const refresh = () => Promise.all([limits.refetch(), requests.query.refetch()]);
 
   if (!usage) {

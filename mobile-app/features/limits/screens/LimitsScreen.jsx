@@ -11,11 +11,10 @@ import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useThisYear } from '../../../shared/hooks/useToday';
 import { MemberChips, useHousehold } from '../../household';
-import { useCareTypes } from '../../tariff';
+import { useCareTypes, useLimits } from '../../tariff';
 import { CategoryCard } from '../components/CategoryCard';
 import { Legend } from '../components/Legend';
 import { YearNote } from '../components/YearNote';
-import { useLimits } from '../hooks/useLimits';
 
 const SKELETON = { count: 3, height: 180 };
 

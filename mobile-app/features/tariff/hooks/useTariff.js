@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../../../shared/services/apiClient';
+import { indexedTariff } from '../services/indexedTariff';
+
+export const TARIFF_KEY = ['tariff'];
+
+async function fetchIfChanged({ client, queryKey }) {
+  const held = client.getQueryData(queryKey);
+  return (await api.getTariff(queryKey[1], held?.etag)) ?? held;
+}
+
+/** The tariff for care given on any day of that year. */
+export const useTariff = (year) =>
+  useQuery({
+    queryKey: [...TARIFF_KEY, year],
+    queryFn: fetchIfChanged,
+    select: indexedTariff,
+    // The ETag has already said whether anything differs.
+    structuralSharing: false,
+  });

@@ -1,8 +1,16 @@
 // What a test does behind the app's back: the back office's work, and a household's earlier requests.
-import { dateAt, taxIdCheckDigit } from '@beneficiary/rules';
+import {
+  FLAGS,
+  claimedLines,
+  dateAt,
+  requiredEvidence,
+  sumOf,
+  tariffFromReply,
+  taxIdCheckDigit,
+} from '@beneficiary/rules';
 import { toCsv } from '../../backend/src/modules/imports/index.js';
 import { createHttpClient } from '../../backend/src/testing/httpClient.js';
-import { advanceTo, sendRefund } from '../../backend/src/testing/sendings.js';
+import { aFile, advanceTo, bodyOf, refundFields, sendingCalls } from '../../backend/src/testing/sendings.js';
 
 export const PROVIDER_TAX_ID = '599990015';
 export const IBAN = 'PT50999900010000000000167';
@@ -56,8 +64,17 @@ export async function connectToScheme({ url, operatorToken }) {
   const today = dateAt(Date.parse(now), utcOffsetMinutes);
 
   const importRows = (kind, rows) => operator('POST', `/operator/imports/${kind}`, toCsv(rows));
+  // Tests share invoice numbers between households, which raises flags that are not their subject.
   const advance = (id, state, decision) =>
-    advanceTo(createHttpClient(`${url}/api`, operatorToken), { id }, state, decision);
+    advanceTo(createHttpClient(`${url}/api`, operatorToken), { id }, state, { checked: FLAGS, ...decision });
+
+  /** Says that one file holds every document that the request's care types require. */
+  async function evidenceIn(file, request) {
+    const { careDate } = request;
+    const tariff = tariffFromReply(await visitor('GET', `/care-types?on=${careDate}`));
+    const kinds = requiredEvidence({ lineItems: claimedLines(request), careDate }, tariff);
+    return Object.fromEntries(kinds.map((kind) => [kind, file.id]));
+  }
 
   /** A holder, Rita Ensaio, and a dependant, Duarte Ensaio, with nothing filed. */
   async function newHousehold({ holder: holderFields, dependant: dependantFields } = {}) {
@@ -75,11 +92,24 @@ export async function connectToScheme({ url, operatorToken }) {
       nationalId: rows[index].nationalId,
     }));
 
-    async function fileRefund({ state = 'submitted', decision, ...fields } = {}) {
-      const asHolder = createHttpClient(`${url}/api`, accessToken);
-      const { id } = await sendRefund(asHolder, dependant, { careDate: today, ...fields });
-      await advance(id, state, decision);
-      return call('GET', `/refunds/${id}`);
+    /** Each of `files` may give its `id`, `name` and `bytes`. The spec's two fields follow from any `lineItems`. */
+    async function fileRefund({ state = 'submitted', decision, evidence, files = [{}], ...fields } = {}) {
+      const { lineItems } = fields;
+      const request = refundFields(dependant, {
+        careDate: today,
+        ...(lineItems && {
+          careTypeCode: lineItems[0].careTypeCode,
+          amountClaimedCents: sumOf(lineItems, 'claimedCents'),
+        }),
+        ...fields,
+      });
+      const attached = await Promise.all(files.map(aFile));
+      const calls = sendingCalls(request, attached);
+      calls.submit.json.evidence = evidence ?? (await evidenceIn(attached[0], request));
+      for (const step of Object.values(calls))
+        await bodyOf(createHttpClient(`${url}/api`, accessToken).call(step));
+      await advance(request.id, state, decision);
+      return call('GET', `/refunds/${request.id}`);
     }
     return { holder, dependant, call, fileRefund };
   }

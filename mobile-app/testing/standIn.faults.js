@@ -32,7 +32,7 @@ async function stage(fields, files = [aFile()]) {
     id: request.id,
     request,
     files,
-    submit: (sent = files) => both.submitRefund(request.id, idsOf(sent)),
+    submit: (sent = files) => both.submitRefund(request.id, { documentIds: idsOf(sent) }),
   };
 }
 
@@ -221,7 +221,7 @@ test('a contact change waits beside the accepted data, and replaces the one befo
 });
 
 test.each([
-  ['listCareTypes', 2027],
+  ['getTariff', 2027],
   ['listSupportBrackets', undefined],
   ['searchProviders', { lat: COIMBRA.lat, lng: COIMBRA.lng, radiusKm: 10, q: 'practice' }],
   ['searchProviders', { town: 'coimbra', radiusKm: 10 }],
@@ -246,7 +246,7 @@ test('the other calls have the same replies', async () => {
     documentType: 'FR',
     usable: true,
   };
-  await expectReply(both.readInvoice(aFile()), server.invoice);
+  await expectReply(both.readInvoice(aFile()), { invoice: server.invoice });
   await expectReply(both.getHealth(), { status: 'ok' });
   await expectReply(
     both.searchProviders({ town: 'None', radiusKm: 5 }),

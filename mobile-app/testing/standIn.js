@@ -1,22 +1,29 @@
 // The backend's local stand-in: the API client's functions, answered from fixtures, with switches for failures.
 // standIn.faults.js checks that it answers as the backend does.
-import { contactChanges, foldText, SESSION_IDLE_SECONDS, validateContactChanges } from '@beneficiary/rules';
+import {
+  contactChanges,
+  foldText,
+  mainInvoice,
+  SESSION_IDLE_SECONDS,
+  validateContactChanges,
+} from '@beneficiary/rules';
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '../shared/services/apiError';
+import { ApiError, cancelledError, gatewayError } from '../shared/services/apiError';
 import { noteNoReply } from '../shared/services/connectionStore';
 import { lapseSession } from '../shared/services/session/sessionStore';
-import { startingData, today } from './fixtures';
-import { refundCalls, refuse, refuseWith } from './standInRefunds';
-import { reportCalls } from './standInReports';
+import { server, startingData, today } from './fixtures';
+import { REFUND_CALLS, refuse, refuseWith } from './standInRefunds';
+import { REPORT_CALLS } from './standInReports';
+import { getTariff } from './standInTariff';
 
-/** The stand-in's data. */
-export const server = startingData();
+export { server };
 
 const switches = new Map();
 
 /**
- * Makes one of the calls, or all of them with `*`, fail with `401`, `409`, `5xx` or `timeout` until it is
- * switched off with null. `lost_reply` is a timeout that comes after the call has taken effect.
+ * Makes one of the calls, or all of them with `*`, fail with `401`, `409`, `5xx`, `html` or `timeout` until it is
+ * switched off with null. `lost_reply` is a timeout that comes after the call has taken effect. A `stall` lasts
+ * until the call is cancelled.
  */
 export const failWith = (failure, call = '*') => switches.set(call, failure);
 
@@ -32,6 +39,7 @@ const FAILURES = {
   },
   409: () => new ApiError(409, { code: 'duplicate_invoice', field: 'invoiceNumber' }),
   '5xx': () => new ApiError(503, { code: 'unavailable' }),
+  html: gatewayError,
   timeout: noReply,
   lost_reply: noReply,
 };
@@ -71,12 +79,15 @@ const CALLS = {
     return Object.assign(contact, { pendingChange: true, pending });
   },
 
-  ...refundCalls(server),
-  ...reportCalls(server),
+  ...REFUND_CALLS,
+  ...REPORT_CALLS,
   downloadDocument: () => new Uint8Array(Buffer.from('%PDF-1.4')).buffer,
-  readInvoice: () => server.invoice,
+  readInvoice({ name }) {
+    const invoices = server.invoicesByFileName[name] ?? (server.invoice ? [server.invoice] : []);
+    return { invoice: mainInvoice(invoices), invoices };
+  },
 
-  listCareTypes: () => sortedBy('name', server.careTypes),
+  getTariff,
   listSupportBrackets: () => sortedBy('supportType', server.supportBrackets),
 
   searchProviders: ({ town, radiusKm, specialty, q = '' }) => ({
@@ -102,6 +113,10 @@ const asIfSent = (reply) => (reply && !reply.byteLength ? JSON.parse(JSON.string
 
 async function answer(name, args) {
   const failure = switches.get(name) ?? switches.get('*');
+  const signal = args.at(-1)?.signal;
+  if (failure === 'stall' && !signal?.aborted)
+    await new Promise((resolve) => signal?.addEventListener('abort', resolve));
+  if (signal?.aborted) throw cancelledError();
   const reply = !failure || failure === 'lost_reply' ? CALLS[name](...args) : undefined;
   if (failure) throw FAILURES[failure]();
   return asIfSent(reply);

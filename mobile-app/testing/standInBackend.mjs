@@ -1,6 +1,6 @@
 // The real backend, filled with the stand-in's data. It is a process of its own, since Jest cannot load ES modules.
 // Each message is `[command, ...args]`, and is answered with the command's result.
-import { CONTACT_FIELDS, foldText } from '@beneficiary/rules';
+import { CONTACT_FIELDS, FLAGS, foldText } from '@beneficiary/rules';
 import process from 'node:process';
 import { createSessionTokens } from '../../backend/src/modules/sessions/index.js';
 import * as testing from '../../backend/src/testing/index.js';
@@ -12,10 +12,15 @@ const basisPoints = (rate) => Math.round(rate * 10_000);
 
 const COMMANDS = {
   async addReferenceData(data) {
-    for (const { refundRate, ...careType } of data.careTypes)
-      await testing.addCareType(db, { ...careType, rateBasisPoints: basisPoints(refundRate) });
-    for (const [category, limits] of Object.entries(data.categoryLimits))
-      await testing.addCategoryLimit(db, { category, year: 2026, ...limits });
+    for (const { refundRate, from, ...careType } of data.careTypes) {
+      delete careType.categoryName;
+      await testing.addCareType(db, {
+        ...careType,
+        validFrom: from,
+        rateBasisPoints: basisPoints(refundRate),
+      });
+    }
+    for (const limits of data.categoryLimits) await testing.addCategoryLimit(db, limits);
     for (const { rate, ...bracket } of data.supportBrackets)
       await testing.insert(db, 'support_brackets', { ...bracket, rateBasisPoints: basisPoints(rate) });
     for (const provider of data.providers) {
@@ -48,7 +53,8 @@ const COMMANDS = {
     return sessions.start(holderId);
   },
 
-  advanceTo: (...args) => testing.advanceTo(operator, ...args),
+  advanceTo: (refund, state, decision) =>
+    testing.advanceTo(operator, refund, state, { checked: FLAGS, ...decision }),
 };
 
 process.on('message', async ([command, ...args]) => process.send((await COMMANDS[command](...args)) ?? null));

@@ -5,6 +5,7 @@ import { once } from 'node:events';
 import { api } from '../shared/services/apiClient';
 import { http } from '../shared/services/httpClient';
 import { useSessionStore } from '../shared/services/session/sessionStore';
+import { categoryLimitRows } from './fixtures';
 import { disk, resetDisk } from './phoneFiles';
 import { resetStandIn, server, standIn } from './standIn';
 import { enterState } from './standInRefunds';
@@ -40,7 +41,7 @@ beforeAll(async () => {
   const [started] = await once(child, 'message');
   http.defaults.baseURL = `${started.url}/api`;
   invoicePdf = Buffer.from(started.invoicePdf, 'base64');
-  await tellBackend('addReferenceData', server);
+  await tellBackend('addReferenceData', { ...server, categoryLimits: categoryLimitRows() });
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'setTimeout', 'clearTimeout'] });
 });
 
@@ -58,23 +59,25 @@ export function aFile({ bytes = invoicePdf, type = 'application/pdf' } = {}) {
   return { id, name: 'invoice.pdf', part: Object.assign(new Blob([bytes], { type }), { uri: id }) };
 }
 
+const DECIDED_FIELDS = [
+  ...['lineItems', 'claimedLineItems', 'careTypeCode', 'careTypeName', 'category', 'quantity'],
+  ...['amountRefundedCents', 'rejectionReason', 'resendable'],
+];
+
 /** The backend's operator decides, and the stand-in is given the outcome. */
 export async function advanceTo({ id }, state, decision) {
-  const { timeline, quantity, amountRefundedCents, rejectionReason, resendable } = await tellBackend(
-    'advanceTo',
-    { id },
-    state,
-    decision,
-  );
+  const decided = await tellBackend('advanceTo', { id }, state, decision);
   const refund = server.refunds.find((stored) => stored.id === id);
-  for (const { state: to, message } of timeline.slice(refund.timeline.length))
-    enterState(refund, to, { message, quantity, amountRefundedCents, rejectionReason, resendable });
+  const outcome = Object.fromEntries(DECIDED_FIELDS.map((field) => [field, decided[field]]));
+  for (const { state: to, message } of decided.timeline.slice(refund.timeline.length))
+    enterState(refund, to, { message, ...outcome });
 }
 
-// Each side makes up its own cursors, tokens and movement ids.
+// Each side makes up its own cursors, tokens, references, ETags and movement ids.
 function blankOpaque(key, value) {
   const isOpaque =
-    ['next', 'accessToken', 'refreshToken'].includes(key) || (key === 'id' && this.kind && this.refundId);
+    ['next', 'accessToken', 'refreshToken', 'reference', 'etag'].includes(key) ||
+    (key === 'id' && this.kind && this.refundId);
   return isOpaque && value ? typeof value : value;
 }
 

@@ -11,6 +11,14 @@ export class ApiError extends Error {
   }
 }
 
+/** A gateway answered in the backend's place. Its own status says nothing about the call, so it is not kept. */
+export const gatewayError = () => new ApiError(502, { code: 'not_from_backend' });
+
+/** The caller gave up. The call may still have taken effect. */
+export const cancelledError = () => new ApiError(0, { code: 'cancelled' });
+
+export const isCancelled = (error) => error instanceof ApiError && error.code === 'cancelled';
+
 /** Whether the same call may work later: the server did not refuse it, it failed to answer. */
 export const isTemporary = (error) =>
-  error instanceof ApiError && (error.status === 0 || error.status >= 500);
+  error instanceof ApiError && !isCancelled(error) && (error.status === 0 || error.status >= 500);

@@ -2,9 +2,6 @@
 // thread pool with the API, and can be killed at any point.
 import { fork } from 'node:child_process';
 import { constants, getPriority, setPriority } from 'node:os';
-import PQueue from 'p-queue';
-
-const IDLE_MS = 60_000;
 
 /** A child exits with this when its work needs more memory than it is allowed. */
 export const OUT_OF_MEMORY_EXIT_CODE = 70;
@@ -40,7 +37,7 @@ export async function startChildProcess(
   const isRunning = () => child.connected && !child.killed;
   return {
     isRunning,
-    wasStopped: () => child.killed || child.exitCode === OUT_OF_MEMORY_EXIT_CODE,
+    wasStopped: () => child.signalCode === 'SIGKILL' || child.exitCode === OUT_OF_MEMORY_EXIT_CODE,
     stop: () => child.kill('SIGKILL'),
     async call(input) {
       if (!isRunning()) throw new Error('A child process ended');
@@ -50,32 +47,10 @@ export async function startChildProcess(
   };
 }
 
-/** Queues calls for one child process, which starts when it is needed and stops when it is idle. */
-export function createChildQueue(program, { timeoutMs, ...options }) {
-  const queue = new PQueue({ concurrency: 1 });
-  let child;
-  let idleTimer;
-
-  async function callWithinCaps(input) {
-    clearTimeout(idleTimer);
-    if (!child?.isRunning()) child = await startChildProcess(program, options);
-    const deadline = setTimeout(child.stop, timeoutMs);
-    try {
-      return await child.call(input);
-    } catch (error) {
-      if (child.wasStopped()) return null;
-      throw error;
-    } finally {
-      clearTimeout(deadline);
-      idleTimer = setTimeout(child.stop, IDLE_MS).unref();
-    }
-  }
-
-  return {
-    /** The child's answer, or null if it ran out of time or memory. */
-    call: (input) => queue.add(() => callWithinCaps(input)),
-    close: () => queue.onIdle().then(() => child?.stop()),
-  };
+/** This process's time on the processor so far, all its threads included. */
+export function cpuMs() {
+  const { user, system } = process.cpuUsage();
+  return (user + system) / 1000;
 }
 
 /** The child's side. It ends with its parent, and not on the Ctrl-C that lets the parent finish its calls. */

@@ -1,8 +1,9 @@
-// Uploads wait on disk, and only a few are in memory at once. So a slow sender delays nobody else.
+// Uploads wait on disk, and only a few are in memory at once, each of a different holder. So neither a slow sender
+// nor a pile of files delays anyone else.
 // The usual upload, one small file, skips the disk and the queue while the server is not crowded.
 import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
-import PQueue from 'p-queue';
 import { Problem, busy, fieldProblem, invalid } from './errors.js';
+import { createFairQueue } from './fairQueue.js';
 import { tempFileInMemory, tempFileOnDisk } from './tempFiles.js';
 
 const MAX_OPEN_UPLOADS = 200;
@@ -65,12 +66,8 @@ async function spoolInTime(request, maxFiles, newTempFile, silenceMs) {
   }
 }
 
-export function createUploads({
-  maxOpen = MAX_OPEN_UPLOADS,
-  maxInMemory = UPLOADS_IN_MEMORY,
-  silenceMs = MAX_SILENCE_MS,
-} = {}) {
-  const inMemory = new PQueue({ concurrency: maxInMemory });
+export function createUploads({ maxOpen = MAX_OPEN_UPLOADS, silenceMs = MAX_SILENCE_MS } = {}) {
+  const inMemory = createFairQueue(UPLOADS_IN_MEMORY);
   const underWay = new Set();
 
   function assertRoomFor({ holder }) {
@@ -81,7 +78,10 @@ export function createUploads({
     }
   }
 
-  /** Takes in a holder's 1 to `maxFiles` files, then calls `work`, when memory allows, with `[{ field, fileName, read() }]`. */
+  /**
+   * Takes in a holder's 1 to `maxFiles` files. When memory allows, calls `work` with `[{ field, fileName, read() }]`
+   * and `{ owner, signal }`, whose signal aborts when the sender has gone.
+   */
   async function receive(request, maxFiles, work) {
     assertRoomFor(request);
     underWay.add(request);
@@ -92,10 +92,18 @@ export function createUploads({
       tempFiles.push(isSmall && tempFiles.length === 0 ? tempFileInMemory(length) : await tempFileOnDisk());
       return tempFiles.at(-1);
     }
+    // Not `request.signal`, which aborts as soon as the body has been read.
+    const sender = new AbortController();
+    const { socket } = request.raw;
+    const onGone = () =>
+      sender.abort(invalid([{ field: 'documents', code: 'invalid' }], 'The sender has gone'));
+    socket.once('close', onGone);
+    const caller = { owner: request.holder.id, signal: sender.signal };
     try {
       const files = await spoolInTime(request, maxFiles, newTempFile, silenceMs);
-      return await (isSmall ? work(files) : inMemory.add(() => work(files)));
+      return await (isSmall ? work(files, caller) : inMemory(() => work(files, caller), caller));
     } finally {
+      socket.off('close', onGone);
       underWay.delete(request);
       await Promise.all(tempFiles.map((tempFile) => tempFile.close()));
     }

@@ -30,9 +30,11 @@ async function startReceiver(t, { beforeReceiving, work = () => 'received', ...l
   return {
     ended: async () => (await once(events, 'ended'))[0],
     send: async (holder) => (await fetch(`${url}/${holder}`, { method: 'POST', headers, body: BODY })).text(),
+    /** Sends `length` bytes of the body, or all of it. No length is declared, so the upload takes the queue. */
     async begin(holder, length) {
       const upload = httpRequest(`${url}/${holder}`, { method: 'POST', headers }).on('error', () => {});
       upload.write(BODY.slice(0, length));
+      if (!length) upload.end();
       await once(events, 'arrived');
       return upload;
     },
@@ -75,4 +77,27 @@ test('one holder cannot take every place, and a full server refuses at once', as
   assert.equal(await receiver.send('rui'), 'received');
   await receiver.begin('rui', 10);
   assert.equal(await receiver.send('eva'), 'busy');
+});
+
+test("a holder's pile keeps no one else waiting, and its work is dropped when the sender goes", async (t) => {
+  const starts = new EventEmitter();
+  const started = [];
+  async function work(files, { owner, signal }) {
+    started.push(owner);
+    starts.emit(owner);
+    if (owner === 'ana') await once(signal, 'abort');
+    return owner;
+  }
+  const receiver = await startReceiver(t, { work });
+  const [running] = await Promise.all([receiver.begin('ana'), once(starts, 'ana')]);
+  const waiting = [await receiver.begin('ana'), await receiver.begin('ana'), await receiver.begin('ana')];
+  assert.equal((await Promise.all([receiver.ended(), receiver.begin('rui')]))[0], 'rui');
+
+  for (const upload of waiting) {
+    upload.destroy();
+    assert.equal(await receiver.ended(), 'invalid');
+  }
+  running.destroy();
+  assert.equal(await receiver.ended(), 'ana');
+  assert.deepEqual(started, ['ana', 'rui']);
 });

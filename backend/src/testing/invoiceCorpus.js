@@ -1,11 +1,10 @@
 // Synthetic invoices on which to measure the reader. The same seed gives the same files.
 import { addDays, taxIdCheckDigit } from '@beneficiary/rules';
-import { PDFDocument } from '@cantoo/pdf-lib';
 import { addNoise, blur, layOnTable, light, toImage, toPicture } from './distortions.js';
 import { invoiceCodeText, makePdf, printPage } from './invoices.js';
+import { A4_PIXELS_PER_DPI, makePdfOfImages } from './scans.js';
 
 const PHOTO_FRAME = { width: 1500, height: 2000 };
-const A4_PIXELS_PER_DPI = 11.69;
 
 /** Each setting is drawn evenly from its range. Every photo has these faults, and its kind makes one worse. */
 const ANY_PHOTO = {
@@ -84,10 +83,7 @@ async function scan(pdf, random) {
   const settings = drawSettings(SCAN, random);
   const height = Math.round(settings.dpi * A4_PIXELS_PER_DPI);
   const jpeg = await capture(pdf, { width: Math.round(height / Math.SQRT2), height }, settings, random);
-  const document = await PDFDocument.create({ updateMetadata: false });
-  const page = document.addPage();
-  page.drawImage(await document.embedJpg(new Uint8Array(jpeg)), page.getSize());
-  return Buffer.from(await document.save());
+  return makePdfOfImages([jpeg]);
 }
 
 async function makeSample(kind, random) {

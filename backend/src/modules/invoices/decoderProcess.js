@@ -1,6 +1,4 @@
-import { answerCalls } from '../../shared/childProcess.js';
-import { findInvoiceInImage, findInvoiceInPdf } from './findInvoice.js';
+import { answerPoolCalls } from '../../shared/childProcessPool.js';
+import { findInvoices } from './findInvoices.js';
 
-answerCalls(({ bytes, pageCount }) =>
-  pageCount ? findInvoiceInPdf(bytes, pageCount) : findInvoiceInImage(bytes),
-);
+await answerPoolCalls(findInvoices);

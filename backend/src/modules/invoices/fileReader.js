@@ -1,63 +1,84 @@
-import { checkDocument } from '@beneficiary/rules';
-import { fileTypeFromBuffer } from 'file-type';
-import { createChildQueue } from '../../shared/childProcess.js';
-import { DECODING_TIMEOUT_MS, PDF_CHECK_TIMEOUT_MS } from './caps.js';
+import { isDeepStrictEqual } from 'node:util';
+import { checkDocument, fileTypeOf } from '@beneficiary/rules';
+import { createChildPool } from '../../shared/childProcessPool.js';
+import {
+  DECODERS,
+  DECODING_CAPS,
+  MAX_FILE_CPU_MS,
+  MAX_PAGES,
+  MAX_RETOUCHED_PAGES,
+  PDF_CHECK_CAPS,
+} from './caps.js';
 import { checkImage } from './images.js';
 
 const PDF_CHECKER = new URL('pdfCheckerProcess.js', import.meta.url);
 const DECODER = new URL('decoderProcess.js', import.meta.url);
 
 const PDF = 'application/pdf';
-/** Enough for every signature, and too little for an archive to be unpacked in search of its kind. */
-const SIGNATURE_BYTES = 4100;
 
-async function mimeTypeOf(bytes) {
-  const start = bytes.subarray(0, SIGNATURE_BYTES);
-  // Some invoicing sites send blank lines ahead of the PDF, and every viewer opens it all the same.
-  if (/^\s+%PDF-/.test(start.toString('latin1'))) return PDF;
-  const type = await fileTypeFromBuffer(start).catch(() => undefined);
-  return type?.mime;
+/** The law puts the code on an invoice's first or last page, so those come before any cap is reached. */
+function pagesToRead(pageCount) {
+  const leading = Array(Math.min(pageCount, MAX_PAGES) - 1).keys();
+  const indexes = [...new Set([0, pageCount - 1, ...leading])];
+  return indexes.map((pageIndex, at) => ({ pageIndex, retouch: at < MAX_RETOUCHED_PAGES }));
 }
 
-/**
- * Checks uploaded files, given as Buffers, and reads invoices' QR codes. Each has its own process, so that a sending
- * never waits behind a reading.
- */
-export function createFileReader({ decodingTimeoutMs = DECODING_TIMEOUT_MS } = {}) {
-  const pdfChecker = createChildQueue(PDF_CHECKER, { timeoutMs: PDF_CHECK_TIMEOUT_MS });
-  const decoder = createChildQueue(DECODER, { timeoutMs: decodingTimeoutMs, lowPriority: true });
-  const checkPdf = async (bytes) => (await pdfChecker.call({ bytes })) ?? { error: 'file_damaged' };
+const distinct = (invoices) =>
+  invoices.filter((invoice, at) => invoices.findIndex((other) => isDeepStrictEqual(other, invoice)) === at);
 
-  async function examine(bytes) {
-    const mimeType = await mimeTypeOf(bytes);
+/**
+ * Checks uploaded files, given as Buffers, and reads invoices' QR codes. Each has its own processes, so that a sending
+ * never waits behind a reading. A `caller` is `{ owner, signal }`: owners take turns, and an abort drops the work.
+ */
+export function createFileReader({ maxFileCpuMs = MAX_FILE_CPU_MS } = {}) {
+  const pdfChecker = createChildPool(PDF_CHECKER, { size: 1, caps: PDF_CHECK_CAPS });
+  const decoders = createChildPool(DECODER, { size: DECODERS, caps: DECODING_CAPS, lowPriority: true });
+
+  async function checkPdf(bytes, caller) {
+    const reply = await pdfChecker.call({ bytes }, caller);
+    return reply?.output ?? { error: 'file_damaged' };
+  }
+
+  async function examine(bytes, caller) {
+    const mimeType = fileTypeOf(bytes);
     const error = checkDocument({ mimeType, sizeBytes: bytes.length });
     if (error) return { error };
-    const findings = mimeType === PDF ? await checkPdf(bytes) : await checkImage(bytes);
+    const findings = mimeType === PDF ? await checkPdf(bytes, caller) : await checkImage(bytes);
     return { mimeType, ...findings };
+  }
+
+  /** Each page is a call of its own, so that other owners get their turn in between. */
+  async function decode(bytes, pages, caller) {
+    let invoices = [];
+    let cpuMs = 0;
+    for (const page of pages) {
+      const reply = cpuMs < maxFileCpuMs && (await decoders.call({ bytes, ...page }, caller));
+      if (!reply) return { invoices, gaveUp: true };
+      invoices = distinct([...invoices, ...reply.output]);
+      cpuMs += reply.cpuMs;
+    }
+    return { invoices, gaveUp: false };
   }
 
   return {
     /** `{ mimeType }`, or `{ error }`. */
-    async inspect(bytes) {
-      const { mimeType, error } = await examine(bytes);
+    async inspect(bytes, caller) {
+      const { mimeType, error } = await examine(bytes, caller);
       return error ? { error } : { mimeType };
     },
 
-    /** `{ mimeType, invoice }`, where the invoice may be null, or `{ error }`. */
-    async readInvoice(bytes) {
-      const { mimeType, error, pageCount, decodable } = await examine(bytes);
+    /** `{ mimeType, invoices, gaveUp }`, or `{ error }`. When a cap ends it, `invoices` are those found so far. */
+    async readInvoices(bytes, caller) {
+      const { mimeType, error, pageCount, isTooLarge } = await examine(bytes, caller);
       if (error) return { error };
-      if (mimeType !== PDF && !decodable) return { mimeType, invoice: null };
-      return { mimeType, invoice: await decoder.call({ bytes, pageCount }) };
-    },
-
-    async readInvoices(bytes) {
-      const { invoice } = await this.readInvoice(bytes);
-      return { invoices: invoice ? [invoice] : [] };
+      if (isTooLarge) return { mimeType, invoices: [], gaveUp: true };
+      const pages = pageCount ? pagesToRead(pageCount) : [{ retouch: true }];
+      return { mimeType, ...(await decode(bytes, pages, caller)) };
     },
 
     async close() {
-      await Promise.all([pdfChecker.close(), decoder.close()]);
+      await pdfChecker.close();
+      await decoders.close();
     },
   };
 }

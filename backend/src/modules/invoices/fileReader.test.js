@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
+import { MAX_DOCUMENT_BYTES, mainInvoice } from '@beneficiary/rules';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { makeUnpackingPdf, withClaimedSide } from '../../testing/hostileFiles.js';
@@ -15,6 +15,7 @@ import {
   makePrintRestrictedPdf,
   printPage,
 } from '../../testing/invoices.js';
+import { MAX_PAGES } from './caps.js';
 import { createFileReader } from './index.js';
 
 const reader = createFileReader();
@@ -24,7 +25,9 @@ const SAMPLE_READING = { ...SAMPLE_INVOICE, usable: true };
 const sampleCode = { text: invoiceCodeText() };
 const otherCode = { text: invoiceCodeText({ invoiceNumber: 'FR 2026/119', totalCents: 900 }), x: 80 };
 
-const read = async (file) => (await reader.readInvoice(await file)).invoice;
+const read = async (file) => mainInvoice((await reader.readInvoices(await file)).invoices);
+const totalsIn = async (file) =>
+  (await reader.readInvoices(await file)).invoices.map(({ totalCents }) => totalCents);
 const firstHalf = (bytes) => bytes.subarray(0, bytes.length >> 1);
 const makePng = async () => (await printPage(await makeInvoicePdf(), 1600)).png().toBuffer();
 
@@ -68,7 +71,7 @@ describe('inspect', () => {
     test(`refuses ${name}, and so does a reading`, async () => {
       const bytes = await make();
       assert.deepEqual(await reader.inspect(bytes), { error });
-      assert.deepEqual(await reader.readInvoice(bytes), { error });
+      assert.deepEqual(await reader.readInvoices(bytes), { error });
     });
   }
 
@@ -80,7 +83,7 @@ describe('inspect', () => {
   });
 });
 
-describe('readInvoice', () => {
+describe('readInvoices', () => {
   test('reads a PDF, a restricted PDF, a photo and a PNG', async () => {
     for (const make of [makeInvoicePdf, makePrintRestrictedPdf, makeInvoicePhoto, makePng]) {
       assert.deepEqual(await read(make()), SAMPLE_READING);
@@ -99,7 +102,13 @@ describe('readInvoice', () => {
     assert.deepEqual(await read(sharp(png).toColourspace('rgb16').png().toBuffer()), SAMPLE_READING);
   });
 
-  test('gives null where there is no code', async () => assert.equal(await read(makePlainPdf()), null));
+  test('tells a file with no code from one that it gave up on', async () => {
+    assert.deepEqual(await reader.readInvoices(await makePlainPdf()), {
+      mimeType: 'application/pdf',
+      invoices: [],
+      gaveUp: false,
+    });
+  });
 
   test('passes over other codes', async () => {
     const link = { text: 'https://example.org/pay', x: 80 };
@@ -107,15 +116,24 @@ describe('readInvoice', () => {
     assert.equal(await read(makePdf({ pages: [[link]] })), null);
   });
 
-  test('reads copies of one invoice, and does not choose between two', async () => {
-    assert.deepEqual(await read(makePdf({ pages: [[sampleCode], [sampleCode]] })), SAMPLE_READING);
-    assert.equal(await read(makePdf({ pages: [[sampleCode, otherCode]] })), null);
-    assert.equal(await read(makePdf({ pages: [[sampleCode], [otherCode]] })), null);
+  test('reads a PDF with the longest run of bytes allowed before its header', async () => {
+    assert.deepEqual(
+      await read(Buffer.concat([Buffer.alloc(1024, 'x'), await makeInvoicePdf()])),
+      SAMPLE_READING,
+    );
   });
 
-  test('looks at the first and the last of thousands of pages only', async () => {
-    const pages = [[], [otherCode], ...Array(2000).fill([]), [sampleCode]];
-    assert.deepEqual(await read(makePdf({ pages })), SAMPLE_READING);
+  test('gives each different invoice once', async () => {
+    assert.deepEqual(await totalsIn(makePdf({ pages: [[sampleCode], [sampleCode]] })), [4500]);
+    assert.deepEqual(await totalsIn(makePdf({ pages: [[sampleCode], [otherCode]] })), [4500, 900]);
+    assert.deepEqual((await totalsIn(makePdf({ pages: [[sampleCode, otherCode]] }))).sort(), [4500, 900]);
+  });
+
+  test('looks at every page of a short PDF, and at the leading and last pages of a long one', async () => {
+    const pages = [...Array(MAX_PAGES - 2).fill([]), [otherCode], []];
+    assert.deepEqual(await totalsIn(makePdf({ pages })), [900]);
+    const long = [[], [sampleCode], ...Array(2000).fill([]), [otherCode], []];
+    assert.deepEqual(await totalsIn(makePdf({ pages: long })), [4500]);
   });
 
   test('keeps files read at once apart', async () => {
@@ -131,11 +149,12 @@ describe('readInvoice', () => {
 describe('caps', () => {
   test('a PNG of huge dimensions is not decoded', async () => {
     const png = withClaimedSide(await makePng(), 60_000);
-    assert.deepEqual(await reader.readInvoice(png), { mimeType: 'image/png', invoice: null });
+    assert.deepEqual(await reader.readInvoices(png), { mimeType: 'image/png', invoices: [], gaveUp: true });
   });
 
-  test('a PDF that unpacks past the memory cap gives null, and the next file is read', async () => {
-    assert.equal(await read(makeUnpackingPdf(120_000_000)), null);
+  test('a PDF that unpacks past the memory cap is given up, and the next file is read', async () => {
+    const { invoices, gaveUp } = await reader.readInvoices(await makeUnpackingPdf(400_000_000));
+    assert.deepEqual([invoices, gaveUp], [[], true]);
     assert.deepEqual(await read(makeInvoicePdf()), SAMPLE_READING);
   });
 
@@ -145,16 +164,19 @@ describe('caps', () => {
       for (const spoiling of fc.sample(spoilings, { seed: 3, numRuns: 6, unbiased: true })) {
         const bytes = Buffer.from(original);
         for (const [at, value] of spoiling) bytes[at % bytes.length] = value;
-        const { error, invoice } = await reader.readInvoice(bytes);
+        const { error, invoices } = await reader.readInvoices(bytes);
         if (error) assert.match(error, /^file_(damaged|type)$/);
-        else if (invoice !== null) assert.deepEqual(invoice, SAMPLE_READING);
+        else if (invoices.length > 0) assert.deepEqual(invoices, [SAMPLE_READING]);
       }
     }
   });
 
-  test('a reading that runs out of time is null', async (t) => {
-    const hurried = createFileReader({ decodingTimeoutMs: 1 });
+  test('a file that runs out of time keeps what was found', async (t) => {
+    const hurried = createFileReader({ maxFileCpuMs: 1 });
     t.after(() => hurried.close());
-    assert.equal((await hurried.readInvoice(await makeInvoicePdf())).invoice, null);
+    const { invoices, gaveUp } = await hurried.readInvoices(
+      await makePdf({ pages: [[sampleCode], [otherCode]] }),
+    );
+    assert.deepEqual([invoices, gaveUp], [[SAMPLE_READING], true]);
   });
 });

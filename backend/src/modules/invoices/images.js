@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { ENLARGED_SIDE, MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE, PAGE_SIDE } from './caps.js';
+import { ENLARGED_WIDTH, MAX_IMAGE_PIXELS, PICTURE_WIDTH, scaleTo } from './caps.js';
 
 sharp.cache(false);
 sharp.concurrency(1);
@@ -18,15 +18,13 @@ function jpegHasEnd(bytes) {
 
 const pngHasEnd = (bytes) => bytes.lastIndexOf('IEND') >= 0;
 
-/** `{ decodable }`, or `{ error }`, from the header and the end marker alone: no pixel is decoded. */
+/** `{ isTooLarge }`, or `{ error }`, from the header and the end marker alone: no pixel is decoded. */
 export async function checkImage(bytes) {
   const header = await sharp(bytes, { limitInputPixels: false, failOn: 'error' })
     .metadata()
     .catch(() => null);
   if (!header || !(header.format === 'png' ? pngHasEnd : jpegHasEnd)(bytes)) return { error: 'file_damaged' };
-  const { width, height, isProgressive } = header;
-  const maxPixels = MAX_IMAGE_PIXELS[isProgressive ? 'progressive' : header.format];
-  return { decodable: width * height <= maxPixels && Math.max(width, height) <= MAX_IMAGE_SIDE };
+  return { isTooLarge: header.width * header.height > MAX_IMAGE_PIXELS };
 }
 
 async function toGreyPicture(image) {
@@ -37,13 +35,15 @@ async function toGreyPicture(image) {
   return { data, width: info.width, height: info.height };
 }
 
+const scaled = (image, { width, height }, scale) =>
+  image.resize(Math.ceil(width * scale), Math.ceil(height * scale), { fit: 'inside' });
+
 /** A picture is `{ data, width, height }`, a byte a pixel. Null when the pixels cannot be decoded. */
-export const decodeImage = (bytes) =>
-  toGreyPicture(
-    sharp(bytes, { failOn: 'error' })
-      .flatten({ background: 'white' })
-      .resize(PAGE_SIDE, PAGE_SIDE, { fit: 'inside', withoutEnlargement: true }),
-  ).catch(() => null);
+export async function decodeImage(bytes) {
+  const image = sharp(bytes, { failOn: 'error' }).flatten({ background: 'white' });
+  const size = await image.metadata();
+  return toGreyPicture(scaled(image, size, Math.min(1, scaleTo(PICTURE_WIDTH, size)))).catch(() => null);
+}
 
 const SHARPENING = {
   width: 5,
@@ -61,7 +61,7 @@ const SHARPENING = {
 const RETOUCHES = [
   (image) => image.convolve(SHARPENING),
   (image) => image.normalise(),
-  (image) => image.resize(ENLARGED_SIDE, ENLARGED_SIDE, { fit: 'inside' }),
+  (image, size) => scaled(image, size, scaleTo(ENLARGED_WIDTH, size)),
 ];
 
 /** The picture as it is, then retouched in each way that may bring a code out. */
@@ -69,6 +69,6 @@ export async function* versionsOf(picture) {
   yield picture;
   const { data, width, height } = picture;
   for (const retouch of RETOUCHES) {
-    yield toGreyPicture(retouch(sharp(data, { raw: { width, height, channels: 1 } })));
+    yield toGreyPicture(retouch(sharp(data, { raw: { width, height, channels: 1 } }), picture));
   }
 }

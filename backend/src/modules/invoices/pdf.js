@@ -1,23 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { OUT_OF_MEMORY_EXIT_CODE } from '../../shared/childProcess.js';
-import { MAX_PDF_HEAP_BYTES, PAGE_SIDE } from './caps.js';
-
-const WASM_PATH = createRequire(import.meta.url).resolve('@hyzyla/pdfium/pdfium.wasm');
+import { PICTURE_WIDTH, scaleTo } from './caps.js';
 
 let library;
 
-/** A small PDF can unpack to gigabytes, so PDFium is refused memory past the cap. */
-function instantiateWithCappedHeap(imports, receive) {
-  const growHeap = imports.env.emscripten_resize_heap;
-  imports.env.emscripten_resize_heap = (bytes) => bytes >>> 0 <= MAX_PDF_HEAP_BYTES && growHeap(bytes);
-  const compiled = new WebAssembly.Module(readFileSync(WASM_PATH));
-  receive(new WebAssembly.Instance(compiled, imports), compiled);
-}
-
 async function withDocument(bytes, use) {
-  library ??= await PDFiumLibrary.init({ instantiateWasm: instantiateWithCappedHeap });
+  library ??= await PDFiumLibrary.init();
   try {
     const document = await library.loadDocument(bytes);
     const result = await use(document);
@@ -37,12 +25,13 @@ export const checkPdf = ({ bytes }) =>
     return pageCount > 0 ? { pageCount } : { error: 'file_damaged' };
   });
 
-/** `{ picture }` in grey, or `{ error }`. */
-export const renderPdfPage = (bytes, pageIndex) =>
-  withDocument(bytes, async (document) => {
+/** A grey picture, or null when the page cannot be drawn. */
+export async function renderPdfPage(bytes, pageIndex) {
+  const { data, width, height } = await withDocument(bytes, (document) => {
     const page = document.getPage(pageIndex);
     const { originalWidth, originalHeight } = page.getOriginalSize();
-    const scale = PAGE_SIDE / Math.max(originalWidth, originalHeight, 1);
-    const { data, width, height } = await page.render({ scale, colorSpace: 'Gray', render: 'bitmap' });
-    return data.length > 0 ? { picture: { data, width, height } } : { error: 'file_damaged' };
+    const scale = scaleTo(PICTURE_WIDTH, { width: originalWidth, height: originalHeight });
+    return page.render({ scale, colorSpace: 'Gray', render: 'bitmap' });
   });
+  return data?.length > 0 ? { data, width, height } : null;
+}

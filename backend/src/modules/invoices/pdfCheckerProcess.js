@@ -1,4 +1,4 @@
-import { answerCalls } from '../../shared/childProcess.js';
+import { answerPoolCalls } from '../../shared/childProcessPool.js';
 import { checkPdf } from './pdf.js';
 
-answerCalls(checkPdf);
+await answerPoolCalls(checkPdf);

@@ -1,6 +1,6 @@
-import { boolean, date, integer, nullable, object, string } from '../../shared/schemas.js';
+import { mainInvoice } from '@beneficiary/rules';
+import { array, boolean, date, integer, nullable, object, string } from '../../shared/schemas.js';
 import { createUploads, fileProblem, filesBody } from '../../shared/uploads.js';
-import { MAX_OPEN_READINGS } from './caps.js';
 
 export const invoiceSchema = object({
   providerTaxId: string,
@@ -14,19 +14,20 @@ export const invoiceSchema = object({
 
 export async function invoiceRoutes(app, { fileReader }) {
   // Readings have their own queue, so that a slow one never delays a sending.
-  const uploads = createUploads({ maxOpen: MAX_OPEN_READINGS, maxInMemory: 1 });
+  const uploads = createUploads();
 
   app.post('/invoice-readings', {
     config: { access: 'holder', documentedBody: filesBody('One PDF, JPEG or PNG, under any field name') },
     schema: {
-      summary: "Read an invoice's QR code. The file is not stored",
-      response: { 200: object({ invoice: nullable(invoiceSchema) }) },
+      summary:
+        "Read a file's invoice codes: all of them, and the one to claim if they are one invoice. The file is not stored",
+      response: { 200: object({ invoice: nullable(invoiceSchema), invoices: array(invoiceSchema) }) },
     },
     handler: (request) =>
-      uploads.receive(request, 1, async ([file]) => {
-        const reading = await fileReader.readInvoice(await file.read());
-        if (reading.error) throw fileProblem(reading.error, file);
-        return reading;
+      uploads.receive(request, 1, async ([file], caller) => {
+        const { error, invoices } = await fileReader.readInvoices(await file.read(), caller);
+        if (error) throw fileProblem(error, file);
+        return { invoice: mainInvoice(invoices), invoices };
       }),
   });
 }

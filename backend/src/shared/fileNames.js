@@ -4,13 +4,18 @@ const MAX_FILE_NAME_LENGTH = 200;
 
 export const FILE_EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
 
-/** React Native percent-encodes the name of every file that it uploads. */
+/** React Native percent-encodes the whole name, so it leaves nothing but these. */
+const WHOLLY_ENCODED = /^[\w.!~*'()%-]*$/;
+/** A browser encodes only quotes and line breaks, and leaves even a percent sign as it is. */
+const BROWSER_ESCAPES = /%(22|0D|0A)/g;
+
 function decoded(name) {
   try {
-    return /\s/.test(name) ? name : decodeURIComponent(name).replace(/[/\\]/g, '_');
+    if (WHOLLY_ENCODED.test(name)) return decodeURIComponent(name).replace(/[/\\]/g, '_');
   } catch {
-    return name;
+    // A stray percent sign, so a browser sent it.
   }
+  return name.replace(BROWSER_ESCAPES, decodeURIComponent);
 }
 
 export function tidyFileName(name) {

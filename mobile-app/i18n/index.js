@@ -5,10 +5,13 @@ import { initReactI18next } from 'react-i18next';
 import en from './locales/en.json';
 import pt from './locales/pt.json';
 
-const preferred = getLocales().find(({ languageCode }) => ['en', 'pt'].includes(languageCode));
+export function phoneLanguage() {
+  const preferred = getLocales().find(({ languageCode }) => ['en', 'pt'].includes(languageCode));
+  return preferred?.languageCode === 'pt' ? 'pt-PT' : 'en';
+}
 
 i18next.use(initReactI18next).init({
-  lng: preferred?.languageCode === 'pt' ? 'pt-PT' : 'en',
+  lng: phoneLanguage(),
   fallbackLng: false,
   resources: { en: { translation: en }, 'pt-PT': { translation: pt } },
   initAsync: false,

@@ -13,6 +13,7 @@ import { withCrashBoundary } from '../shared/components/CrashBoundary';
 import { rootRouteTo } from '../shared/constants/routes';
 import { useTheme } from '../shared/hooks/useTheme';
 import { rememberPlace, useSessionStore } from '../shared/services/session/sessionStore';
+import { BenefitsNavigator } from './BenefitsNavigator';
 import { STACK_SCREENS } from './screens';
 import { TabNavigator } from './TabNavigator';
 import { APP_LINKS, SIGN_IN_LINKS } from './webLinks';
@@ -20,7 +21,12 @@ import { APP_LINKS, SIGN_IN_LINKS } from './webLinks';
 const Stack = createNativeStackNavigator();
 
 const SIGN_IN_SCREENS = { SignIn: { component: SignInScreen }, Card: { component: CardScreen } };
-const APP_SCREENS = { Tabs: { component: TabNavigator }, ...STACK_SCREENS };
+const APP_SCREENS = {
+  Tabs: { component: TabNavigator },
+  // For a screen that covers the tabs and leads to one of Benefits, such as Contacts, so that Back returns to it.
+  BenefitsOverTabs: { component: BenefitsNavigator },
+  ...STACK_SCREENS,
+};
 
 function Navigator({ screens, ...container }) {
   const { t } = useTranslation();

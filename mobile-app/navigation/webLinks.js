@@ -12,7 +12,11 @@ const linksTo = (config) => ({ enabled: Platform.OS === 'web', prefixes: [], con
 
 export const APP_LINKS = linksTo({
   initialRouteName: 'Tabs',
-  screens: { Tabs: { screens: { ...pathsOf(TAB_SCREENS), Benefits: benefits } }, ...pathsOf(STACK_SCREENS) },
+  screens: {
+    Tabs: { screens: { ...pathsOf(TAB_SCREENS), Benefits: benefits } },
+    BenefitsOverTabs: { ...benefits, path: 'over-tabs' },
+    ...pathsOf(STACK_SCREENS),
+  },
 });
 
 export const SIGN_IN_LINKS = linksTo({

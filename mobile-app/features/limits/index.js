@@ -1,5 +1,4 @@
 export { EstimateCard } from './components/EstimateCard';
 export { useEstimate } from './hooks/useEstimate';
-export { useLimits } from '../tariff';
 export { LimitCategoryScreen } from './screens/LimitCategoryScreen';
 export { LimitsScreen } from './screens/LimitsScreen';

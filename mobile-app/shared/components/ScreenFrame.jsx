@@ -9,6 +9,7 @@ import { useBottomClearance } from '../hooks/useBottomClearance';
 import { themedStyles } from '../hooks/useTheme';
 import { IconButton } from './Button';
 import { OfflineBanner } from './OfflineBanner';
+import { PinnedHeader } from './ScreenHeader';
 
 /** The column that a screen's content stands in. */
 const contentColumn = {
@@ -18,8 +19,11 @@ const contentColumn = {
   paddingHorizontal: space.md,
 };
 
-/** `back` is true, or the function that Back calls. `toolbar` stands beside it. `floating` lies over the content. */
-export function ScreenFrame({ back, toolbar, footer, floating, children }) {
+/**
+ * `back` is true, or the function that Back calls. Beside it stand `toolbar`, and `pinned`: a `{ title, subtitle }` that
+ * must stay in view. `floating` lies over the content.
+ */
+export function ScreenFrame({ back, pinned, toolbar, footer, floating, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -34,7 +38,8 @@ export function ScreenFrame({ back, toolbar, footer, floating, children }) {
         {Boolean(back || toolbar) && (
           <View style={styles.bar}>
             {back && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
-            <View style={styles.toolbar}>{toolbar}</View>
+            {pinned && <PinnedHeader {...pinned} />}
+            <View style={[styles.toolbar, !pinned && styles.fill]}>{toolbar}</View>
           </View>
         )}
         {children}
@@ -73,7 +78,7 @@ const useStyles = themedStyles(({ colors }) => ({
     padding: space.xs,
     paddingHorizontal: space.xs,
   },
-  toolbar: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   footer: { paddingTop: 12, borderTopWidth: 1, borderTopColor: colors.border },
   footerColumn: { ...contentColumn, gap: space.sm },
   floating: { position: 'absolute', right: space.md },

@@ -5,19 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
 import { useBottomClearance } from '../../../shared/hooks/useBottomClearance';
-import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { BenefitsMenu } from './BenefitsMenu';
 
 export function BenefitsDrawer({ navigation }) {
   const { t } = useTranslation();
-  const goTo = useGoTo();
   const closed = useDrawerStatus() === 'closed';
   const paddingTop = useSafeAreaInsets().top + space.lg;
   const paddingBottom = useBottomClearance() + space.lg;
 
   function open(screen) {
     navigation.closeDrawer();
-    goTo(screen);
+    navigation.navigate(screen);
   }
   return (
     <ScrollView

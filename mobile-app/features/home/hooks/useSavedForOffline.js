@@ -1,12 +1,11 @@
 import { useThisYear } from '../../../shared/hooks/useToday';
-import { useLimits } from '../../limits';
 import { useRefundPages } from '../../refunds';
-import { useCareTypes } from '../../tariff';
+import { useLimits, useTariff } from '../../tariff';
 
 /** Loads what the wizard, Limits and Refunds show, so that they open at once, and later with no signal. */
 export function useSavedForOffline() {
   const year = useThisYear();
-  useCareTypes(year);
+  useTariff(year);
   useLimits(year);
   useRefundPages();
 }

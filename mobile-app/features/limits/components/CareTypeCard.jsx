@@ -1,77 +1,69 @@
-// A care type's rate, cap and own limit, with the ways on to the simulator and to a new refund.
-import { remaining } from '@beneficiary/rules';
+// A care type's terms and what the member has left of it, with the ways on to the simulator and to a new refund.
+import { coverOfCareType, earliestCareDate, yearOf } from '@beneficiary/rules';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
-import { Fact } from '../../../shared/components/Fact';
-import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
-import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
-import { STATUS_TONES } from '../services/usageSummary';
+import { useToday } from '../../../shared/hooks/useToday';
+import { CareTypeTerms } from '../../tariff';
 
-function OwnLimit({ careType: { limitQty, usedQty, pendingQty, status } }) {
+function Actions({ careType: { code, name }, beneficiaryId, year }) {
   const { t } = useTranslation();
-  const tone = STATUS_TONES[status];
-  const wording = status === 'nearly_used' ? 'available' : status;
-  const values = { count: limitQty, left: remaining(limitQty, usedQty) };
+  const goTo = useGoTo();
+  const isYearOpen = year >= yearOf(earliestCareDate(useToday()));
+  const chosen = { beneficiaryId, careTypeCode: code };
+  const action = (label) => ({
+    label,
+    'aria-label': `${label}: ${name}`,
+    variant: 'plain',
+    style: styles.action,
+  });
   return (
-    <>
-      <Fact
-        label={t('limits.careType.ownLimit')}
-        value={t(`limits.careType.own.${wording}`, values)}
-        tone={tone}
+    <View style={styles.actions}>
+      <Button
+        icon={Calculator}
+        {...action(t('limits.careType.simulate'))}
+        onPress={() => goTo('RefundSimulator', { ...chosen, year: String(year) })}
       />
-      {limitQty > 0 && <ProgressBar done={usedQty / limitQty} expected={pendingQty / limitQty} tone={tone} />}
-    </>
+      {isYearOpen && (
+        <Button
+          icon={Plus}
+          {...action(t('screens.RefundWizard'))}
+          onPress={() => goTo('RefundWizard', chosen)}
+        />
+      )}
+    </View>
   );
 }
 
-export function CareTypeCard({ careType, usage: { beneficiaryId, year }, claimable }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const goTo = useGoTo();
-  const { code, name, refundRate, capPerActCents, status } = careType;
-  const chosen = { beneficiaryId, careTypeCode: code };
-  const action = (label) => ({ label, 'aria-label': `${label}: ${name}`, style: styles.action });
-
+// Memoised, since most results stay from one key of a search to the next.
+export const CareTypeCard = memo(function CareTypeCard({ careType, beneficiaryId, facts }) {
+  const isCovered = coverOfCareType(careType, facts).status !== 'not_covered';
   return (
-    <Card>
-      <View style={styles.words}>
-        <Text variant="strong" level={3}>
-          {name}
+    <Card style={isCovered && styles.withActions}>
+      <View accessible style={styles.words}>
+        <Text variant="strong">{careType.name}</Text>
+        <Text variant="caption" tone="secondary">
+          {careType.categoryName} · {careType.code}
         </Text>
-        <Text variant="small" tone="secondary">
-          {t('limits.careType.terms', { rate: format.rate(refundRate), cap: format.money(capPerActCents) })}
-        </Text>
+        <CareTypeTerms careType={careType} facts={facts} />
       </View>
-      {status !== 'no_limit' && <OwnLimit careType={careType} />}
-      <View style={styles.actions}>
-        <Button
-          variant="secondary"
-          icon={Calculator}
-          {...action(t('limits.careType.simulate'))}
-          onPress={() => goTo('RefundSimulator', { ...chosen, year: String(year) })}
-        />
-        {claimable && status !== 'not_covered' && (
-          <Button
-            variant="secondary"
-            icon={Plus}
-            {...action(t('screens.RefundWizard'))}
-            onPress={() => goTo('RefundWizard', chosen)}
-          />
-        )}
-      </View>
+      {isCovered && (
+        <Actions careType={careType} beneficiaryId={beneficiaryId} year={yearOf(facts.careDate)} />
+      )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  withActions: { gap: 0, paddingBottom: space.xs },
   words: { gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
-  action: { flexGrow: 1, maxWidth: '100%', minHeight: 48, paddingHorizontal: 12 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginLeft: -space.sm },
+  action: { maxWidth: '100%' },
 });

@@ -1,37 +1,46 @@
-import { PENDING_STATES, USED_STATES } from '@beneficiary/rules';
 import { useEffect } from 'react';
 import { itemsIn } from '../../../shared/hooks/useHolderQuery';
+import { useCanSend } from '../../../shared/hooks/useSession';
 import { useRefundPages } from '../../refunds';
+import { ledgersOf, longestPeriod } from '../services/ledgers';
 
-function ledger(refunds, states, amountField) {
-  const entries = refunds
-    .filter(({ state }) => states.includes(state))
-    .sort((first, second) => second.careDate.localeCompare(first.careDate))
-    .map((refund) => ({ refund, cents: refund[amountField], acts: refund.quantity }));
-  const total = (field) => entries.reduce((sum, entry) => sum + entry[field], 0);
-  return { entries, cents: total('cents'), acts: total('acts') };
-}
-
-/** Every request of one member, year and category, as the `used` and `pending` ledgers with their own totals. */
-export function useRequestsBehind(filters) {
+function useEveryPage(filters) {
   const query = useRefundPages(filters);
   const { data, fetchNextPage } = query;
   const wantsMore = query.hasNextPage && query.isEnabled && query.fetchStatus === 'idle' && !query.isError;
   useEffect(() => {
     if (wantsMore) fetchNextPage();
   }, [wantsMore, data, fetchNextPage]);
-
-  const refunds = itemsIn(data);
-  return {
-    query,
-    loaded: !query.isFetching && !wantsMore,
-    used: ledger(refunds, USED_STATES, 'amountRefundedCents'),
-    pending: ledger(refunds, PENDING_STATES, 'amountClaimedCents'),
-  };
+  return { query, isLoading: query.isFetching || wantsMore };
 }
 
-export const addsUpTo = (usage, { used, pending }) =>
-  used.cents === usage.usedCents &&
-  used.acts === usage.usedQty &&
-  pending.cents === usage.pendingCents &&
-  pending.acts === usage.pendingQty;
+/**
+ * The ledgers behind a LimitUsage from `limits`. They come from two calls, so one can be older than the other.
+ * `status` is `complete`, `loading` or `out_of_step`. A complete ledger's `unlisted` part was claimed in another
+ * household, whose requests this one never sees.
+ */
+export function useRequestsBehind(usage, limits) {
+  const { beneficiaryId, category, year } = usage;
+  const { query, isLoading } = useEveryPage({
+    beneficiaryId,
+    category,
+    ...(longestPeriod(usage) === 1 && { year }),
+  });
+  const ledgers = ledgersOf(itemsIn(query.data), usage);
+  const unlisted = [ledgers.used, ledgers.pending].flatMap((ledger) => Object.values(ledger.unlisted));
+  const addsUp = unlisted.every((amount) => amount === 0);
+
+  const isListFresh = useCanSend() && !isLoading && query.isFetchedAfterMount && !query.isError;
+  const figuresLag = !addsUp && isListFresh && query.dataUpdatedAt > limits.dataUpdatedAt;
+  const { refetch } = limits;
+  useEffect(() => {
+    if (figuresLag) refetch();
+  }, [figuresLag, refetch]);
+
+  function status() {
+    if (addsUp) return 'complete';
+    if (isLoading || limits.isFetching || (figuresLag && !limits.isError)) return 'loading';
+    return isListFresh && !figuresLag && unlisted.every((amount) => amount >= 0) ? 'complete' : 'out_of_step';
+  }
+  return { query, ledgers, status: status() };
+}

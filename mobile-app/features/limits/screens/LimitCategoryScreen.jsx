@@ -1,68 +1,60 @@
-import { earliestCareDate, yearOf } from '@beneficiary/rules';
+import { useQueryClient } from '@tanstack/react-query';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { QueryPlaceholder, QueryView, Staleness } from '../../../shared/components/QueryView';
-import { Screen } from '../../../shared/components/Screen';
+import { QueryPlaceholder, Staleness } from '../../../shared/components/QueryView';
+import { ListScreen, Screen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
-import { useToday } from '../../../shared/hooks/useToday';
 import { useHousehold } from '../../household';
-import { useCareTypes, useLimits } from '../../tariff';
-import { CareTypeCard } from '../components/CareTypeCard';
-import { CategoryCard } from '../components/CategoryCard';
+import { careTypeList } from '../components/careTypeList';
+import { CategorySummary } from '../components/CategorySummary';
 import { RequestsBehind } from '../components/RequestsBehind';
+import { useMemberLimits } from '../hooks/useMemberLimits';
+import { categoryOf } from '../services/categories';
 
-import { useRequestsBehind } from '../hooks/useRequestsBehind';
-import { careTypesIn, summarizeUsage } from '../services/usageSummary';
-
-function CareTypes({ usage, tariff }) {
+/** The member's own use comes first. The category's other care types follow, as the list is scrolled. */
+function Category({ category, member, limits, facts }) {
   const { t } = useTranslation();
-  const yearIsOpen = usage.year >= yearOf(earliestCareDate(useToday()));
-  const claimable = yearIsOpen && summarizeUsage(usage).status !== 'not_covered';
+  const client = useQueryClient();
+  const { usage, name, isInUse } = category;
+  const offered = facts.tariff.offeredOn(facts.careDate).inCategory(usage.category);
+  const usedCodes = new Set(usage.careTypes.map(({ code }) => code));
+  const used = offered.filter(({ code }) => usedCodes.has(code));
+  const others = offered.filter(({ code }) => !usedCodes.has(code));
+  const whose = { beneficiaryId: member.id, facts };
+
   return (
-    <Section title={t('limits.careType.title')}>
-      <QueryView query={tariff}>
-        {(careTypes) =>
-          careTypesIn(usage, careTypes).map((careType) => (
-            <CareTypeCard key={careType.code} careType={careType} usage={usage} claimable={claimable} />
-          ))
-        }
-      </QueryView>
-    </Section>
+    <ListScreen
+      back
+      pinned={{ title: name, subtitle: `${member.fullName} · ${usage.year}` }}
+      onRefresh={() => client.refetchQueries({ type: 'active' })}
+      list={{ ...careTypeList([...used, ...others], whose), initialNumToRender: 2 }}
+    >
+      <Staleness query={limits} />
+      <CategorySummary category={category} />
+      {isInUse && <RequestsBehind usage={usage} limits={limits} />}
+      {offered.length > 0 && <Section title={t('limits.careType.title')} />}
+    </ListScreen>
   );
 }
 
 export function LimitCategoryScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
-  const { beneficiaryId, category } = params;
-  const year = Number(params.year);
-  const member = useHousehold().data?.members.find(({ id }) => id === beneficiaryId);
-  const limits = useLimits(year);
-  const tariff = useCareTypes(year);
-  const requests = useRequestsBehind({ beneficiaryId, category, year });
-  const usage = limits.data?.find(
-    (each) => each.beneficiaryId === beneficiaryId && each.category === category,
-  );
-  const refresh = () => Promise.all([limits.refetch(), requests.query.refetch()]);
+  const household = useHousehold();
+  const member = household.data?.members.find(({ id }) => id === params.beneficiaryId);
+  const { whose, facts, limits, missing } = useMemberLimits(params.beneficiaryId, Number(params.year));
+  const waitingFor = household.data ? missing : household;
+  const category = !waitingFor && member && categoryOf(params.category, facts.usage, whose);
 
-  if (!usage) {
-    return (
-      <Screen back title={t('screens.LimitCategory')}>
-        {limits.data ? (
-          <EmptyState icon={Gauge} title={t('errors.not_found')} />
-        ) : (
-          <QueryPlaceholder query={limits} />
-        )}
-      </Screen>
-    );
-  }
-  const subtitle = [member?.fullName, year].filter(Boolean).join(' · ');
+  if (category && (category.isInUse || facts.tariff.categoriesOn(facts.careDate).includes(params.category)))
+    return <Category category={category} member={member} limits={limits} facts={facts} />;
   return (
-    <Screen back title={category} subtitle={subtitle} onRefresh={refresh}>
-      <Staleness query={limits} />
-      <CategoryCard usage={usage} tariff={tariff.data} />
-      <CareTypes usage={usage} tariff={tariff} />
-      <RequestsBehind usage={usage} limits={limits} requests={requests} onRefresh={refresh} />
+    <Screen back title={t('screens.LimitCategory')}>
+      {waitingFor ? (
+        <QueryPlaceholder query={waitingFor} />
+      ) : (
+        <EmptyState icon={Gauge} title={t('errors.not_found')} />
+      )}
     </Screen>
   );
 }

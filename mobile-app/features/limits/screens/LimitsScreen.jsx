@@ -1,97 +1,125 @@
+import { dayShownFor } from '@beneficiary/rules';
 import Gauge from 'lucide-react-native/icons/gauge';
-import { useState } from 'react';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DrawerButton } from '../../../shared/components/DrawerButton';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { QueryPlaceholder, QueryView, Staleness } from '../../../shared/components/QueryView';
-import { Screen } from '../../../shared/components/Screen';
+import { QueryPlaceholder, Staleness } from '../../../shared/components/QueryView';
+import { ListScreen } from '../../../shared/components/Screen';
 import { YearChips } from '../../../shared/components/YearChips';
-import { useGoTo } from '../../../shared/hooks/useGoTo';
-import { useLargeText } from '../../../shared/hooks/useLargeText';
-import { useThisYear } from '../../../shared/hooks/useToday';
+import { space } from '../../../shared/constants/theme';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
+import { useToday, useThisYear } from '../../../shared/hooks/useToday';
 import { MemberChips, useHousehold } from '../../household';
-import { useCareTypes, useLimits } from '../../tariff';
-import { CategoryCard } from '../components/CategoryCard';
+import { useCareTypeSearch } from '../../tariff';
+import { careTypeList } from '../components/careTypeList';
+import { CategoryRow } from '../components/CategoryRow';
+import { CoverSearchField } from '../components/CoverSearchField';
 import { Legend } from '../components/Legend';
 import { YearNote } from '../components/YearNote';
+import { useMemberLimits } from '../hooks/useMemberLimits';
+import { categoriesOf } from '../services/categories';
 
-const SKELETON = { count: 3, height: 180 };
+const SKELETON = { count: 5, height: 88 };
 
-const useYear = (year) => ({ year, limits: useLimits(year), tariff: useCareTypes(year).data });
-
-function Categories({ usages, tariff, year }) {
-  const { t } = useTranslation();
-  const goTo = useGoTo();
-  // In large text the note alone would fill the first screen.
-  const figuresFirst = useLargeText();
-  if (usages.length === 0) {
-    return (
+function categoryList(categories, year, t) {
+  return {
+    data: categories,
+    keyExtractor: ({ usage }) => usage.category,
+    renderItem: ({ item, index }) => (
+      <CategoryRow category={item} first={index === 0} last={index === categories.length - 1} />
+    ),
+    ItemSeparatorComponent: null,
+    initialNumToRender: 8,
+    ListEmptyComponent: (
       <EmptyState icon={Gauge} title={t('limits.empty.title', { year })} text={t('limits.empty.text')} />
-    );
-  }
-  const open = ({ beneficiaryId, category }) =>
-    goTo('LimitCategory', { beneficiaryId, category, year: String(year) });
-  return (
-    <>
-      {!figuresFirst && <YearNote year={year} />}
-      {usages.map((usage) => (
-        <CategoryCard key={usage.category} usage={usage} tariff={tariff} onPress={() => open(usage)} />
-      ))}
-      {figuresFirst && <YearNote year={year} />}
-      <Legend />
-    </>
-  );
+    ),
+    ListFooterComponent: categories.length > 0 && (
+      <View style={styles.notes}>
+        <YearNote year={year} />
+        <Legend />
+      </View>
+    ),
+  };
 }
 
 export function LimitsScreen() {
   const { t } = useTranslation();
-  const thisYear = useThisYear();
+  const [today, thisYear] = [useToday(), useThisYear()];
   const household = useHousehold();
-  // Both years load in the first round, so that no switch waits.
-  const years = [useYear(thisYear), useYear(thisYear - 1)];
   const [chosenYear, setYear] = useState(null);
   const [chosenId, setMemberId] = useState(null);
+  const [typed, setTyped] = useState('');
 
-  const { year, limits, tariff } = years.find((each) => each.year === chosenYear) ?? years[0];
   const members = household.data?.members ?? [];
   const member = members.find(({ id }) => id === chosenId) ?? members[0];
-  const toolbar = (
-    <>
-      <View style={styles.years}>
-        <YearChips value={year} onChange={setYear} />
-      </View>
-      <DrawerButton />
-    </>
-  );
+  const year = chosenYear === thisYear - 1 ? chosenYear : thisYear;
+  // Both years load in the first round, so that no switch waits.
+  const years = {
+    [thisYear]: useMemberLimits(member?.id, thisYear),
+    [thisYear - 1]: useMemberLimits(member?.id, thisYear - 1),
+  };
+  const { whose, facts, limits, missing, refresh } = years[year];
+  const waitingFor = member ? missing : household;
+  const categories = useMemo(() => whose && categoriesOf(facts.usage, whose), [whose, facts]);
+  const { find } = useCareTypeSearch({ careDate: dayShownFor(year, today), beneficiaryId: member?.id });
+  const found = !waitingFor && typed.trim() ? find(typed) : null;
+  useAnnouncement(found && t('limits.search.found', { count: found.length }));
+
+  function show(beneficiaryId, shownYear) {
+    setMemberId(beneficiaryId);
+    setYear(shownYear);
+    const query = years[shownYear].limits;
+    if (query.isStale) query.refetch({ cancelRefetch: false });
+  }
+
+  function list() {
+    if (waitingFor)
+      return { data: [], ListEmptyComponent: <QueryPlaceholder query={waitingFor} skeleton={SKELETON} /> };
+    if (!found) return categoryList(categories, year, t);
+    return {
+      ...careTypeList(found, { beneficiaryId: member.id, facts }),
+      ListEmptyComponent: (
+        <EmptyState
+          icon={SearchX}
+          title={t('common.nothingFound')}
+          text={t('limits.search.help', { year })}
+        />
+      ),
+    };
+  }
 
   return (
-    <Screen
+    <ListScreen
       back
-      toolbar={toolbar}
-      title={t('screens.Limits')}
-      subtitle={t('limits.subtitle', { year })}
-      onRefresh={() => Promise.all([household.refetch(), limits.refetch()])}
+      pinned={{ title: t('screens.Limits'), subtitle: member && `${member.fullName} · ${year}` }}
+      toolbar={<DrawerButton />}
+      onRefresh={() => Promise.all([household.refetch(), refresh()])}
+      list={list()}
     >
-      {member ? (
-        <>
-          <MemberChips members={members} value={member.id} onChange={setMemberId} />
-          <Staleness query={limits} />
-          <QueryView query={limits} skeleton={SKELETON}>
-            {(usages) => (
-              <Categories
-                usages={usages.filter(({ beneficiaryId }) => beneficiaryId === member.id)}
-                tariff={tariff}
-                year={year}
-              />
-            )}
-          </QueryView>
-        </>
-      ) : (
-        <QueryPlaceholder query={household} skeleton={SKELETON} />
-      )}
-    </Screen>
+      <View style={styles.controls}>
+        {members.length > 1 && (
+          <MemberChips oneLine members={members} value={member.id} onChange={(id) => show(id, year)} />
+        )}
+        <View style={styles.searchAndYear}>
+          <CoverSearchField value={typed} onChange={setTyped} />
+          <YearChips value={year} onChange={(chosen) => show(member?.id, chosen)} />
+        </View>
+        <Staleness query={limits} />
+      </View>
+    </ListScreen>
   );
 }
 
-const styles = StyleSheet.create({ years: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  controls: { gap: space.xs, marginBottom: -space.xs },
+  searchAndYear: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  notes: { gap: space.md },
+});

@@ -7,10 +7,9 @@ import { QueryView, Staleness } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { YearChips } from '../../../shared/components/YearChips';
 import { useThisYear } from '../../../shared/hooks/useToday';
+import { YEARS_SHOWN } from '../../../shared/services/queryCachePolicy';
 import { PositionSummary } from '../components/PositionSummary';
 import { useGlobalPosition } from '../hooks/useGlobalPosition';
-
-const YEARS_OFFERED = 4;
 
 export function GlobalPositionScreen() {
   const { t } = useTranslation();
@@ -27,7 +26,7 @@ export function GlobalPositionScreen() {
       subtitle={t('position.subtitle', { year })}
       onRefresh={query.refetch}
     >
-      <YearChips count={YEARS_OFFERED} value={year} onChange={setYear} />
+      <YearChips count={YEARS_SHOWN.globalPosition} value={year} onChange={setYear} />
       <Staleness query={query} />
       <QueryView query={query} skeleton={{ count: 2, height: 200 }}>
         {(position) =>

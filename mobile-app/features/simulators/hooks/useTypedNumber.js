@@ -8,9 +8,9 @@ const UNFINISHED = /^[0., ]*$/;
  * Gives `[parsed, fieldProps]` for a field that `parse` reads on every key. Users rarely leave this field, so a fault
  * shows at once, unless the number has only begun.
  */
-export function useTypedNumber(parse) {
+export function useTypedNumber(parse, initialText = '') {
   const errorText = useErrorText();
-  const [{ text, left }, setTyping] = useState({ text: '', left: false });
+  const [{ text, left }, setTyping] = useState({ text: initialText, left: false });
   const parsed = parse(text);
   const field = {
     value: text,

@@ -1,4 +1,10 @@
-import { lastYearOpenUntil, parseClaimedAmount, yearOf } from '@beneficiary/rules';
+import {
+  dayShownFor,
+  lastYearOpenUntil,
+  parseClaimedAmount,
+  parseQuantity,
+  yearOf,
+} from '@beneficiary/rules';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../../shared/components/FieldFrame';
@@ -10,7 +16,7 @@ import { useFormat } from '../../../shared/hooks/useFormat';
 import { useToday } from '../../../shared/hooks/useToday';
 import { MemberSelect, useHousehold } from '../../household';
 import { EstimateCard, useEstimate } from '../../limits';
-import { CareTypeSelect, useCareTypes } from '../../tariff';
+import { CareTypeSelect, QuantityField, useTariff } from '../../tariff';
 import { LiveResult } from '../components/LiveResult';
 import { NothingPublished } from '../components/NothingPublished';
 import { useTypedNumber } from '../hooks/useTypedNumber';
@@ -24,13 +30,18 @@ export function RefundSimulatorScreen({ route: { params = {} } }) {
   const [year, setYear] = useState(askedForLastYear ? Number(params.year) : yearOf(today));
   const [chosenId, setMemberId] = useState(params.beneficiaryId);
   const [careTypeCode, setCareTypeCode] = useState(params.careTypeCode);
+  const [{ quantity }, { onChangeText, ...quantityField }] = useTypedNumber(parseQuantity, '1');
   const [price, priceField] = useTypedNumber(parseClaimedAmount);
 
   const members = useHousehold().data?.members;
   const member = members?.find(({ id }) => id === chosenId) ?? members?.[0];
-  const tariff = useCareTypes(year);
-  const careType = tariff.data?.find(({ code }) => code === careTypeCode);
-  const estimate = useEstimate({ beneficiaryId: member?.id, careType, priceCents: price.cents, year });
+  const tariff = useTariff(year);
+  const care = { beneficiaryId: member?.id, careDate: dayShownFor(year, today) };
+  const offered = tariff.data?.careTypesOn(care.careDate);
+  const estimate = useEstimate({
+    ...care,
+    lineItems: [{ careTypeCode, quantity, claimedCents: price.cents }],
+  });
   const spoken =
     estimate &&
     t('simulators.refund.spoken', {
@@ -51,14 +62,21 @@ export function RefundSimulatorScreen({ route: { params = {} } }) {
         </FieldFrame>
       )}
       {!tariff.data && <QueryPlaceholder query={tariff} />}
-      {tariff.data?.length === 0 && <NothingPublished />}
-      {tariff.data?.length > 0 && (
+      {offered?.length === 0 && <NothingPublished />}
+      {offered?.length > 0 && (
         <>
           {member && <MemberSelect members={members} value={member.id} onChange={setMemberId} />}
-          <CareTypeSelect careTypes={tariff.data} value={careTypeCode} onChange={setCareTypeCode} />
+          <CareTypeSelect {...care} value={careTypeCode} onChange={setCareTypeCode} />
+          <QuantityField {...quantityField} onChange={onChangeText} />
           <LiveResult
             scrollRef={scrollRef}
-            lastField={<AmountField label={t('simulators.refund.price')} {...priceField} />}
+            lastField={
+              <AmountField
+                label={t('simulators.refund.price')}
+                hint={quantity > 1 ? t('simulators.refund.priceOfAll', { quantity }) : undefined}
+                {...priceField}
+              />
+            }
             spoken={spoken}
             prompt={t('simulators.refund.prompt')}
           >

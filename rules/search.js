@@ -5,14 +5,14 @@ import { foldText } from './text.js';
 const BETWEEN_WORDS = /[ -/:-@[-`{-\u00bf\u2010-\u2bff]+/g;
 const BETWEEN_TEXTS = '\u0001';
 
-/** The words of a text, as searches compare them. */
-export const searchWords = (text) => foldText(text).split(BETWEEN_WORDS).filter(Boolean);
-
 /** Each text as ` its words `. They are folded in one go, since on Android each `normalize` is a call into Java. */
 function spacedWords(texts) {
   const joined = texts.map((text) => (text ?? '').replaceAll(BETWEEN_TEXTS, ' ')).join(` ${BETWEEN_TEXTS} `);
   return ` ${foldText(joined)} `.replace(BETWEEN_WORDS, ' ').split(BETWEEN_TEXTS);
 }
+
+/** The words of a text, as searches compare them. */
+export const searchWords = (text) => spacedWords([text])[0].split(' ').filter(Boolean);
 
 function indexItems(items, textsOf) {
   const textsByItem = items.map(textsOf);

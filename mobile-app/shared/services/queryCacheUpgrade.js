@@ -3,8 +3,8 @@
 import { FROM_THE_START, remaining, USED_STATES } from '@beneficiary/rules';
 import { hashKey } from '@tanstack/react-query';
 
-function upgradeRefund({ quantity, ...refund }) {
-  const { careTypeCode, careTypeName, category, amountClaimedCents, amountRefundedCents } = refund;
+function upgradeRefund(refund) {
+  const { careTypeCode, careTypeName, category, quantity, amountClaimedCents, amountRefundedCents } = refund;
   const line = {
     ...{ careTypeCode, careTypeName, category, quantity, claimedCents: amountClaimedCents },
     refundedCents: amountRefundedCents,

@@ -10,6 +10,7 @@ import { householdRoutes } from './modules/households/index.js';
 import { importRoutes } from './modules/imports/index.js';
 import { createFileReader, invoiceRoutes } from './modules/invoices/index.js';
 import { limitRoutes } from './modules/limits/index.js';
+import { paymentRoutes } from './modules/payments/index.js';
 import { providerRoutes } from './modules/providers/index.js';
 import { refundRoutes } from './modules/refunds/index.js';
 import { guardRoutes, sessionRoutes } from './modules/sessions/index.js';
@@ -36,6 +37,7 @@ const MODULE_ROUTES = [
   tariffRoutes,
   limitRoutes,
   refundRoutes,
+  paymentRoutes,
   sessionRoutes,
   auditRoutes,
   importRoutes,

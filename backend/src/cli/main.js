@@ -6,6 +6,7 @@ import { addAuditCommand } from './commands/audit.js';
 import { addChangeCommands } from './commands/changes.js';
 import { addDemoCommand } from './commands/demo.js';
 import { addImportCommand } from './commands/import.js';
+import { addPaymentCommands } from './commands/payments.js';
 import { addRefundCommands } from './commands/refunds.js';
 import { addServeCommand } from './commands/serve.js';
 import { printFailure } from './output.js';
@@ -14,6 +15,7 @@ const COMMANDS = [
   addDemoCommand,
   addServeCommand,
   addRefundCommands,
+  addPaymentCommands,
   addChangeCommands,
   addImportCommand,
   addAuditCommand,

@@ -3,12 +3,12 @@
 import http from 'node:http';
 import https from 'node:https';
 import { Readable } from 'node:stream';
-import { buffer, json } from 'node:stream/consumers';
+import { json } from 'node:stream/consumers';
 
-/** The server's refusal; `problem` is its problem document. */
+/** The server's refusal; `problem` is its problem document. A command may add `advice` on what to type next. */
 export class Refusal extends Error {
-  constructor(problem) {
-    super(`${problem.title} (${problem.code})`);
+  constructor(problem, { title = problem.title, advice } = {}) {
+    super([`${title} (${problem.code})`, advice].filter(Boolean).join('\n'));
     this.problem = problem;
   }
 }
@@ -65,6 +65,7 @@ export function createOperatorClient({ url, token }) {
       json(await send('POST', path, { body: JSON.stringify(body), type: 'application/json' })),
     /** Streams `body`, a Readable of the media type `type`. */
     upload: async (path, { query, body, type }) => json(await send('POST', path, { query, body, type })),
-    download: async (path) => buffer(await send('GET', path, {})),
+    /** Resolves to a Readable of the reply. */
+    download: (path) => send('GET', path, {}),
   };
 }

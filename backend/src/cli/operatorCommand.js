@@ -1,4 +1,5 @@
 // What every back-office command shares: its flags, its connection and its two forms of output.
+import { referenceOf, serialOfReference } from '@beneficiary/rules';
 import { InvalidArgumentError, Option } from 'commander';
 import { isUuid } from '../shared/uuid.js';
 import { Refusal, createOperatorClient } from './operatorClient.js';
@@ -16,6 +17,23 @@ export function parseId(text) {
   if (!isUuid(text.trim())) throw new InvalidArgumentError('Give the whole id, as `list` shows it.');
   return text.trim().toLowerCase();
 }
+
+/** A request's id, or its reference as the server writes it. */
+export function parseRefundId(text) {
+  if (isUuid(text.trim())) return parseId(text);
+  const serial = serialOfReference(text);
+  if (serial === null) {
+    throw new InvalidArgumentError(
+      'Check its digits. Give a reference, as `refunds list` shows it, or a whole id.',
+    );
+  }
+  return referenceOf(serial);
+}
+
+/** Parses an option that takes several values, or is given several times. */
+export const collecting =
+  (parse) =>
+  (text, earlier = []) => [...earlier, parse(text)];
 
 export function parseCount(text) {
   if (!/^[1-9]\d{0,8}$/.test(text.trim())) throw new InvalidArgumentError('Give a whole number above 0.');

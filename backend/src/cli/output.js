@@ -37,3 +37,8 @@ export function printTable(items, columns, whenEmpty = 'None.') {
 /** One labelled value a line; empty ones are left out. */
 export const printFacts = (facts) =>
   printRows(Object.entries(facts).filter(([, value]) => value !== null && value !== undefined));
+
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** `2027-03-15T10:00:00.000Z` → `2027-03-15 10:00`, still in UTC. */
+export const toMinute = (instant) => instant.slice(0, 16).replace('T', ' ');

@@ -1,7 +1,8 @@
 // Made-up scans, as large as scanners make them. Every maker resolves to a Buffer, but for `scanPage`.
 import { fileTypeOf } from '@beneficiary/rules';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { printPage } from './invoices.js';
+import { addNoise, toImage, toPicture } from './distortions.js';
+import { makePlainPdf, printPage } from './invoices.js';
 
 export const A4_PIXELS_PER_DPI = 11.69;
 
@@ -21,4 +22,13 @@ export async function makePdfOfImages(images) {
     page.drawImage(await embedding, page.getSize());
   }
   return Buffer.from(await document.save());
+}
+
+/** Two grainy pages at 300 dpi: each is drawn, searched and retouched in vain. */
+export async function makeScanWithNoCode() {
+  const page = await toPicture(await scanPage(await makePlainPdf(), 300));
+  const jpeg = await toImage(addNoise(page, 8, Math.random))
+    .jpeg()
+    .toBuffer();
+  return makePdfOfImages([jpeg, jpeg]);
 }

@@ -1,8 +1,8 @@
 import { open } from 'node:fs/promises';
 import { Transform } from 'node:stream';
 import cliProgress from 'cli-progress';
-import { Argument } from 'commander';
-import { IMPORT_KINDS } from '../../modules/imports/index.js';
+import { Argument, Option } from 'commander';
+import { DATE_ORDERS, IMPORT_KINDS } from '../../modules/imports/index.js';
 import { Refusal } from '../operatorClient.js';
 import { operatorAction } from '../operatorCommand.js';
 import { printLine, printTable } from '../output.js';
@@ -15,7 +15,7 @@ const FAULT_COLUMNS = {
 };
 
 /** The server takes the file only as fast as it checks it, so what has been sent is what has been checked. */
-async function uploadWithProgress(client, kind, path, dryRun) {
+async function uploadWithProgress(client, kind, path, { dryRun, dates }) {
   const file = await open(path).catch(({ code }) => {
     throw new Error(code === 'ENOENT' ? `There is no file ${path}` : `Cannot open ${path} (${code})`);
   });
@@ -43,15 +43,16 @@ async function uploadWithProgress(client, kind, path, dryRun) {
     .on('error', (error) => body.destroy(error))
     .pipe(body);
   try {
-    return await client.upload(`/imports/${kind}`, { query: { dryRun }, body, type: 'text/csv' });
+    return await client.upload(`/imports/${kind}`, { query: { dryRun, dates }, body, type: 'text/csv' });
   } finally {
     bar.stop();
   }
 }
 
-function printSummary({ kind, dryRun, added, updated, unchanged, removed, warnings }) {
+function printSummary({ kind, dryRun, added, updated, unchanged, removed, kept, warnings }) {
   const counts = `${added} added, ${updated} updated, ${unchanged} unchanged${removed ? `, ${removed} removed` : ''}`;
   printLine(dryRun ? `Dry run, nothing saved. ${kind} would have: ${counts}` : `${kind}: ${counts}`);
+  if (kept) printLine(`Contact values kept, since accepted changes replaced the file's: ${kept}`);
   for (const warning of warnings) printLine(`Warning: ${warning}`);
 }
 
@@ -62,10 +63,15 @@ export function addImportCommand(program) {
       .description("import the scheme's data from a CSV file, all or nothing")
       .addArgument(new Argument('<kind>', 'what the file holds').choices(IMPORT_KINDS))
       .argument('<file>', 'the CSV file, in UTF-8')
-      .option('--dry-run', 'check the file and count its changes, but save nothing'),
+      .option('--dry-run', 'check the file and count its changes, but save nothing')
+      .addOption(
+        new Option('--dates <order>', 'how to read 12/03/2026, if the file does not show it').choices(
+          DATE_ORDERS,
+        ),
+      ),
     {
-      run: (client, kind, path, { dryRun, json }) =>
-        uploadWithProgress(client, kind, path, dryRun).catch((error) => {
+      run: (client, kind, path, { json, ...options }) =>
+        uploadWithProgress(client, kind, path, options).catch((error) => {
           const faults = error instanceof Refusal ? error.problem.errors : undefined;
           if (!json && faults?.length > 1) printTable(faults, FAULT_COLUMNS);
           throw error;

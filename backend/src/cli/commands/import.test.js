@@ -40,3 +40,11 @@ test('a missing file is named', async () => {
   assert.equal(code, 1);
   assert.match(stderr, /no file .*absent\.csv/);
 });
+
+test('a file whose dates could be read either way is imported once --dates says how', async () => {
+  const path = join(folder, 'news.csv');
+  await writeFile(path, sampleCsv('news').replace('2027-01-02T09:00:00Z', '01/02/2027'));
+  assert.match((await runImport('news', path)).stderr, /Line 2, publishedAt: .*--dates/);
+  await runImport('news', path, '--dates', 'month-first');
+  assert.equal((await server.visitor.get('/news')).body.items[0].publishedAt, '2027-01-02T00:00:00.000Z');
+});

@@ -1,4 +1,6 @@
+import { languageOf } from '../../shared/languages.js';
 import { singlePage } from '../../shared/paging.js';
+import { prepareReply, sendPrepared } from '../../shared/publicReplies.js';
 import { cursor, instant, list, nullable, object, string } from '../../shared/schemas.js';
 import { listContacts, listFaq, listNews } from './content.js';
 
@@ -18,17 +20,21 @@ const newsItem = object({
   publishedAt: instant,
 });
 
+/** A handler that sends what `read(language, query)` resolves to, with an ETag. */
+const sending = (read) => async (request, reply) =>
+  sendPrepared(request, reply, prepareReply(reply, await read(languageOf(request), request.query)));
+
 export async function contentRoutes(app, { db, clock }) {
   app.get('/faq', {
     config: { access: 'public' },
     schema: { summary: 'Frequently asked questions', response: { 200: list(faqItem) } },
-    handler: async () => singlePage(await listFaq(db)),
+    handler: sending(async (language) => singlePage(await listFaq(db, language))),
   });
 
   app.get('/contacts', {
     config: { access: 'public' },
     schema: { summary: 'Ways to reach the scheme', response: { 200: list(contactChannel) } },
-    handler: async () => singlePage(await listContacts(db)),
+    handler: sending(async (language) => singlePage(await listContacts(db, language))),
   });
 
   app.get('/news', {
@@ -38,6 +44,6 @@ export async function contentRoutes(app, { db, clock }) {
       querystring: object({}, { cursor }),
       response: { 200: list(newsItem) },
     },
-    handler: ({ query }) => listNews({ db, clock }, query.cursor),
+    handler: sending((language, query) => listNews({ db, clock }, query.cursor, language)),
   });
 }

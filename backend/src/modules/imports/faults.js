@@ -1,5 +1,5 @@
 // What can be wrong with a file, in words that say how to mend it.
-import { formatPlainAmount, MAX_CLAIM_CENTS } from '@beneficiary/rules';
+import { formatPlainAmount, MAX_CLAIM_CENTS, MAX_PERIOD_YEARS } from '@beneficiary/rules';
 
 export const MAX_FAULTS = 100;
 
@@ -10,6 +10,8 @@ const MESSAGES = {
   no_rows: 'The file has a header and no rows. It would remove everything that is there now.',
   missing_column: 'The header lacks this column.',
   duplicate_column: 'The header has this column twice.',
+  column_misspelt:
+    'The header has "{}", which looks like this column. Correct it, or rename it if it is another.',
   too_many_cells:
     'The row has more cells than the header. Put a value that holds the separator between double quotes.',
   too_few_cells: 'The row has fewer cells than the header. It may have been cut short, or lost a separator.',
@@ -20,6 +22,7 @@ const MESSAGES = {
   required: 'This cell cannot be empty.',
   too_long: 'The text is too long.',
   invalid_characters: 'The text has control characters.',
+  formula_error: "This is a spreadsheet's error mark. Mend the formula, or widen the column, and save again.",
   choice_invalid: 'Write one of: {}.',
   scientific_notation: 'A number in this notation may have lost digits. In the spreadsheet, show it in full.',
   amount_invalid: 'Write an amount in euros with at most two decimals, such as 1234.50 or 1234,50.',
@@ -30,11 +33,14 @@ const MESSAGES = {
   rate_ambiguous: 'This could be a fraction or a percentage. Add the sign: 80% or 0.8%.',
   quantity_invalid: 'Write a whole number of acts, with no thousands mark.',
   year_invalid: 'Write a year of four digits.',
+  period_invalid: `Write a whole number of years, from 1 to ${MAX_PERIOD_YEARS}.`,
   coordinate_invalid: 'Write decimal degrees, such as 40.2089 or -8,4266.',
   date_invalid: 'Write a real date as 2027-03-14 or 14/03/2027.',
   date_ambiguous: 'A year of two digits could be in either century. Write all four.',
-  date_month_first:
-    'The month seems to come first. Write every date in the file as 14/03/2027 or 2027-03-14.',
+  date_order_unknown:
+    'No date in the file shows whether the day or the month comes first. Say which, with --dates or ?dates=: day-first or month-first.',
+  date_orders_mixed: 'Line {} has the day and the month the other way round. Write every date in one order.',
+  date_order_differs: 'The dates were said to be {}, and this one is not.',
   date_serial: 'This is a count of days. In the spreadsheet, format the column as a date.',
   date_has_zone: 'With a time and a zone, this could be either of two days. Write the date alone.',
   beneficiary_number_invalid: 'Write up to 9 digits. In the spreadsheet, format the column as text.',
@@ -49,12 +55,25 @@ const MESSAGES = {
   iban_invalid: "The IBAN's country, length or check digits are wrong.",
 
   duplicate_key: 'Line {} is about the same thing. Keep one of the two.',
+  key_respelt:
+    'This differs from the known "{}" only in leading zeros or letter case. Write it the same way.',
+  year_differs: 'The year is not that of "from". Give one of the two.',
+  date_needed: 'Line {} dates the same care type. Give this row its date too.',
+  undone_later:
+    'The stored row from {} would bring the old value back. Put that row in the file too, as it should be.',
+  category_lookalike:
+    'This looks like the category "{}", but would not share its limit. Correct it; if it is another category, first import a row for it with empty limits.',
+  too_many_categories: 'There can be at most {} categories.',
+  category_unlimited:
+    'The care type would leave "{}", which has a limit, for a category with no row in the limits by then. Correct the name, or import its limits first.',
+  category_in_use:
+    'The care type was refunded for care on {}, in the same period as this change of category. Date the change from a period in which it is unused.',
   duplicate_value: 'Line {} has the same value, and no two members may share it.',
   value_taken: 'Member {} already has this value.',
   no_holder: 'The household would have active members and no active holder.',
   several_holders: 'The household would have more than one active holder.',
   unknown_member: 'No member has this number. Import the members first.',
-  unknown_care_type: "No care type has this code in the care date's year. Import the care types first.",
+  unknown_care_type: 'No care type has this code on the care date. Import the care types first.',
   unknown_provider: 'No provider has this id. Import the providers first.',
   duplicate_invoice: 'A request made in the app has this member, provider and invoice.',
   too_many_lines: 'The invoice has more than {} lines. Check the invoice numbers.',

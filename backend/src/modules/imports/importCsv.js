@@ -3,7 +3,7 @@ import { lockAllUsage } from '../limits/index.js';
 import { fault, MAX_FAULTS } from './faults.js';
 import { KINDS } from './kinds/index.js';
 import { planChanges, writeChanges } from './merging/merge.js';
-import { crossCheck, stageRows } from './merging/stage.js';
+import { crossCheck, findWarnings, stageRows } from './merging/stage.js';
 import { withSpooledRows } from './parsing/spool.js';
 
 function refusal(faults) {
@@ -33,22 +33,26 @@ async function beginImport(tx, clock, actor) {
 }
 
 async function mergeFile(tx, kind, file, dryRun) {
-  await stageRows(tx, kind, file.batches);
+  await stageRows(tx, kind, file);
+  if (kind.holdsApprovalsFrom === 'checking') await lockAllUsage(tx);
   const faults = [...file.faults, ...(await crossCheck(tx, kind, { hasEveryRow: file.faults.length === 0 }))];
   if (faults.length > 0) throw refusal(faults);
   if (kind.target.replacesAll && file.rowCount === 0) throw refusal([fault('no_rows', 1)]);
 
   const counts = await planChanges(tx, kind.target);
-  if (!dryRun) {
-    if (kind.countsInLimits) await lockAllUsage(tx);
-    await writeChanges(tx, kind.target, counts);
-  }
   const unchanged = file.rowCount - counts.added - counts.updated;
+  const [{ kept }] = kind.kept
+    ? await tx.query(`select count(*) as kept from (${kind.kept}) found`)
+    : [{ kept: 0 }];
   const warnings = [
     ...file.ignoredColumns.map((heading) => `The column "${heading}" is unknown, and was left out.`),
-    ...((await kind.warnings?.(tx)) ?? []),
+    ...(await findWarnings(tx, kind)),
   ];
-  return { rows: file.rowCount, ...counts, unchanged, warnings };
+  if (!dryRun) {
+    if (kind.holdsApprovalsFrom === 'writing') await lockAllUsage(tx);
+    await writeChanges(tx, kind.target, counts);
+  }
+  return { rows: file.rowCount, ...counts, unchanged, kept, warnings };
 }
 
 function explainRace(error) {
@@ -59,13 +63,14 @@ function explainRace(error) {
 }
 
 /**
- * Imports a whole file or none of it. `source` is an iterable of its bytes. `onMerged(tx, summary)` runs in the
- * import's transaction. Resolves to the summary, or rejects with a 422 that lists the faults.
+ * Imports a whole file or none of it. `source` is an iterable of its bytes, and `dates` one of DATE_ORDERS.
+ * `onMerged(tx, summary)` runs in the import's transaction. Resolves to the summary, or rejects with a 422.
  */
-export function importCsv({ db, clock }, { kind: kindName, source, actor, dryRun = false, onMerged }) {
-  return withSpooledRows(kindName, source, async (file) => {
+export function importCsv({ db, clock }, { kind: kindName, source, dates, actor, dryRun = false, onMerged }) {
+  return withSpooledRows({ kindName, dates }, source, async (file) => {
     const { faults, rowCount, sha256 } = file;
-    if (faults.length >= MAX_FAULTS || (faults.length > 0 && rowCount === 0)) throw refusal(faults);
+    const cannotBeStaged = rowCount === 0 || faults.some(({ code }) => code === 'date_order_unknown');
+    if (faults.length >= MAX_FAULTS || (faults.length > 0 && cannotBeStaged)) throw refusal(faults);
 
     return db
       .transaction(async (tx) => {

@@ -5,6 +5,7 @@ import { array, boolean, integer, object, oneOf, string } from '../../shared/sch
 import { addAuditDetails } from '../audit/index.js';
 import { importCsv } from './importCsv.js';
 import { IMPORT_KINDS } from './kinds/index.js';
+import { DATE_ORDERS } from './parsing/dateOrder.js';
 import { boundedBody, refuseDeclaredExcess } from './upload.js';
 
 const MAX_RUNNING = 2;
@@ -18,6 +19,7 @@ const summary = object({
   updated: integer,
   unchanged: integer,
   removed: integer,
+  kept: { ...integer, description: "Contact values that stay as the app's accepted changes left them" },
   warnings: array(string),
   sha256: string,
 });
@@ -37,7 +39,7 @@ export async function importRoutes(app, context) {
     schema: {
       summary: "Import the scheme's data from a CSV file of up to 1 GB, all or nothing",
       params: object({ kind: oneOf(IMPORT_KINDS) }),
-      querystring: object({}, { dryRun: boolean }),
+      querystring: object({}, { dryRun: boolean, dates: oneOf(DATE_ORDERS) }),
       response: { 200: summary },
     },
     async handler(request) {
@@ -48,6 +50,7 @@ export async function importRoutes(app, context) {
           kind: request.params.kind,
           source: boundedBody(request.raw),
           actor: operatorActor(request.operator),
+          dates: request.query.dates,
           dryRun: request.query.dryRun,
           onMerged: (tx, details) => addAuditDetails(tx, request, details),
         }),

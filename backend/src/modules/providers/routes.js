@@ -1,9 +1,12 @@
 import { DEFAULT_RADIUS_KM, SEARCH_RADII_KM } from '@beneficiary/rules';
 import { invalid } from '../../shared/errors.js';
+import { languageOf } from '../../shared/languages.js';
+import { compareNames } from '../../shared/ordering.js';
 import { singlePage } from '../../shared/paging.js';
 import { array, list, nullable, number, object, string, text } from '../../shared/schemas.js';
 import { findTown, suggestPlaces } from './places.js';
 import { listSpecialties, searchProviders } from './search.js';
+import { specialtyAsGiven, specialtyIn } from './specialties.js';
 
 const searchText = text(200);
 const position = { lat: number, lng: number };
@@ -56,9 +59,13 @@ export async function providerRoutes(app, { db }) {
         }),
       },
     },
-    async handler({ query }) {
+    async handler(request) {
+      const { query } = request;
+      const language = languageOf(request);
       const centre = await centreOf(db, query);
-      return { ...(await searchProviders(db, { ...query, ...centre })), centre };
+      const specialty = await specialtyAsGiven(db, query.specialty);
+      const { items, next } = await searchProviders(db, { ...query, ...centre, specialty });
+      return { items: items.map((row) => ({ ...row, specialty: specialtyIn(language, row) })), next, centre };
     },
   });
 
@@ -68,7 +75,10 @@ export async function providerRoutes(app, { db }) {
       summary: "The providers' specialties, by name",
       response: { 200: list(object({ name: string })) },
     },
-    handler: async () => singlePage(await listSpecialties(db)),
+    async handler(request) {
+      const names = (await listSpecialties(db)).map((row) => specialtyIn(languageOf(request), row));
+      return singlePage(names.sort(compareNames).map((name) => ({ name })));
+    },
   });
 
   app.get('/places', {

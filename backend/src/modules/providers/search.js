@@ -12,7 +12,7 @@ const MAP_DISTANCE = 'location <-> (select map_point($1, $2))';
 const AFTER_CURSOR = `(${MAP_DISTANCE}, id) > ($4, $5)`;
 
 const pageAmong = (candidates) => `
-  select id, name, specialty, lat, lng, phone, address_line as "addressLine", town, "mapDistance",
+  select id, name, specialty, lat, lng, phone, address_line as "addressLine", town, translations, "mapDistance",
     round(("mapDistance" / (select map_scale(map_point($1, $2))))::numeric, 3) as "distanceKm"
   from (
     select * from (${candidates}) candidates
@@ -79,12 +79,12 @@ export async function searchProviders(db, { lat, lng, radiusKm, specialty = '', 
 export const listSpecialties = (db) =>
   db.query(
     `with recursive found as (
-       (select specialty, specialty_folded from providers where active order by specialty_folded limit 1)
+       (select specialty, specialty_folded, translations from providers where active order by specialty_folded limit 1)
        union all
        select following.* from found, lateral (
-         select specialty, specialty_folded from providers
+         select specialty, specialty_folded, translations from providers
          where active and specialty_folded > found.specialty_folded order by specialty_folded limit 1
        ) following
      )
-     select specialty as name from found order by specialty_folded`,
+     select specialty, translations from found order by specialty_folded`,
   );

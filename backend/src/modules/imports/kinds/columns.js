@@ -12,7 +12,7 @@ export const required = (heading, type, read, name = snakeCase(heading)) => ({ h
 /** A column whose cells may be empty. */
 export const optional = (...column) => ({ ...required(...column), whenEmpty: null });
 
-/** A column that the file may leave out altogether. */
+/** A column that the file may leave out altogether. It is then staged as null, and what is stored stays. */
 export const extra = (column, whenEmpty = null) => ({ ...column, whenEmpty, mayBeAbsent: true });
 
 export const active = { ...required('active', 'boolean', yesOrNo), whenEmpty: true };
@@ -42,14 +42,11 @@ export const knownMember = checkEach(
   'not exists (select from members m where m.beneficiary_number = s.beneficiary_number)',
 );
 
-/** A kind whose staged rows are the rows of its table, found by the id in the first column. */
-export function plainKind(table, { columns, derived = [], ...rest }) {
-  const values = [...columns.slice(1), ...derived].map(({ name }) => name);
-  return {
-    columns,
-    derived,
-    checks: [noRepeats('duplicate_key', 'id', ['id'])],
-    target: { table, key: ['id'], values, rows: 'select * from staged' },
-    ...rest,
-  };
-}
+/** A spreadsheet drops leading zeros, and the row would then be added beside the one that it means. */
+export const zerosDropped = (table) =>
+  check(
+    'key_respelt',
+    'id',
+    `select line, t.id as detail from staged s join ${table} t on t.id like '0%' and ltrim(t.id, '0') = s.id
+     where s.id ~ '^\\d+$' and not exists (select from ${table} where id = s.id)`,
+  );

@@ -1,6 +1,7 @@
 import { contactField, identifier, line, oneOf, paragraphs, phone } from '../parsing/cells.js';
 import { instant } from '../parsing/dateCells.js';
-import { active, optional, plainKind, required } from './columns.js';
+import { active, optional, required } from './columns.js';
+import { plainKind } from './plainKind.js';
 
 const id = required('id', 'text', identifier);
 
@@ -15,6 +16,7 @@ export const faq = plainKind('faq', {
     required('answerMarkdown', 'text', paragraphs),
     active,
   ],
+  translated: ['topic', 'question', 'answerMarkdown'],
 });
 
 export const contacts = plainKind('contacts', {
@@ -26,6 +28,7 @@ export const contacts = plainKind('contacts', {
     optional('hours', 'text', line),
     active,
   ],
+  translated: ['label', 'hours'],
 });
 
 export const news = plainKind('news', {
@@ -37,4 +40,5 @@ export const news = plainKind('news', {
     required('publishedAt', 'timestamptz', instant),
     active,
   ],
+  translated: ['title', 'summary', 'body'],
 });

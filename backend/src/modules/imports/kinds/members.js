@@ -1,5 +1,13 @@
 import { CONTACT_FIELDS, ID_DOCUMENT_TYPES } from '@beneficiary/rules';
 import {
+  contactOf,
+  DECIDE_CONTACT_DATA,
+  everImported,
+  FORMER_HOLDERS_IBANS,
+  KEPT_VALUES,
+  WRITE_CONTACT_DATA,
+} from '../merging/contactData.js';
+import {
   beneficiaryNumber,
   contactField,
   householdNumber,
@@ -24,13 +32,7 @@ const contactColumns = CONTACT_FIELDS.map((field) =>
 
 const IDENTITY = ['role', 'full_name', 'birth_date', 'card_valid_until', 'national_id', 'tax_id', 'active'];
 
-const importedContact = `jsonb_strip_nulls(jsonb_build_object(
-  ${contactColumns.map(({ heading, name }) => `'${heading}', s.${name}`)}))`;
-
-/** A value that is the same as in the last import is ignored, so that it cannot undo a change accepted since. */
-const contactValue = ({ heading, name }) =>
-  `case when to_jsonb(s.${name}) is not distinct from m.imported_contact -> '${heading}'
-     then m.${name} else s.${name} end`;
+const CONTACT = contactColumns.map(({ name }) => name);
 
 /** The households that the file's members join or leave, as they would be after it. */
 const HOUSEHOLDS_AFTER = `
@@ -49,6 +51,13 @@ const HOUSEHOLDS_AFTER = `
 
 const holderCheck = (code, howMany) =>
   needsEveryRow(check(code, 'role', `${HOUSEHOLDS_AFTER} and count(*) filter (where is_holder) ${howMany}`));
+
+/** Whoever signed in with a number that proves to be someone else's must not stay signed in. */
+const END_MISTAKEN_SESSIONS = `
+  delete from sessions where holder_id in (
+    select m.id from changes c join members m using (beneficiary_number)
+    where coalesce(m.national_id <> c.national_id, m.tax_id <> c.tax_id)
+  )`;
 
 export const members = {
   columns: [
@@ -85,36 +94,34 @@ export const members = {
     holderCheck('no_holder', '= 0'),
     holderCheck('several_holders', '> 1'),
   ],
+  kept: KEPT_VALUES,
+  warnings: [
+    {
+      sql: `select line from staged s join members m using (beneficiary_number)
+        join households h on h.id = m.household_id where h.number <> s.household_number`,
+      message: 'The member moves to another household. Their earlier requests stay with the old one.',
+    },
+    { sql: FORMER_HOLDERS_IBANS, message: 'A former holder chose this IBAN, so it is not used.' },
+  ],
   target: {
     table: 'members',
     key: ['beneficiary_number'],
-    values: [
-      'household_id',
-      ...IDENTITY,
-      'card_qr_payload',
-      ...contactColumns.map(({ name }) => name),
-      'imported_contact',
-    ],
+    values: ['household_id', ...IDENTITY, 'card_qr_payload', 'imported_contact'],
+    onlyOnInsert: CONTACT,
+    // The imported values are written, and then those that accepted changes decide.
+    alsoOnUpdate: [...CONTACT.map((name) => `${name} = s.${name}`), `earlier_contact = ${everImported('t')}`],
     rows: `
       select s.line, s.beneficiary_number, coalesce(known.id, fresh.id) as household_id,
-        ${IDENTITY.map((name) => `s.${name}`)},
-        coalesce(s.card_qr_payload, m.card_qr_payload, new_card_payload()) as card_qr_payload,
-        ${contactColumns.map((column) => `${contactValue(column)} as ${column.name}`)},
-        ${importedContact} as imported_contact
+        ${[...IDENTITY, ...CONTACT].map((name) => `s.${name}`)}, ${contactOf('s')} as imported_contact,
+        coalesce(s.card_qr_payload, m.card_qr_payload, new_card_payload()) as card_qr_payload
       from staged s
       left join members m using (beneficiary_number)
       left join households known on known.number = s.household_number
       left join new_households fresh on fresh.number = s.household_number`,
-    // A change may be accepted while the import runs, so these are worked out again from the locked row.
-    onUpdate: Object.fromEntries(
-      contactColumns.map(({ heading, name }) => [
-        name,
-        `case when s.imported_contact -> '${heading}' is not distinct from t.imported_contact -> '${heading}'
-           then t.${name} else s.${name} end`,
-      ]),
-    ),
     before: [
       { table: 'households', sql: 'insert into households (id, number) select * from new_households' },
     ],
+    beforeUpdate: [{ sql: DECIDE_CONTACT_DATA }, { sql: END_MISTAKEN_SESSIONS }],
+    after: [{ sql: WRITE_CONTACT_DATA }],
   },
 };

@@ -1,7 +1,8 @@
 import { foldText } from '@beneficiary/rules';
 import { beneficiaryNumber, degrees, euros, identifier, line, phone } from '../parsing/cells.js';
 import { date } from '../parsing/dateCells.js';
-import { active, checkEach, knownMember, noRepeats, optional, plainKind, required } from './columns.js';
+import { active, checkEach, knownMember, noRepeats, optional, required, zerosDropped } from './columns.js';
+import { plainKind } from './plainKind.js';
 
 const folded = (heading) => ({
   name: `${heading}_folded`,
@@ -21,6 +22,7 @@ export const providers = plainKind('providers', {
     optional('town', 'text', line),
     active,
   ],
+  translated: ['specialty'],
   derived: [folded('name'), folded('specialty')],
 });
 
@@ -35,6 +37,7 @@ export const networkCare = {
   ],
   checks: [
     noRepeats('duplicate_key', 'id', ['id']),
+    zerosDropped('network_care'),
     knownMember,
     checkEach(
       'unknown_provider',
@@ -45,8 +48,11 @@ export const networkCare = {
   target: {
     table: 'network_care',
     key: ['id'],
-    values: ['member_id', 'care_date', 'provider_id', 'amount_paid_cents', 'discount_cents'],
-    onlyOnInsert: ['household_id'],
-    rows: 'select s.*, m.id as member_id, m.household_id from staged s join members m using (beneficiary_number)',
+    values: ['member_id', 'household_id', 'care_date', 'provider_id', 'amount_paid_cents', 'discount_cents'],
+    // Care stays with the household that its member was in, unless the row now names another member.
+    rows: `
+      select s.*, m.id as member_id, coalesce(t.household_id, m.household_id) as household_id
+      from staged s join members m using (beneficiary_number)
+      left join network_care t on t.id = s.id and t.member_id = m.id`,
   },
 };

@@ -49,7 +49,6 @@ export const settledRefunds = {
     fieldErrors({
       providerTaxId: row.providerTaxId === ANONYMOUS_BUYER_TAX_ID && 'tax_id_is_buyers',
       amountRefunded: row.amountRefunded > row.amountClaimed && 'amount_above_claimed',
-      paidOn: row.paidOn < row.careDate && 'paid_before_care',
     }),
   checks: [
     knownMember,
@@ -58,6 +57,7 @@ export const settledRefunds = {
       'careTypeCode',
       'not exists (select from care_types where code = care_type_code and valid_from <= care_date)',
     ),
+    checkEach('paid_before_care', 'paidOn', 'paid_on < care_date'),
     checkEach('date_future', 'paidOn', `paid_on > ${NOW}::date`),
     check(
       'duplicate_invoice',
@@ -71,6 +71,24 @@ export const settledRefunds = {
     ),
     needsEveryRow(check('lines_left_out', 'careTypeCode', LINES_LEFT_OUT)),
   ],
-  countsInLimits: true,
+  warnings: [
+    {
+      sql: `select line from staged s ${SAME_INVOICE} and r.source = 'import' and r.care_date = s.care_date
+        join refund_lines l on l.refund_id = r.id and l.care_type_code = s.care_type_code
+        where s.active is not false group by line having not bool_or(l.claimed_cents = s.claimed_cents)`,
+      message:
+        'This row changes the amount of a line already imported. If it is a second line of that care type, give both.',
+    },
+    {
+      sql: `select distinct line from staged s ${SAME_INVOICE} and r.care_year = extract(year from s.care_date)
+        where s.active is not false and not exists (
+          select from staged o where (o.beneficiary_number, o.provider_tax_id, o.invoice_key, o.care_date)
+            = (s.beneficiary_number, s.provider_tax_id, s.invoice_key, r.care_date)
+        )`,
+      message:
+        'This invoice is already there with another care date, and both count. If that one was wrong, import it with active = no.',
+    },
+  ],
+  holdsApprovalsFrom: 'writing',
   target: settledLines,
 };

@@ -28,9 +28,18 @@ export async function planChanges(tx, target) {
 
 /** Rows that are in use are updated last, so that their locks are held for the shortest time. */
 export async function writeChanges(tx, target, { added, updated, removed }) {
-  const { table, key, values, onlyOnInsert = [], onUpdate = {}, before = [], after = [] } = target;
+  const {
+    table,
+    key,
+    values,
+    onlyOnInsert = [],
+    alsoOnUpdate = [],
+    before = [],
+    beforeUpdate = [],
+    after = [],
+  } = target;
   const inserted = [...key, ...values, ...onlyOnInsert];
-  const assignments = values.map((name) => `${name} = ${onUpdate[name] ?? `s.${name}`}`);
+  const assignments = [...values.map((name) => `${name} = s.${name}`), ...alsoOnUpdate];
   const steps = [
     ...before,
     removed > 0 && { sql: `delete from ${leftOut(target)}` },
@@ -38,6 +47,7 @@ export async function writeChanges(tx, target, { added, updated, removed }) {
       table,
       sql: `insert into ${table} (${inserted}) select ${inserted} from changes where is_new order by line`,
     },
+    ...beforeUpdate,
     updated > 0 && {
       sql: `update ${table} t set ${assignments} from changes s where not is_new and ${sameKey(target)}`,
     },

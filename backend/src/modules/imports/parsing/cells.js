@@ -5,8 +5,10 @@ import {
   checkContactField,
   checkInvoiceNumber,
   checkTaxId,
+  EVIDENCE_KINDS,
   foldText,
   hasControlCharacters,
+  MAX_PERIOD_YEARS,
   parseAmount,
   parseClaimedAmount,
   singleSpaced,
@@ -103,6 +105,18 @@ const wholeNumber = (least, most, code) => (cell) => {
 export const quantityLimit = wholeNumber(0, MAX_QUANTITY, 'quantity_invalid');
 export const quantity = wholeNumber(1, MAX_QUANTITY, 'quantity_invalid');
 export const year = wholeNumber(1900, 2200, 'year_invalid');
+
+export const periodYears = wholeNumber(1, MAX_PERIOD_YEARS, 'period_invalid');
+
+/** As the database writes a list. */
+export function evidenceKinds(cell) {
+  const words = foldText(cell).split(/(?:[\s,;|+&/]|\band\b)+/);
+  const named = words.flatMap((word) => ({ both: EVIDENCE_KINDS, none: [], '': [] })[word] ?? word);
+  if (!named.every((word) => EVIDENCE_KINDS.includes(word))) {
+    return new Fault('choice_invalid', `${EVIDENCE_KINDS.join(', ')}, both`);
+  }
+  return `{${EVIDENCE_KINDS.filter((kind) => named.includes(kind))}}`;
+}
 
 export const degrees = (most) => (cell) => {
   const text = cell.replace('−', '-').replace(',', '.').replace(/°$/, '');

@@ -13,13 +13,14 @@ const monthNamed = (word) =>
     ? 0
     : Math.max(...MONTHS_BY_LANGUAGE.map((names) => names.findIndex((name) => name.startsWith(word)))) + 1;
 
-/** `[year, month, day]` as typed. Figures alone are year first or day first, never month first. */
+/** `[year, month, day]` as typed, where figures alone are taken as day first. */
 function orderParts(parts) {
   const [first, second, third] = parts;
   if (/^\d{4}$/.test(first)) return parts;
   return monthNamed(first) ? [third, first, second] : [third, second, first];
 }
 
+/** As 2027-03-14; or as 14/3/2027 or 3/14/2027 if it ends in its year, since only the whole file tells the order. */
 function calendarDay(text) {
   if (isDate(text)) return text;
   if (/^\d{5}([.,]\d+)?$/.test(text)) return new Fault('date_serial');
@@ -32,8 +33,10 @@ function calendarDay(text) {
   const [year, month, day] = orderParts(parts);
   if (/^\d\d$/.test(year)) return new Fault('date_ambiguous');
   const found = makeDate(year, monthNamed(month) || month, day);
-  if (isDate(found)) return found;
-  return new Fault(isDate(makeDate(year, day, month)) ? 'date_month_first' : 'date_invalid');
+  if (!/^\d\d? \d\d? \d{4}$/.test(parts.join(' '))) return isDate(found) ? found : new Fault('date_invalid');
+  return isDate(found) || isDate(makeDate(year, day, month))
+    ? parts.map(Number).join('/')
+    : new Fault('date_invalid');
 }
 
 /** A time of day after the date, as spreadsheets add, is dropped. With a zone it could be another day here. */

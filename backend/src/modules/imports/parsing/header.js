@@ -2,6 +2,7 @@
 import { foldText } from '@beneficiary/rules';
 import { CsvError, parse } from 'csv-parse/sync';
 import { fault } from '../faults.js';
+import { lookalikeOf } from '../lookalikes.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_LINES = 50;
@@ -43,11 +44,20 @@ function* candidates(head, columns) {
   }
 }
 
-function headerFaults({ row, found }, columns) {
+const unknownHeadings = ({ headings, found }) =>
+  headings.filter((heading, position) => heading && !found[position]);
+
+function headerFaults(header, columns) {
+  const { row, found } = header;
+  const unknown = unknownHeadings(header);
   return columns.flatMap((column) => {
     const times = found.filter((candidate) => candidate === column).length;
     if (times > 1) return [fault('duplicate_column', row, column.heading)];
-    return times === 0 && !column.mayBeAbsent ? [fault('missing_column', row, column.heading)] : [];
+    if (times === 1 || column.isTranslation) return [];
+    if (!column.mayBeAbsent) return [fault('missing_column', row, column.heading)];
+    // Left out in silence, a date, a period or a quantity would change what is paid.
+    const misspelt = unknown.find((heading) => lookalikeOf(headingKey(heading), [column.heading]));
+    return misspelt ? [fault('column_misspelt', row, column.heading, misspelt)] : [];
   });
 }
 
@@ -75,6 +85,6 @@ export function findHeader(head, columns) {
     headings,
     width: headings.findLastIndex(Boolean) + 1,
     positions: columns.map((column) => found.indexOf(column)),
-    ignoredColumns: headings.filter((heading, position) => heading && !found[position]),
+    ignoredColumns: unknownHeadings(best),
   };
 }

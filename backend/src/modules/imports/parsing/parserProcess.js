@@ -8,7 +8,8 @@ import { readRows } from './readRows.js';
 
 const BATCH_CHARACTERS = 100_000;
 
-const kind = KINDS[process.argv[2]];
+const [kindName, dates] = process.argv.slice(2);
+const kind = KINDS[kindName];
 const digest = createHash('sha256');
 const batchSizes = [];
 let batch = '';
@@ -33,7 +34,7 @@ const input = new PassThrough();
 const chunks = () => input.iterator({ destroyOnReturn: false });
 
 async function parse() {
-  const findings = await readRows(chunks(), kind, keepRow);
+  const findings = await readRows(chunks(), kind, keepRow, dates);
   // Parsing may stop early at a fault. A sender sees the refusal only after sending everything, so drop the rest.
   for await (const _chunk of chunks());
   if (batch) writeBatch();

@@ -2,11 +2,18 @@
 import { pipeline } from 'node:stream/promises';
 import { CsvError, parse } from 'csv-parse';
 import { Fault, fault, MAX_FAULTS } from '../faults.js';
+import { trackDateOrder } from './dateOrder.js';
 import { findHeader, headingKey, isUndecoded } from './header.js';
 
 const HEAD_BYTES = 65_536;
 const MAX_ROW_BYTES = 262_144;
 const SHOWN_VALUE_LENGTH = 60;
+const DATE_TYPES = ['date', 'timestamptz'];
+
+// How database tools write an empty cell.
+const NULL_MARK = /^(null|\(null\)|<null>|\[null\]|\\N)$/i;
+// A formula that failed. Taken as empty it could lift a limit, and taken as text it would be shown.
+const FORMULA_ERROR = /^#(N\/[AD]|DIV\/0!|(REF|VALUE|VALOR|NUM|NÚM|NULL|NULO)!|(NAME|NOME)\?|#{2,})$/;
 
 async function takeHead(chunks) {
   let head = Buffer.alloc(0);
@@ -37,16 +44,25 @@ function cellFault({ code, detail }, row, heading, cell) {
   return { ...fault(cause, row, heading, detail), value: cell.slice(0, SHOWN_VALUE_LENGTH).toWellFormed() };
 }
 
+/** A column that the file leaves out gives null, and an empty cell the column's `whenEmpty`. */
+function readCell(cell, { read, whenEmpty }, values) {
+  if (cell === undefined) return null;
+  if (cell === '' || NULL_MARK.test(cell)) return whenEmpty;
+  return FORMULA_ERROR.test(cell) ? new Fault('formula_error') : read(cell, values);
+}
+
 /** `{ values }`, by the columns' headings, or `{ faults }`. */
-function readRow(cells, row, header, kind) {
+function readRow(cells, row, { header, kind, dateOrder }) {
   const misshapen = shapeFault(cells, row, header);
   if (misshapen) return { faults: [misshapen] };
 
   const values = { row };
   const faults = [];
-  kind.columns.forEach(({ heading, read, whenEmpty }, index) => {
+  kind.columns.forEach((column, index) => {
+    const { heading, type } = column;
     const cell = cells[header.positions[index]]?.trim().normalize();
-    const value = cell ? read(cell, values) : whenEmpty;
+    let value = readCell(cell, column, values);
+    if (DATE_TYPES.includes(type)) value = dateOrder.check(value, { row, heading, cell });
     values[heading] = value;
     if (value === undefined) faults.push(fault('required', row, heading));
     if (value instanceof Fault) faults.push(cellFault(value, row, heading, cell));
@@ -59,15 +75,16 @@ function readRow(cells, row, header, kind) {
 
 /**
  * Calls `onRow(values)` for each valid row of `source`, an async iterable of bytes. Resolves to
- * `{ faults, ignoredColumns }`, early if the rest of the file could add nothing.
+ * `{ faults, ignoredColumns, dateOrder }`, early if the rest of the file could add nothing.
  */
-export async function readRows(source, kind, onRow) {
+export async function readRows(source, kind, onRow, statedDateOrder) {
   const chunks = source[Symbol.asyncIterator]();
   const head = await takeHead(chunks);
   const header = findHeader(head.subarray(0, HEAD_BYTES), kind.columns);
   if (header.faults) return { faults: header.faults, ignoredColumns: [] };
 
   const faults = [];
+  const dateOrder = trackDateOrder(statedDateOrder);
   const enough = new AbortController();
   let nextRow = header.row;
 
@@ -75,7 +92,7 @@ export async function readRows(source, kind, onRow) {
     const row = nextRow;
     nextRow += 1 + lineBreaksIn(cells);
     if (enough.signal.aborted || !cells.some((cell) => cell.trim()) || repeatsHeader(cells, header)) return;
-    const read = readRow(cells, row, header, kind);
+    const read = readRow(cells, row, { header, kind, dateOrder });
     if (read.values) return onRow(read.values);
     faults.push(...read.faults);
     if (faults.length >= MAX_FAULTS || read.faults[0].code === 'not_utf8') enough.abort();
@@ -101,5 +118,8 @@ export async function readRows(source, kind, onRow) {
       faults.push(fault(error.code === 'CSV_MAX_RECORD_SIZE' ? 'row_too_long' : 'bad_quotes', nextRow));
     } else if (!enough.signal.aborted) throw error;
   }
-  return { faults, ignoredColumns: header.ignoredColumns };
+  const { order, inDoubt } = dateOrder.conclude();
+  if (inDoubt)
+    faults.push(cellFault(new Fault('date_order_unknown'), inDoubt.row, inDoubt.heading, inDoubt.cell));
+  return { faults, ignoredColumns: header.ignoredColumns, dateOrder: order };
 }

@@ -55,6 +55,8 @@ const REFUSED_FORMS = {
   'UTF-16': [Buffer.from(`\ufeff${LIMITS}\n`, 'utf16le'), '1 null not_utf8'],
   'an unquoted decimal comma': [`${LIMITS}\n2026,Dental,12,300,50\n`, '2 null too_many_cells'],
   'a number shortened by a spreadsheet': [`${LIMITS}\n2026,A,,1.2E+03`, '2 limitAmount scientific_notation'],
+  'a failed formula': [`${LIMITS}\n2026,Dental,#N/A,`, '2 limitQty formula_error'],
+  'a required cell that is NULL': [`${LIMITS}\n2026,NULL,1,`, '2 category required'],
   'a row cut short': [`${LIMITS}\n2026,Dental,1`, '2 null too_few_cells'],
   'an open quote': [`${LIMITS}\n2026,A,,\n2026,"B,,\n2026,"C",,\n`, '3 null bad_quotes'],
   'an endless row': [`${LIMITS}\n2026,"${'x'.repeat(300_000)}`, '2 null row_too_long'],
@@ -74,9 +76,15 @@ test("a fault's row is the file's line, past titles, empty rows and cells of sev
   assert.deepEqual(faults, ['8 active choice_invalid']);
 });
 
-test('a misspelt optional column is pointed out', async () => {
-  const csv = sampleCsv('care-types').replace('active', 'active,yaer').replaceAll('yes', 'yes,2027');
-  assert.deepEqual((await read('care-types', csv)).ignoredColumns, ['yaer']);
+test('a misspelt optional column is refused, and an unknown one pointed out', async () => {
+  const withColumn = (heading) =>
+    read(
+      'care-types',
+      sampleCsv('care-types').replace('active', `active,${heading}`).replaceAll('yes', 'yes,2027'),
+    );
+  assert.deepEqual((await withColumn('yaer')).faults, ['1 year column_misspelt']);
+  assert.deepEqual((await withColumn('Period year')).faults, ['1 periodYears column_misspelt']);
+  assert.deepEqual((await withColumn('nameEs')).ignoredColumns, ['nameEs']);
 });
 
 test('text comes through whole, wherever the chunks are cut', async () => {

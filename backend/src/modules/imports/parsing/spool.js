@@ -5,9 +5,9 @@ import { openNamelessFile } from '../../../shared/tempFiles.js';
 const PARSER = new URL('parserProcess.js', import.meta.url);
 const MEMORY_CAPS = ['--max-old-space-size=96', '--max-semi-space-size=16'];
 
-async function parseInto(handle, kindName, source) {
+async function parseInto(handle, { kindName, dates = '' }, source) {
   const parser = await startChildProcess(PARSER, {
-    args: [kindName],
+    args: [kindName, dates],
     execArgv: MEMORY_CAPS,
     stdout: handle.fd,
   });
@@ -28,11 +28,11 @@ async function* readBatches(handle, batchSizes) {
   }
 }
 
-/** Parses `source` to its end, then gives `work` its `{ faults, ignoredColumns, rowCount, sha256, batches }`. */
-export async function withSpooledRows(kindName, source, work) {
+/** Parses `source` to its end, then gives `work` its `{ faults, ignoredColumns, dateOrder, rowCount, sha256, batches }`. */
+export async function withSpooledRows(format, source, work) {
   const handle = await openNamelessFile();
   try {
-    const { batchSizes, ...file } = await parseInto(handle, kindName, source);
+    const { batchSizes, ...file } = await parseInto(handle, format, source);
     return await work({ ...file, batches: readBatches(handle, batchSizes) });
   } finally {
     await handle.close();

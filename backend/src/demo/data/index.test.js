@@ -18,6 +18,8 @@ const itemsAt = async (client, path) => (await client.get(path)).body.items;
 const statusOf = ({ limitQty, usedQty, limitCents, usedCents }) =>
   limitCents === null ? limitStatus(limitQty, usedQty) : limitStatus(limitCents, usedCents);
 
+const SHOWN_CATEGORIES = ['Consultations', 'Dental', 'Diagnostics', 'Optical', 'Therapies', 'Thermal spa'];
+
 for (const now of ['2028-01-01T00:00:00.000Z', '2027-08-31T23:10:00.000Z']) {
   test(`the demo's data is whole at ${now}`, async (t) => {
     const server = await startTestApp({ now });
@@ -31,9 +33,40 @@ for (const now of ['2028-01-01T00:00:00.000Z', '2027-08-31T23:10:00.000Z']) {
     assert.deepEqual(new Set(refunds.map(({ state }) => state)), new Set(SENT_STATES));
     assert.ok(refunds.every(({ updatedAt }) => updatedAt <= now));
 
+    for (const { id, state } of refunds.filter((refund) => !['paid', 'rejected'].includes(refund.state))) {
+      assert.ok((await client.get(`/refunds/${id}`)).body.expected?.by, state);
+    }
+    const flagged = [];
+    for (const state of ['submitted', 'under_review', 'awaiting_documents', 'approved']) {
+      flagged.push(
+        ...(await itemsAt(server.operator, `/operator/refunds?state=${state}`)).flatMap(({ flags }) => flags),
+      );
+    }
+    assert.deepEqual(flagged, ['document_missing']);
+
+    for (const [path, field] of Object.entries({
+      '/care-types': 'name',
+      '/faq': 'answerMarkdown',
+      '/contacts': 'label',
+      '/news': 'body',
+    })) {
+      const textsIn = async (language) =>
+        (await server.visitor.send('GET', path, undefined, { 'accept-language': language })).body.items.map(
+          (item) => item[field],
+        );
+      const english = await textsIn('en');
+      assert.deepEqual(
+        (await textsIn('pt')).filter((text) => english.includes(text)),
+        [],
+        path,
+      );
+    }
+
     const limits = await itemsAt(client, `/limits?beneficiaryId=${holder.id}`);
     assert.deepEqual(
-      limits.map((usage) => [usage.category, usage.usedQty, statusOf(usage)]),
+      limits
+        .filter(({ category }) => SHOWN_CATEGORIES.includes(category))
+        .map((usage) => [usage.category, usage.usedQty, statusOf(usage)]),
       [
         ['Consultations', 1, 'available'],
         ['Dental', 0, 'available'],

@@ -14,21 +14,25 @@ export const FLAGS = [
 const codesOf = (request, invoices) => invoices.filter((invoice) => isSameInvoice(invoice, request));
 
 /** The invoice's total, if a code in the files of any request for it gives one. */
-export const invoiceTotal = (request, rivals) =>
+export const invoiceTotal = (request, others) =>
   tightest(
     ...codesOf(
       request,
-      [request, ...rivals].flatMap(({ invoices }) => invoices),
+      [request, ...others].flatMap(({ invoices }) => invoices),
     ).map(({ totalCents }) => totalCents),
   );
 
 /**
  * `request` has its `householdId`, the `invoices` read in its files, `missingEvidence` and `payeeRetired`. `rivals` are the
  * other requests for its invoice that are not rejected, likewise. `householdTaxIds` are its household's.
+ * `invoiceTotalCents` is given where more than the rivals' files are known.
  */
-export function flagsOf(request, { rivals, householdTaxIds }) {
+export function flagsOf(
+  request,
+  { rivals, invoiceTotalCents = invoiceTotal(request, rivals), householdTaxIds },
+) {
   const codes = codesOf(request, request.invoices);
-  const hasTotal = invoiceTotal(request, rivals) !== null;
+  const hasTotal = invoiceTotalCents !== null;
   const raised = {
     invoice_differs: request.invoices.length > 0 && codes.length === 0,
     not_an_invoice: codes.some(({ usable }) => !usable),

@@ -1,4 +1,4 @@
-// A sent request's short name, to read out on the telephone: `R1042-79`. Its last two digits check the others, as in an
+// A sent request's short name, to read out on the telephone: `R1042-76`. Its last two digits check the others, as in an
 // IBAN, so that a slip of the finger names no request, and not a neighbour's.
 import { withoutSpaces } from './text.js';
 

@@ -24,10 +24,8 @@ update refunds set household_id = iban_household_id where iban_household_id <> h
 
 alter table refunds
   drop iban_household_id,
-  add foreign key (household_id) references households,
-  add foreign key (member_id) references members,
   -- Whose account `iban` is.
-  add payee_id uuid references members;
+  add payee_id uuid;
 
 -- 0.1.0 did not record the owner. It is someone whose IBAN it is or was, a holder before a dependant; otherwise the
 -- holder who sent the request.
@@ -48,11 +46,17 @@ update refunds r set payee_id = (
   order by has_it desc, m.id = sender.id desc, m.role = 'holder' desc, m.id = r.member_id desc, m.active desc limit 1
 ) where state in ('submitted', 'under_review', 'awaiting_documents', 'approved');
 
+-- Added once the rows are written, since one check of the table is quicker than one for each row.
+alter table refunds
+  add foreign key (household_id) references households,
+  add foreign key (member_id) references members,
+  add foreign key (payee_id) references members;
+
 -- What a member paid in the network likewise stays with the household that they were in.
-alter table network_care add household_id uuid references households;
-update network_care n set household_id = m.household_id from members m where m.id = n.member_id;
-alter table network_care alter household_id set not null;
+alter table network_care add household_id uuid;
 drop index network_care_of_member;
+update network_care n set household_id = m.household_id from members m where m.id = n.member_id;
+alter table network_care alter household_id set not null, add foreign key (household_id) references households;
 create index network_care_of_household on network_care (household_id, care_date);
 
 -- A member's limits count their requests in any household.

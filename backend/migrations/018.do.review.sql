@@ -25,7 +25,7 @@ create temp table resent on commit drop as
     order by created_at, seq limit 1
   ) as new_id
   from refunds old where state = 'rejected' and resendable;
-update refunds set replaced_by_id = new_id from resent where id = old_id;
+update refunds set replaced_by_id = new_id from resent where id = old_id and new_id is not null;
 update refunds set replaces_id = old_id from resent where id = new_id;
 
 -- How long recent decisions and payments took.

@@ -19,6 +19,9 @@ const newHolder = async () => server.signIn((await addHousehold(server.db)).hold
 const signedOut = await newHolder();
 await signedOut.delete('/auth/session');
 
+// Calls that only read can share one.
+const sceneToRead = await setScene(server);
+
 const TABLES = [
   'members',
   'contact_changes',
@@ -27,11 +30,13 @@ const TABLES = [
   'movements',
   'documents',
   'category_limits',
+  'payment_runs',
 ];
 const contents = () =>
   Promise.all(
     TABLES.map((table) =>
-      server.db.query(`select md5(string_agg(t::text, '' order by t::text)) from ${table} t`),
+      // A file's `invoices` are read in the background, whoever calls.
+      server.db.query(`select sum(hashtext((to_jsonb(t) - 'invoices' - 'content')::text)) from ${table} t`),
     ),
   );
 
@@ -51,7 +56,7 @@ test('the table knows every route, and each declares the access that the table g
 
 for (const [route, { access, call, status, namesHousehold }] of Object.entries(ROUTE_TABLE)) {
   test(`${route} is for ${access === 'public' ? 'anyone' : `the ${access} alone`}`, async () => {
-    const scene = await setScene(server);
+    const scene = access === 'public' || route.startsWith('GET') ? sceneToRead : await setScene(server);
     const neighbour = await newHolder();
     const callAs = (client) => callRoute(client, route, call(scene));
     const before = await contents();

@@ -3,78 +3,130 @@
 
 const isUsed = ({ state }) => state === 'approved' || state === 'paid';
 const isPending = ({ state }) => ['submitted', 'under_review', 'awaiting_documents'].includes(state);
-const sum = (requests, field) => requests.reduce((total, request) => total + request[field], 0);
-const left = (limit, used) => (limit === null ? null : Math.max(limit - used, 0));
+const sum = (lines, field) => lines.reduce((total, line) => total + line[field], 0);
+const orNull = (left) => (left === Infinity ? null : left);
+const within = (lines, lastYear, years) =>
+  lines.filter(({ year }) => lastYear - year >= 0 && lastYear - year < years);
 
-/** `careTypes` and `limits` are the imported rows, in the order of import. */
-export function createTally({ careTypes, limits }) {
-  const inForce = (rows, year) =>
-    rows.reduce((best, row) => (row.year <= year && !(best?.year > row.year) ? row : best), undefined);
-  const careTypeOf = (code, year) =>
-    inForce(
+function latest(rows, field, upTo) {
+  const started = rows.filter((row) => row[field] <= upTo);
+  return started.find((row) => started.every((other) => other[field] <= row[field]));
+}
+
+/** `careTypes` and `limits` are lists of rows, which may grow. A request is `{ state, careDate, lineItems }`. */
+export function createTally({ careTypes, limits, today }) {
+  const thisYear = Number(today.slice(0, 4));
+  const careTypeOn = (code, date) =>
+    latest(
       careTypes.filter((row) => row.code === code),
+      'from',
+      date,
+    );
+  const careTypeIn = (code, year) => careTypeOn(code, year === thisYear ? today : `${year}-12-31`);
+  const limitIn = (category, year) =>
+    latest(
+      limits.filter((row) => row.category === category),
+      'year',
       year,
+    ) ?? { periodYears: 1 };
+
+  const linesOf = (requests) =>
+    requests.flatMap(({ careDate, lineItems }) =>
+      lineItems.map((line) => ({
+        ...line,
+        year: Number(careDate.slice(0, 4)),
+        category: careTypeOn(line.careTypeCode, careDate).category,
+      })),
     );
 
-  function usage(member, year, category) {
-    const limit = inForce(
-      limits.filter((row) => row.category === category),
-      year,
-    );
-    const { limitQty = null, limitCents = null } = limit ?? {};
-    const counted = member.requests.filter(
-      (request) => request.year === year && careTypeOf(request.code, year).category === category,
-    );
-    const [used, pending] = [counted.filter(isUsed), counted.filter(isPending)];
-    const own = (requests, code) =>
-      sum(
-        requests.filter((request) => request.code === code),
-        'quantity',
-      );
+  /** The least that any period which holds `year`, and has begun to count, has left. */
+  function room(lines, field, year, rowIn, limitField) {
+    let least = Infinity;
+    for (let last = year; last <= thisYear; last += 1) {
+      const { [limitField]: limit, periodYears } = rowIn(last);
+      if (last - year < periodYears)
+        least = Math.min(least, (limit ?? Infinity) - sum(within(lines, last, periodYears), field));
+    }
+    return Math.max(least, 0);
+  }
+
+  function categoryRoom(used, category, year) {
+    const lines = used.filter((line) => line.category === category);
+    const rowIn = (last) => limitIn(category, last);
     return {
-      beneficiaryId: member.id,
-      year,
-      category,
-      limitQty,
-      usedQty: sum(used, 'quantity'),
-      pendingQty: sum(pending, 'quantity'),
-      remainingQty: left(limitQty, sum(used, 'quantity')),
-      limitCents,
-      usedCents: sum(used, 'refunded'),
-      pendingCents: sum(pending, 'claimed'),
-      remainingCents: left(limitCents, sum(used, 'refunded')),
-      careTypes: [...new Set(careTypes.map(({ code }) => code))]
-        .sort()
-        .map((code) => careTypeOf(code, year))
-        .filter((careType) => careType.category === category)
-        .map(({ code, limitQty: ownLimit, active }) => ({
-          active,
-          figures: { code, limitQty: ownLimit, usedQty: own(used, code), pendingQty: own(pending, code) },
-        }))
-        .filter(({ active, figures }) => active || figures.usedQty + figures.pendingQty > 0)
-        .map(({ figures }) => figures),
+      acts: room(lines, 'refundedQuantity', year, rowIn, 'limitQty'),
+      cents: room(lines, 'refundedCents', year, rowIn, 'limitCents'),
     };
   }
 
-  /** What approving `quantity` acts of a pending request must pay; 0 when it must be refused. */
-  function payable(member, { code, year, claimed }, quantity) {
-    const { category, percent, capCents } = careTypeOf(code, year);
-    const { remainingQty, remainingCents, careTypes: listed } = usage(member, year, category);
-    const own = listed.find((careType) => careType.code === code);
-    if (quantity > (remainingQty ?? Infinity) || quantity > (left(own.limitQty, own.usedQty) ?? Infinity))
-      return 0;
-    return Math.min(
-      Math.floor((claimed * percent + 50) / 100),
-      capCents * quantity,
-      remainingCents ?? Infinity,
-    );
+  /** What approving these lines must give each, beside the member's `others`. `refundedCents` on a line pays less. */
+  function pay(others, { careDate, lineItems }) {
+    const used = linesOf(others.filter(isUsed));
+    return linesOf([{ careDate, lineItems }]).map((line) => {
+      const { careTypeCode: code, year, quantity, claimedCents } = line;
+      const row = careTypeOn(code, careDate);
+      const ownLines = used.filter(({ careTypeCode }) => careTypeCode === code);
+      const ownActs = room(
+        ownLines,
+        'refundedQuantity',
+        year,
+        (last) => (last === year ? row : careTypeIn(code, last)),
+        'annualQtyLimit',
+      );
+      const left = categoryRoom(used, row.category, year);
+      const acts = Math.min(quantity, ownActs, left.acts);
+      const byRate = Math.floor(
+        (claimedCents * row.rateBasisPoints * acts + 5000 * quantity) / (10_000 * quantity),
+      );
+      const refundedCents = line.refundedCents ?? Math.min(byRate, row.capPerActCents * acts, left.cents);
+      const paid = {
+        careTypeCode: code,
+        quantity,
+        claimedCents,
+        refundedCents,
+        refundedQuantity: refundedCents > 0 ? acts : 0,
+      };
+      used.push({ ...line, ...paid });
+      return paid;
+    });
   }
 
-  const limitsOf = (member, year) =>
-    [...new Set(careTypes.map(({ category }) => category))]
-      .sort()
-      .map((category) => usage(member, year, category))
-      .filter((row) => row.careTypes.length > 0);
+  /** A member's figures for a category, and for each of its care types that has acts in its period. */
+  function usage(requests, category, year) {
+    const [used, pending] = [isUsed, isPending].map((counts) => linesOf(requests.filter(counts)));
+    const { limitQty = null, limitCents = null, periodYears } = limitIn(category, year);
+    const counted = (lines) => within(lines, year, periodYears).filter((line) => line.category === category);
+    const left = categoryRoom(used, category, year);
 
-  return { careTypeOf, payable, limitsOf };
+    const ownFigures = [...new Set(careTypes.map(({ code }) => code))].sort().flatMap((code) => {
+      const row = careTypeIn(code, year);
+      const [ownUsed, ownPending] = [used, pending].map((lines) =>
+        lines.filter((line) => line.careTypeCode === code),
+      );
+      const usedQty = sum(within(ownUsed, year, row.periodYears), 'refundedQuantity');
+      const pendingQty = sum(within(ownPending, year, row.periodYears), 'quantity');
+      const remainingQty = orNull(
+        room(ownUsed, 'refundedQuantity', year, (last) => careTypeIn(code, last), 'annualQtyLimit'),
+      );
+      return row.category === category && usedQty + pendingQty > 0
+        ? { code, usedQty, pendingQty, remainingQty }
+        : [];
+    });
+    return {
+      ...{
+        periodYears,
+        limitQty,
+        limitCents,
+        remainingQty: orNull(left.acts),
+        remainingCents: orNull(left.cents),
+      },
+      usedQty: sum(counted(used), 'refundedQuantity'),
+      usedCents: sum(counted(used), 'refundedCents'),
+      pendingQty: sum(counted(pending), 'quantity'),
+      pendingCents: sum(counted(pending), 'claimedCents'),
+      careTypes: ownFigures,
+    };
+  }
+
+  return { careTypeOn, pay, usage };
 }

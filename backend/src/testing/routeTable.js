@@ -13,7 +13,7 @@ import {
   stageWithFile,
 } from './sendings.js';
 
-/** A signed-in household with requests in several states, a staged draft and a pending change. It needs the small tariff. */
+/** A signed-in household with requests in several states, a payment run, a staged draft and a pending change. It needs the small tariff. */
 export async function setScene({ db, clock, signIn, operator }) {
   const { holder } = await addHousehold(db);
   const client = await signIn(holder);
@@ -22,6 +22,8 @@ export async function setScene({ db, clock, signIn, operator }) {
     advanceTo(operator, await sendRefund(client, holder, { careDate: clock.today() }), state);
   const sent = await requestIn('under_review');
   const awaiting = await requestIn('awaiting_documents');
+  await requestIn('approved');
+  const { run } = await bodyOf(operator.post('/operator/payments'));
   const approved = await requestIn('approved');
   // For `next` to take.
   await requestIn('submitted');
@@ -35,6 +37,7 @@ export async function setScene({ db, clock, signIn, operator }) {
     sent,
     awaiting,
     approved,
+    run,
     draft,
     change,
     file: await aFile(),
@@ -45,6 +48,7 @@ export async function setScene({ db, clock, signIn, operator }) {
 const none = () => ({});
 const theRequest = ({ sent }) => ({ params: { id: sent.id } });
 const itsDocument = ({ sent }) => ({ params: { id: sent.id, documentId: sent.documents[0].id } });
+const theRun = ({ run }) => ({ params: { id: run.id } });
 const theChange = ({ change }) => ({ params: { id: change.id }, body: {} });
 
 // `status` is what the rightful caller gets. A call that names a household's things is 404 for any other household.
@@ -120,6 +124,11 @@ export const ROUTE_TABLE = {
     params: { id: awaiting.id },
     body: { message: 'The prescription came by post' },
   })),
+  'POST /operator/payments': operator(),
+  'GET /operator/payments': operator(),
+  'GET /operator/payments/:id': operator(theRun),
+  'GET /operator/payments/:id/file': operator(theRun),
+  'POST /operator/payments/:id/done': operator((scene) => ({ ...theRun(scene), body: { returned: [] } })),
   'GET /operator/changes': operator(),
   'POST /operator/changes/:id/accept': operator(theChange),
   'POST /operator/changes/:id/refuse': operator(theChange),

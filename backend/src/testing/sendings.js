@@ -7,6 +7,9 @@ import { makePlainPdf } from './invoices.js';
 
 let plainPdf;
 
+/** The file of a request whose test does not mind which: an invoice with no code. */
+export const usualFile = () => (plainPdf ??= makePlainPdf({ fields: { invoiceNumber: 'FR usual' } }));
+
 export const lineItem = (careTypeCode, claimedCents, quantity = 1) => ({
   careTypeCode,
   quantity,
@@ -37,7 +40,7 @@ export const refundFields = (member, fields) => ({
 export const aFile = async (fields) => ({
   id: randomUUID(),
   name: 'invoice.pdf',
-  bytes: await (plainPdf ??= makePlainPdf()),
+  bytes: await usualFile(),
   ...fields,
 });
 

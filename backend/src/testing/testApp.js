@@ -3,6 +3,7 @@ import { createAccessTokens, openSession } from '../modules/sessions/index.js';
 import { createClock } from '../shared/clock.js';
 import { signInSettings } from '../shared/settings.js';
 import { createHttpClient } from './httpClient.js';
+import { usualFile } from './sendings.js';
 import { openTestDatabase } from './testDatabase.js';
 
 /** Where the tests' clock stands until they move it. */
@@ -23,6 +24,15 @@ const TEST_SETTINGS = {
   demo: false,
 };
 
+/** Searching the usual file for a code that it lacks would take most of the tests' time. Every other file is read. */
+async function skipUsualFile(app, { fileReader }) {
+  const { readInvoices } = fileReader;
+  fileReader.readInvoices = async (bytes, caller) =>
+    bytes.equals(await usualFile())
+      ? { mimeType: 'application/pdf', invoices: [], gaveUp: false }
+      : readInvoices(bytes, caller);
+}
+
 /**
  * The real app on a free loopback port, over a fresh database. `visitor`, `operator` and what `signIn` resolves
  * to are HTTP clients. Start one for a file, and give each test a household of its own.
@@ -32,7 +42,7 @@ export async function startTestApp({ now = TEST_NOW, settings: ownSettings, log,
   const clock = createClock({ now: () => nowMs });
   const settings = { ...TEST_SETTINGS, ...ownSettings };
   const db = await openTestDatabase(dump);
-  const app = await buildApp({ db, clock, settings, log });
+  const app = await buildApp({ db, clock, settings, log, extraRoutes: [skipUsualFile] });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const client = (token) => createHttpClient(`${url}/api`, token);
   const tokens = createAccessTokens({ settings, clock });

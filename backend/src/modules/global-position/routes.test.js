@@ -10,6 +10,7 @@ const addNetworkCare = (member, careDate, amountPaidCents, discountCents) =>
   insert(db, 'network_care', {
     id: randomUUID(),
     memberId: member.id,
+    householdId: member.householdId,
     providerId: 'P1',
     careDate,
     amountPaidCents,

@@ -5,9 +5,11 @@ import {
   addCareType,
   addCategoryLimit,
   advanceTo,
+  assertRefused,
   bodyOf,
   sendRefund,
   startWithTariff,
+  transition,
 } from '../../testing/index.js';
 
 const server = await startWithTariff();
@@ -39,6 +41,8 @@ test("used is Approved plus Paid, pending stands apart, and both count in the ca
     beneficiaryId: family.child.id,
     year: 2027,
     category: 'Dental',
+    periodYears: 1,
+    moreAvailableIn: 2028,
     limitQty: 12,
     usedQty: 2,
     pendingQty: 3,
@@ -48,8 +52,17 @@ test("used is Approved plus Paid, pending stands apart, and both count in the ca
     pendingCents: 9000,
     remainingCents: 25_500,
     careTypes: [
-      { code: 'DEN-FI', limitQty: null, usedQty: 2, pendingQty: 3 },
-      { code: 'DEN-SC', limitQty: 2, usedQty: 0, pendingQty: 0 },
+      {
+        code: 'DEN-FI',
+        periodYears: 1,
+        limitQty: null,
+        usedQty: 2,
+        pendingQty: 3,
+        remainingQty: null,
+        moreAvailableIn: null,
+        usedQtyByYear: { 2027: 2 },
+        remainingInLaterPeriods: null,
+      },
     ],
   });
   assert.equal((await usageOf(family, 'Dental', 2026)).usedCents, 2000);
@@ -83,4 +96,29 @@ test('a retired category is listed only for a member who used it', async () => {
   await server.db.query(`update care_types set active = false where code = 'OLD'`);
   assert.equal((await usageOf(family, 'Old')).usedCents, 2000);
   assert.equal(await usageOf({ ...family, child: family.holder }, 'Old'), undefined);
+});
+
+test('`inUse` lists only the categories with care', async () => {
+  const family = await server.family();
+  await file(family, 'submitted', { careTypeCode: 'OPT' });
+  await file(family, 'rejected', { careTypeCode: 'PHY' });
+  const { items } = await bodyOf(family.client.get('/limits?inUse=true'));
+  assert.deepEqual(items, [await usageOf(family, 'Optical')]);
+});
+
+test('a late claim cannot overfill a later period, and the limits say when more comes free', async () => {
+  await addCareType(server.db, { code: 'AID', category: 'Hearing', capPerActCents: 90_000 });
+  await addCategoryLimit(server.db, { category: 'Hearing', year: 2020, limitCents: 50_000, periodYears: 3 });
+  const family = await server.family();
+  const aid = (state, careDate) =>
+    file(family, state, { careTypeCode: 'AID', careDate, amountClaimedCents: 50_000 });
+  await aid('paid', '2027-01-01');
+  assert.equal((await usageOf(family, 'Hearing', 2026)).remainingCents, 10_000);
+  assert.equal((await aid('approved', '2026-12-31')).amountRefundedCents, 10_000);
+  const { id } = await aid('under_review', '2026-12-30');
+  await assertRefused(transition(server.operator, id, 'approved'), 409, 'limit_exceeded');
+
+  const { periodYears, usedCents, remainingCents, moreAvailableIn } = await usageOf(family, 'Hearing');
+  assert.deepEqual([periodYears, usedCents, remainingCents, moreAvailableIn], [3, 50_000, 0, 2029]);
+  assert.equal((await usageOf(family, 'Hearing', 2029)).remainingCents, 10_000);
 });

@@ -18,14 +18,14 @@ const DROP_OLDEST = `
     select id from documents where refund_id = $1 order by seq desc offset ${MAX_STAGED_FILES}
   )`;
 
-async function inspectAll(fileReader, files) {
+async function inspectAll(fileReader, files, caller) {
   const documents = [];
   for (const file of files) {
     const id = file.field.toLowerCase();
     if (!isUuid(id) || documents.some((document) => document.id === id)) {
       throw invalid([{ field: 'documents', code: 'invalid' }], "Each part's name must be its own UUID");
     }
-    const { mimeType, error } = await fileReader.inspect(await file.read());
+    const { mimeType, error } = await fileReader.inspect(await file.read(), caller);
     if (error) throw fileProblem(error, file);
     documents.push({ id, mimeType, fileName: tidyFileName(file.fileName), read: file.read });
   }
@@ -36,8 +36,14 @@ async function inspectAll(fileReader, files) {
  * Adds files to a draft, or answers Awaiting documents: all of them or none. Each is read once to be judged and
  * again to be stored, so that only one is in memory at a time.
  */
-export async function attachDocuments({ db, clock, fileReader }, holder, refundId, files, attemptId) {
-  const documents = await inspectAll(fileReader, files);
+export async function attachDocuments(
+  { db, clock, fileReader },
+  holder,
+  refundId,
+  files,
+  { attemptId, caller } = {},
+) {
+  const documents = await inspectAll(fileReader, files, caller);
   await db.transaction(async (tx) => {
     const refund = await lockRefund(tx, holder.householdId, refundId);
     const stored = await tx.query('select id from documents where refund_id = $1', [refundId]);

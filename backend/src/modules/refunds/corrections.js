@@ -13,7 +13,7 @@ function makeResendable(tx, { state, resendable }) {
   return { event: 'made_resendable', set: { resendable: true } };
 }
 
-/** `same` confirms an account whose owner has left. `current` takes the one that the household gives now. */
+/** `same` confirms an account whose owner has left, or whose transfer came back. `current` takes the one that the household gives now. */
 async function chooseAccount(tx, refund, { account }) {
   if (![...PENDING_STATES, 'approved'].includes(refund.state)) throw wrongState('Nothing is left to pay');
   const others = refund.checkedFlags.filter((flag) => flag !== 'payee_retired');
@@ -23,10 +23,10 @@ async function chooseAccount(tx, refund, { account }) {
       set: { checked_flags: others, ...(await currentAccount(tx, refund)) },
     };
   }
-  // Confirmed in advance, the flag would never be looked at.
+  // Only if it is raised: a flag confirmed in advance would never be looked at.
   const { flags } = (await findFlags(tx, [refund.id])).get(refund.id);
-  if (!flags.includes('payee_retired')) throw wrongState("The account's owner has not left");
-  return { event: 'account_confirmed', set: { checked_flags: [...others, 'payee_retired'] } };
+  const confirmed = flags.filter((flag) => flag === 'payee_retired');
+  return { event: 'account_confirmed', set: { checked_flags: [...others, ...confirmed] } };
 }
 
 const KEEP_EARLIER_AMOUNT = `

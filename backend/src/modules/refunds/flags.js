@@ -6,6 +6,14 @@ import { CLAIM_COLUMNS, LINE_ITEMS } from './rows.js';
 export const PAYEE_RETIRED = `exists (
   select from members p where p.id = r.payee_id and not (p.active and p.household_id = r.household_id))`;
 
+/**
+ * Whether `refunds r` bears on the invoice of `refunds asked`. A rejected request's code still gives the total to its
+ * own household, but not to another, which a false code could otherwise block for good.
+ */
+export const BEARS_ON_INVOICE = `
+  r.invoice_key = asked.invoice_key and r.provider_tax_id = asked.provider_tax_id and r.state <> 'draft'
+  and (r.state <> 'rejected' or r.household_id = asked.household_id)`;
+
 const INVOICE_FACTS = `
   ${CLAIM_COLUMNS}, ${LINE_ITEMS} as "lineItems",
   (select coalesce(json_agg(invoices), '[]') from documents where refund_id = r.id) as readings`;
@@ -14,11 +22,9 @@ const FACTS = `
   select ${INVOICE_FACTS}, r.source, r.evidence, r.claimed_lines as "claimedLineItems",
     ${PAYEE_RETIRED} as "payeeRetired",
     array(select tax_id from members where household_id = r.household_id or id = r.member_id) as "householdTaxIds",
-    (select coalesce(json_agg(rival), '[]') from (
-      select ${INVOICE_FACTS} from refunds r
-      where invoice_key = asked.invoice_key and provider_tax_id = asked.provider_tax_id
-        and state not in ('draft', 'rejected') and id <> asked.id
-    ) rival) as rivals
+    (select coalesce(json_agg(other), '[]') from (
+      select ${INVOICE_FACTS} from refunds r where ${BEARS_ON_INVOICE} and r.id <> asked.id
+    ) other) as others
   from refunds asked cross join lateral (select asked.*) r where asked.id = any ($1::uuid[])`;
 
 const withInvoices = (request) => ({
@@ -30,16 +36,21 @@ function findingsOf(facts, tariff) {
   const claim = { careDate: facts.careDate, lineItems: facts.claimedLineItems ?? facts.lineItems };
   const missingEvidence = requiredEvidence(claim, tariff).filter((kind) => !facts.evidence[kind]);
   const request = { ...withInvoices(facts), missingEvidence };
-  const rivals = facts.rivals.map(withInvoices);
+  const others = facts.others.map(withInvoices);
+  const rivals = others.filter(({ state }) => state !== 'rejected');
+  const invoiceTotalCents = invoiceTotal(request, others);
   const approvedLines = rivals
     .filter(({ state }) => USED_STATES.includes(state))
     .flatMap((rival) => rival.lineItems);
   return {
-    flags: facts.source === 'app' ? flagsOf(request, { rivals, householdTaxIds: facts.householdTaxIds }) : [],
+    flags:
+      facts.source === 'app'
+        ? flagsOf(request, { rivals, invoiceTotalCents, householdTaxIds: facts.householdTaxIds })
+        : [],
     filesRead: !facts.readings.includes(null),
     missingEvidence,
     invoices: request.invoices,
-    invoiceTotalCents: invoiceTotal(request, rivals),
+    invoiceTotalCents,
     approvedElsewhereCents: sumOf(approvedLines, 'claimedCents'),
     rivalIds: rivals.map(({ id }) => id),
   };

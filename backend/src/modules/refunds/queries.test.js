@@ -2,15 +2,16 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import {
-  HOLDER_IBAN,
   aFile,
   advanceTo,
   assertRefused,
   bodyOf,
+  lineItem,
   refundFields,
   sendRefund,
   stageWithFile,
   startWithTariff,
+  transition,
   uploadFiles,
 } from '../../testing/index.js';
 
@@ -45,7 +46,7 @@ test('the list filters by state, member, category and care year', async () => {
   const { client, child, holder } = await server.family();
   const paid = await advanceTo(
     server.operator,
-    await sendRefund(client, child, { careTypeCode: 'OPT' }),
+    await sendRefund(client, child, { lineItems: [lineItem('PHY', 1000), lineItem('OPT', 2000)] }),
     'paid',
   );
   const rejected = await advanceTo(
@@ -100,18 +101,53 @@ test("another household's member, request, file or limit answers exactly as one 
   assert.deepEqual((await bodyOf(ours.client.get('/movements'))).items, []);
 });
 
-test("a member's history follows them to another household, without the old one's IBAN", async () => {
-  const [before, after] = [await server.family(), await server.family()];
-  const { id } = await sendRefund(before.client, before.child);
+test('a request stays with the household that sent it, and still counts in the limits of a member who moves', async () => {
+  const [former, next] = [await server.family(), await server.family()];
+  const { child } = former;
+  const glasses = { careTypeCode: 'OPT', amountClaimedCents: 21_000 };
+  const { id, documents, providerTaxId } = await advanceTo(
+    server.operator,
+    await sendRefund(former.client, child, glasses),
+    'paid',
+  );
   await server.db.query('update members set household_id = $2 where id = $1', [
-    before.child.id,
-    after.holder.householdId,
+    child.id,
+    next.holder.householdId,
   ]);
 
-  await assertRefused(before.client.get(`/refunds/${id}`), 404, 'not_found');
-  assert.deepEqual((await bodyOf(before.client.get('/movements'))).items, []);
-  assert.equal((await bodyOf(after.client.get(`/refunds/${id}`))).iban, null);
-  assert.equal((await bodyOf(server.operator.get(`/operator/refunds/${id}`))).iban, HOLDER_IBAN);
+  const seenBy = async ({ client }) => ({
+    statuses: await Promise.all(
+      [
+        `/refunds/${id}`,
+        `/refunds/${id}/documents/${documents[0].id}`,
+        `/limits?beneficiaryId=${child.id}`,
+      ].map(async (path) => (await client.get(path)).status),
+    ),
+    requests: (await bodyOf(client.get(`/refunds?beneficiaryId=${child.id}`))).items.length,
+    movements: (await bodyOf(client.get('/movements'))).items.length,
+    lastCare: (await bodyOf(client.post('/invoice-checks', { providerTaxId, beneficiaryId: child.id })))
+      .lastCareTypeCode,
+    refundedCents: (await bodyOf(client.get('/global-position'))).refundedCents,
+  });
+  assert.deepEqual(await seenBy(former), {
+    statuses: [200, 200, 404],
+    requests: 1,
+    movements: 4,
+    lastCare: 'OPT',
+    refundedCents: 16_800,
+  });
+  assert.deepEqual(await seenBy(next), {
+    statuses: [404, 404, 200],
+    requests: 0,
+    movements: 0,
+    lastCare: null,
+    refundedCents: 0,
+  });
+
+  await assertRefused(former.client.post('/refunds', refundFields(child)), 404, 'not_found');
+  const later = await advanceTo(server.operator, await sendRefund(next.client, child, glasses), 'approved');
+  assert.deepEqual([later.amountRefundedCents, later.payeeName], [1200, next.holder.fullName]);
+  await assertRefused(former.client.get(`/refunds/${later.id}`), 404, 'not_found');
 });
 
 test('an invoice check gives the last care type, the duplicate and the similar requests', async () => {
@@ -135,7 +171,7 @@ test('an invoice check gives the last care type, the duplicate and the similar r
     [holders.id],
   ]);
   assert.deepEqual(await check({ id: childs.id, beneficiaryId: child.id, invoiceNumber: 'FT 1' }), [
-    'PHY',
+    'OPT',
     undefined,
     [],
   ]);
@@ -145,4 +181,29 @@ test('an invoice check gives the last care type, the duplicate and the similar r
     undefined,
     [],
   ]);
+});
+
+test('with enough recent history, a request says by when four in five like it were decided or paid', async () => {
+  const DAY_MS = 86_400_000;
+  server.setTime('2027-07-01T10:00:00Z');
+  const { holder, client, child } = await server.family();
+  const send = (sender) => sendRefund(sender, child, { careDate: '2027-07-01' });
+  const history = await Promise.all(Array.from({ length: 20 }, () => send(client)));
+  assert.equal(history[0].expected, null);
+  for (const refund of history) {
+    server.advanceTime(DAY_MS);
+    await advanceTo(server.operator, refund, 'approved');
+  }
+  server.advanceTime(3 * DAY_MS);
+  for (const { id } of history) await bodyOf(transition(server.operator, id, 'paid'));
+
+  const returning = await server.signIn(holder);
+  const sent = await send(returning);
+  assert.deepEqual(sent.expected, { outcome: 'decided', by: '2027-08-09' });
+  await advanceTo(server.operator, sent, 'approved');
+  const expected = async () =>
+    (await bodyOf((await server.signIn(holder)).get(`/refunds/${sent.id}`))).expected;
+  assert.deepEqual(await expected(), { outcome: 'paid', by: '2027-08-11' });
+  server.advanceTime(91 * DAY_MS);
+  assert.equal(await expected(), null);
 });

@@ -2,17 +2,19 @@
 import PQueue from 'p-queue';
 import { buffer } from 'node:stream/consumers';
 import { operatorActor } from '../../shared/actors.js';
+import { BACKGROUND } from '../../shared/fairQueue.js';
 import { openDocument } from './downloads.js';
+import { BEARS_ON_INVOICE } from './flags.js';
 import { BACK_OFFICE } from './rows.js';
 
 // Past this, a request's files wait until the back office opens it.
 const MAX_WAITING = 1000;
 
-/** The unread files of request $1, and of its rivals, whose codes may give the invoice's total. */
+/** The unread files of request $1, and of the others whose codes may give its invoice's total. */
 const UNREAD = `
   select d.refund_id as "refundId", d.id from refunds asked
-  join refunds r using (invoice_key, provider_tax_id) join documents d on d.refund_id = r.id
-  where asked.id = $1 and r.state <> 'draft' and (r.id = $1 or r.state <> 'rejected') and d.invoices is null`;
+  join refunds r on ${BEARS_ON_INVOICE} join documents d on d.refund_id = r.id
+  where asked.id = $1 and d.invoices is null`;
 
 const STORE = 'update documents set invoices = $3 where refund_id = $1 and id = $2 and invoices is null';
 
@@ -58,7 +60,7 @@ export function readInBackground(app, context) {
     queue
       .add(() => {
         waiting.delete(id);
-        return readUnread(context, id, { owner: 'background', isFinal: isComplete, signal });
+        return readUnread(context, id, { owner: BACKGROUND, isFinal: isComplete, signal });
       })
       .catch((err) => signal.aborted || app.log.warn({ err }, "a sent request's files were not read"));
   };

@@ -6,6 +6,7 @@ import {
   addCareType,
   assertRefused,
   bodyOf,
+  lineItem,
   refundFields,
   stageWithFile,
   startWithTariff,
@@ -48,6 +49,44 @@ test('each faulty field is named with its cause', async () => {
   ]);
 });
 
+test("a line's fault is named by its place, and restaging replaces all the lines", async () => {
+  const { client, child } = await server.family();
+  const { id } = refundFields(child);
+  const stage = (...lineItems) => client.post('/refunds', refundFields(child, { id, lineItems }));
+  const first = lineItem('PHY', 1000);
+  await assertRefused(stage(first, lineItem('OPT', 500, 0)), 422, 'quantity_invalid', 'lineItems.1.quantity');
+  await assertRefused(stage(first, lineItem('OPT', 500, 1.5)), 422, 'invalid', 'lineItems.1.quantity');
+  await assertRefused(
+    stage(first, lineItem('\u0000', 500)),
+    422,
+    'unknown_care_type',
+    'lineItems.1.careTypeCode',
+  );
+  await assertRefused(stage(first, lineItem('OPT', 999_001)), 422, 'amount_too_high', 'amountClaimedCents');
+  await assertRefused(stage(), 422, 'required', 'lineItems');
+
+  await bodyOf(stage(first, first, first));
+  const { lineItems, quantity, reference } = await bodyOf(stage(lineItem('OPT', 500, 2), first));
+  assert.deepEqual(
+    [lineItems.map(({ careTypeCode }) => careTypeCode), quantity, reference],
+    [['OPT', 'PHY'], 3, null],
+  );
+});
+
+test("care before the member's birth or after their card is refused, on submit too", async () => {
+  const { client, child } = await server.family({
+    dependants: [{ birthDate: '2027-01-10', cardValidUntil: '2027-03-01' }],
+  });
+  const stage = (careDate) => client.post('/refunds', refundFields(child, { careDate }));
+  await assertRefused(stage('2027-01-09'), 422, 'care_before_birth', 'careDate');
+  await assertRefused(stage('2027-03-02'), 422, 'care_after_card', 'careDate');
+
+  const { id, submit } = await stageWithFile(client, refundFields(child, { careDate: '2027-03-01' }));
+  await server.db.query(`update members set card_valid_until = '2027-02-28' where id = $1`, [child.id]);
+  await assertRefused(submit(), 422, 'care_after_card', 'careDate');
+  assert.equal((await bodyOf(client.get(`/refunds/${id}`))).state, 'draft');
+});
+
 test("six months are clamped to the month's end, and counted from the scheme's own day", async () => {
   server.setTime('2027-08-30T23:30:00Z');
   const { client, child } = await server.family();
@@ -74,14 +113,14 @@ test('values are tidied, and restaging replaces the fields but keeps the files',
   assert.deepEqual([draft.timeline, draft.documents.map(({ id }) => id)], [[], [file.id]]);
 });
 
-test("the care type is that of the care date's year, and a retired member cannot claim", async () => {
-  await addCareType(server.db, { code: 'SPA', category: 'Spa', year: 2026 });
-  await addCareType(server.db, { code: 'SPA', category: 'Spa', year: 2027, active: false });
+test('the care type is the one in force on the care date, and a retired member cannot claim', async () => {
+  await addCareType(server.db, { code: 'SPA', category: 'Spa', from: '2026-01-01' });
+  await addCareType(server.db, { code: 'SPA', category: 'Spa', from: '2027-02-01', active: false });
   const { client, holder, child } = await server.family({ dependants: [{ active: false }] });
   const stage = (careDate) =>
     client.post('/refunds', refundFields(holder, { careTypeCode: 'SPA', careDate }));
-  await bodyOf(stage('2026-12-31'));
-  await assertRefused(stage('2027-01-01'), 422, 'unknown_care_type');
+  await bodyOf(stage('2027-01-31'));
+  await assertRefused(stage('2027-02-01'), 422, 'unknown_care_type');
   await assertRefused(client.post('/refunds', refundFields(child)), 422, 'unknown_member', 'beneficiaryId');
 });
 

@@ -8,6 +8,7 @@ import {
   advanceTo,
   assertRefused,
   bodyOf,
+  correct,
   refundFields,
   sendRefund,
   stageWithFile,
@@ -20,29 +21,50 @@ const OTHER_IBAN = 'PT50999900010000000000264';
 const server = await startWithTariff();
 afterEach(() => server.setTime(TEST_NOW));
 
-test('a submitted request has its timeline, line item, file and movement, dated when it was sent', async () => {
-  const { client, child } = await server.family();
+test("a request with only the spec's fields is one act, dated when it was sent", async () => {
+  const { client, child, holder } = await server.family();
   const fields = refundFields(child);
   const { submit, file } = await stageWithFile(client, fields);
   server.advanceTime(60_100);
   const at = '2027-03-15T10:01:00.100Z';
-  const care = { careTypeCode: 'CON-GP', careTypeName: 'General practice consultation', quantity: 1 };
+  const care = {
+    careTypeCode: 'CON-GP',
+    careTypeName: 'General practice consultation',
+    quantity: 1,
+    category: 'Consultations',
+  };
+  const undecided = {
+    refundedQuantity: null,
+    refundedCents: null,
+    decidedBy: null,
+    refundRate: null,
+    capPerActCents: null,
+    formulaCents: null,
+    allowedCents: null,
+  };
 
-  assert.deepEqual(await bodyOf(submit()), {
+  const { reference, ...sent } = await bodyOf(submit());
+  assert.match(reference, /^R\d+-\d\d$/);
+  assert.deepEqual(sent, {
     ...fields,
     ...care,
     beneficiaryName: child.fullName,
-    category: 'Consultations',
     state: 'submitted',
     source: 'app',
     amountRefundedCents: null,
     rejectionReason: null,
     resendable: false,
+    replacesId: null,
+    replacedById: null,
     iban: HOLDER_IBAN,
+    payeeName: holder.fullName,
+    evidence: {},
+    expected: null,
+    claimedLineItems: null,
     createdAt: at,
     updatedAt: at,
-    timeline: [{ state: 'submitted', at, message: null }],
-    lineItems: [{ ...care, claimedCents: 3000, refundedCents: null }],
+    timeline: [{ state: 'submitted', at, message: null, event: null, amountCents: 3000 }],
+    lineItems: [{ ...care, claimedCents: 3000, ...undecided }],
     documents: [
       {
         id: file.id,
@@ -64,7 +86,8 @@ test('submit tapped twice at once, or repeated later, makes one request and one 
   assert.equal((await bodyOf(client.get('/refunds'))).items.length, 1);
   assert.equal((await bodyOf(client.get('/movements'))).items.length, 1);
 
-  const waiting = await advanceTo(server.operator, first, 'awaiting_documents');
+  await advanceTo(server.operator, first, 'awaiting_documents');
+  const waiting = await bodyOf(client.get(`/refunds/${id}`));
   assert.deepEqual(await bodyOf(submit()), waiting);
   assert.deepEqual(await bodyOf(uploadFiles(client, id, [file])), waiting);
 });
@@ -125,17 +148,49 @@ test('of several drafts of one invoice submitted at once, one is sent', async ()
 
 test('a rejected request blocks its invoice, unless it may be sent again', async () => {
   const { client, child } = await server.family();
-  await advanceTo(server.operator, await sendRefund(client, child, { invoiceNumber: '1' }), 'rejected');
+  const { id } = await advanceTo(
+    server.operator,
+    await sendRefund(client, child, { invoiceNumber: '1' }),
+    'rejected',
+  );
   await assertRefused(
     client.post('/refunds', refundFields(child, { invoiceNumber: '1' })),
     409,
     'duplicate_invoice',
   );
+  const { state, timeline } = await bodyOf(correct(server.operator, id, { resendable: true }));
+  assert.deepEqual([state, timeline.at(-1).event], ['rejected', 'made_resendable']);
+  await assertRefused(correct(server.operator, id, { resendable: true }), 409, 'wrong_state');
+  assert.equal((await sendRefund(client, child, { invoiceNumber: '1' })).replacesId, id);
 
   await advanceTo(server.operator, await sendRefund(client, child, { invoiceNumber: '2' }), 'rejected', {
     resendable: true,
   });
   assert.equal((await sendRefund(client, child, { invoiceNumber: '2' })).state, 'submitted');
+});
+
+test('a rejected request and its replacement name each other, once, and only within their household', async () => {
+  const { client, child } = await server.family();
+  const { id } = await advanceTo(server.operator, await sendRefund(client, child), 'rejected', {
+    resendable: true,
+  });
+  const stranger = await server.family();
+  assert.equal((await sendRefund(stranger.client, stranger.child, { replacesId: id })).replacesId, null);
+
+  const fields = refundFields(child, { replacesId: id });
+  assert.deepEqual((await bodyOf(client.post('/invoice-checks', fields))).similar, []);
+  const rivals = await Promise.all([1, 2].map(() => sendRefund(client, child, { replacesId: id })));
+  const { replacedById } = await bodyOf(client.get(`/refunds/${id}`));
+  assert.deepEqual(
+    rivals.filter(({ replacesId }) => replacesId === id).map((each) => each.id),
+    [replacedById],
+  );
+});
+
+test('evidence must be one of the files sent', async () => {
+  const { client, child } = await server.family();
+  const { submit } = await stageWithFile(client, refundFields(child, { evidence: { report: randomUUID() } }));
+  await assertRefused(submit(), 422, 'invalid', 'evidence');
 });
 
 test("the refund goes to the member's accepted IBAN, and the request keeps it", async () => {

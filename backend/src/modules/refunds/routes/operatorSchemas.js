@@ -113,7 +113,7 @@ export const correction = object(
     account: {
       ...nullable(oneOf(['same', 'current'])),
       description:
-        "`same` confirms an account whose owner has left; `current` takes the household's present one",
+        "`same` confirms an account whose owner has left or whose transfer came back; `current` takes the household's present one",
     },
   },
 );

@@ -61,8 +61,8 @@ export async function sendingRoutes(app, context) {
     async handler(request) {
       const { holder, params, query } = request;
       if (!(await findRefund(db, holder.householdId, params.id))) throw notFound();
-      await uploads.receive(request, MAX_DOCUMENTS_PER_SENDING, (files) =>
-        attachDocuments(context, holder, params.id, files, query.attemptId),
+      await uploads.receive(request, MAX_DOCUMENTS_PER_SENDING, (files, caller) =>
+        attachDocuments(context, holder, params.id, files, { attemptId: query.attemptId, caller }),
       );
       return showAndRead(request);
     },

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { MAX_DOCUMENT_BYTES, mainInvoice } from '@beneficiary/rules';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { makeUnpackingPdf, withClaimedSide } from '../../testing/hostileFiles.js';
@@ -150,6 +151,23 @@ describe('caps', () => {
   test('a PNG of huge dimensions is not decoded', async () => {
     const png = withClaimedSide(await makePng(), 60_000);
     assert.deepEqual(await reader.readInvoices(png), { mimeType: 'image/png', invoices: [], gaveUp: true });
+  });
+
+  test('pictures and pages of any shape have no code, and break nothing', async () => {
+    for (const [width, height] of [
+      [1, 1],
+      [1, 100_000],
+      [2_000_000, 2],
+    ]) {
+      const png = await sharp({ create: { width, height, channels: 3, background: 'white' } })
+        .png()
+        .toBuffer();
+      const document = await PDFDocument.create();
+      document.addPage([width / 100, height / 100]);
+      for (const bytes of [png, Buffer.from(await document.save())]) {
+        assert.deepEqual((await reader.readInvoices(bytes)).invoices, [], `${width} by ${height}`);
+      }
+    }
   });
 
   test('a PDF that unpacks past the memory cap is given up, and the next file is read', async () => {

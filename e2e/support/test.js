@@ -3,6 +3,7 @@ import { test as base, expect } from '@playwright/test';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { tapDeliberately } from './deliberateTaps.js';
 import { startDemoProcess } from './demoProcess.js';
 import { connectToScheme } from './scheme.js';
 
@@ -17,6 +18,11 @@ export const test = base.extend({
     },
     { scope: 'worker', timeout: 180_000 },
   ],
+
+  page: async ({ page }, use) => {
+    tapDeliberately(page);
+    await use(page);
+  },
 
   baseURL: ({ scheme }, use) => use(scheme.url),
 

@@ -1,5 +1,5 @@
 // The phone's file system, pickers and image encoder, behaving as their documentation says.
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 const CACHE = 'file:///cache/';
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
@@ -52,6 +52,9 @@ class File {
   }
   get size() {
     return disk.files.get(this.uri)?.length ?? 0;
+  }
+  get md5() {
+    return this.exists ? createHash('md5').update(disk.files.get(this.uri)).digest('hex') : null;
   }
   open() {
     return { readBytes: (length) => disk.files.get(this.uri).subarray(0, length), close() {} };

@@ -34,26 +34,39 @@ export function storePdf(name = 'invoice.pdf') {
   return file;
 }
 
+export const aLine = (careTypeCode, quantityText = '1', amountText = '') => ({
+  key: randomUUID(),
+  careTypeCode,
+  quantityText,
+  amountText,
+});
+
 /** Stores a complete draft. */
-export async function storeDraft(fields) {
+export async function storeDraft({ careTypeCode = 'CON-GP', ...fields } = {}) {
   const draft = {
-    version: 1,
+    version: 2,
     kind: 'request',
     id: randomUUID(),
     holderId: INES.id,
     step: 'review',
     beneficiaryId: JOAO.id,
-    careTypeCode: 'CON-GP',
+    lines: [aLine(careTypeCode)],
     careDate: today(),
     providerTaxId: '599990015',
     invoiceNumber: 'FR 1/118',
     amountText: '45,00',
-    files: fields?.files ?? [storePdf()],
+    files: fields.files ?? [storePdf()],
+    evidence: {},
+    filled: {},
+    refusals: [],
+    replacesId: null,
+    pile: null,
     touched: true,
     picking: false,
     staged: false,
+    attemptId: fields.unconfirmed ? randomUUID() : null,
     unconfirmed: false,
-    overtaken: false,
+    failure: null,
     createdAt: '2027-01-06T10:00:00.000Z',
     updatedAt: '2027-01-06T10:00:00.000Z',
     ...fields,

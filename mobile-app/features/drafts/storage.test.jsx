@@ -11,7 +11,7 @@ const { button, heading, resumeDraft, storedDrafts, storedFiles, storeDraft, sto
 
 test.each([
   ['damaged', '{"version":1,"id":'],
-  ['from a newer app', '{"version":2,"id":"x","files":[]}'],
+  ['from a newer app', '{"version":3,"id":"x","files":[]}'],
 ])('a draft that is %s is left as it is, with its files, and other drafts still save', async (_, text) => {
   await AsyncStorage.setItem('draft:x', text);
   storePdf();

@@ -134,12 +134,12 @@ describe('sending them', () => {
   test('reads Not confirmed when the reply is lost, and is confirmed without sending again', async () => {
     const user = await answerWith(aPdf());
     failWith('lost_reply', 'uploadDocuments');
-    failWith('timeout', 'getRefund');
+    failWith('timeout', 'closeAttempt');
     await user.press(await sendButton());
     expect(await screen.findByText('Not confirmed')).toBeVisible();
     expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull();
 
-    await restartApp(() => failWith(null, 'getRefund'));
+    await restartApp(() => failWith(null, 'closeAttempt'));
     await expectSentOnce();
     expect(standIn.uploadDocuments).toHaveBeenCalledTimes(1);
   });

@@ -12,7 +12,7 @@ async function startFrom(invoice, params) {
   server.invoice = invoice;
   const user = await launchApp({ at: 'RefundWizard', params });
   willPick(aPdf());
-  await user.press(await button('Choose its file'));
+  await user.press(await button('Choose files'));
   return user;
 }
 
@@ -49,14 +49,14 @@ test("where no member has the buyer's number it asks who it is for; removing the
   expect(await screen.findByText(/Nobody in your household.*123456789/)).toBeVisible();
   expect(await storedDrafts()).toMatchObject([{ step: 'member', beneficiaryId: null, amountText: '45.00' }]);
   await user.press(await button('Remove invoice.pdf'));
-  await button('Choose its file');
+  await button('Choose files');
   expect(await storedDrafts()).toMatchObject([{ amountText: '', careDate: null, files: [] }]);
 });
 
 test('a late reading fills only empty fields, and leaves the user where they are', async () => {
   const finishReading = pauseNextCall(standIn.readInvoice);
   const user = await startFrom(aReading(), { beneficiaryId: INES.id, careTypeCode: 'LAB' });
-  await screen.findByText('Reading the invoice…');
+  await screen.findByText('Reading the file…');
   await user.press(await button('Next'));
   await user.press(await screen.findByRole('radio', { name: 'Today' }));
   await user.press(await button('Next'));
@@ -79,11 +79,11 @@ test('with no readable code the file stays attached', async () => {
 test('offline the file stays attached, and is read once the signal is back', async () => {
   server.invoice = aReading();
   const user = await launchApp({ at: 'RefundWizard' });
-  await heading('Who is it for?');
+  await heading('Your invoice');
   await setOffline();
   willPick(aPdf());
-  await user.press(await button('Choose its file'));
-  await screen.findByText('The invoice cannot be read just now');
+  await user.press(await button('Choose files'));
+  await screen.findByText('The file cannot be read just now');
   await setOffline(false);
   await button(`Member, ${JOAO.fullName}`);
   expect(standIn.stageRefund).not.toHaveBeenCalled();

@@ -27,7 +27,7 @@ const NO_INVOICE = { step: 'invoice', providerTaxId: '', invoiceNumber: '', amou
 
 test('opening the wizard and leaving it untouched makes no draft', async () => {
   const user = await launchApp({ at: 'RefundWizard', params: { beneficiaryId: JOAO.id } });
-  await heading('Who is it for?');
+  await heading('Your invoice');
   await user.press(await button('Back'));
   await heading('Hello, Inês');
   expect(await storedDrafts()).toEqual([]);

@@ -1,5 +1,7 @@
-// One choice among several, as a row.
+// One choice among several, as a row. `marked` gives it a radio's ring, where rows might not look like choices.
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
 import { radius, space } from '../constants/theme';
 import { pickStyles, themedStyles } from '../hooks/useTheme';
@@ -7,7 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function OptionRow({ option, selected, onPress, children }) {
+export function OptionRow({ option, selected, marked, onPress, children }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -16,6 +18,7 @@ export function OptionRow({ option, selected, onPress, children }) {
       style={pickStyles(styles, 'row', { selected })}
       onPress={onPress}
     >
+      {marked && <Icon glyph={selected ? CircleCheck : Circle} tone={selected ? 'primary' : 'inputBorder'} />}
       <View style={styles.words}>
         <Text variant={selected ? 'strong' : 'body'}>{option.label}</Text>
         {Boolean(option.detail) && (
@@ -25,7 +28,7 @@ export function OptionRow({ option, selected, onPress, children }) {
         )}
         {children}
       </View>
-      {selected && <Icon glyph={Check} tone="primary" />}
+      {selected && !marked && <Icon glyph={Check} tone="primary" />}
     </Touchable>
   );
 }

@@ -16,8 +16,8 @@ import { pickStyles, themedStyles } from '../../../shared/hooks/useTheme';
 const SOURCES = { camera: Camera, library: Images, files: FolderOpen };
 const LIMITS = { most: MAX_DOCUMENTS_PER_SENDING, megabytes: MAX_DOCUMENT_BYTES / 2 ** 20 };
 
-/** `attachments` is what `useAttachments` or `useAnswer` gives. */
-export function AttachButtons({ attachments: { attach, full, locked, preparing } }) {
+/** `attachments` is what `useAttachments` or `useAnswer` gives. `subject` names the one document that a `purpose` asks for. */
+export function AttachButtons({ attachments: { attach, full, locked, preparing }, purpose, subject }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const stacked = useLargeText();
@@ -31,10 +31,10 @@ export function AttachButtons({ attachments: { attach, full, locked, preparing }
         {Object.entries(SOURCES).map(([source, icon]) => (
           <Touchable
             key={source}
-            aria-label={t(`refunds.files.sources.${source}`)}
+            aria-label={[t(`refunds.files.sources.${source}`), subject].filter(Boolean).join(': ')}
             disabled={disabled}
             style={pickStyles(styles, 'source', stacked ? 'wide' : 'tile', { disabled })}
-            onPress={() => attach(source)}
+            onPress={() => attach(source, purpose)}
           >
             <Icon glyph={icon} tone={tone} size={26} />
             <Text variant="label" tone={tone} centered={!stacked} style={styles.label}>
@@ -43,9 +43,11 @@ export function AttachButtons({ attachments: { attach, full, locked, preparing }
           </Touchable>
         ))}
       </View>
-      <Text variant="small" tone="secondary">
-        {t('refunds.files.accepted', LIMITS)}
-      </Text>
+      {!subject && (
+        <Text variant="small" tone="secondary">
+          {t('refunds.files.accepted', LIMITS)}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,23 +1,21 @@
-// The files attached to a draft or an answer, and why any that were picked were refused.
+// The files attached to a draft or an answer.
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../shared/components/ListRow';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { AttachedFile } from './AttachedFile';
-import { Refusals } from './Refusals';
 
 /**
  * `attachments` is what `useAttachments` or `useAnswer` gives. Of `errors`, a list of `{ field, code }`, each one
- * whose field is a file's id shows under that file. `readOnly` leaves out removal and refusals.
+ * whose field is a file's id shows under that file. `readOnly` leaves out removal.
  */
 export function DocumentList({ attachments, errors = [], readOnly = false }) {
   const { t } = useTranslation();
-  const { files, refusals, preparing, progress, sending, locked, remove } = attachments;
+  const { files, preparing, progress, sending, locked, remove } = attachments;
   useAnnouncement(!readOnly && files.length > 0 && t('refunds.files.attached', { count: files.length }));
 
   return (
     <>
-      {!readOnly && <Refusals refusals={refusals} />}
       {files.length > 0 && (
         <RowGroup>
           {files.map((file) => (

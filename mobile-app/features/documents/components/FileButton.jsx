@@ -53,7 +53,7 @@ export function FileButton({ file, thumbnail, status, children, ...props }) {
 
 const square = { width: size.target, height: size.target };
 
-const useStyles = themedStyles(({ tints }) => ({
+const useStyles = themedStyles(({ colors, tints }) => ({
   file: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12 },
   tile: {
     ...square,
@@ -63,6 +63,6 @@ const useStyles = themedStyles(({ tints }) => ({
     borderRadius: radius.sm,
     backgroundColor: tints.primary,
   },
-  photo: square,
+  photo: { ...square, backgroundColor: colors.codePaper },
   words: { flex: 1, gap: 2 },
 }));

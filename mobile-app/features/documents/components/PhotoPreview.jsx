@@ -26,7 +26,7 @@ export function PhotoPreview({ name, uri, onClose }) {
           accessibilityLabel={name}
           source={{ uri }}
           resizeMode="contain"
-          style={styles.fill}
+          style={styles.paper}
         />
       </View>
     </Modal>
@@ -37,4 +37,6 @@ const useStyles = themedStyles(({ colors }) => ({
   preview: { flex: 1, backgroundColor: colors.background },
   bar: { flexDirection: 'row', alignItems: 'center', padding: space.xs, paddingLeft: space.md },
   fill: { flex: 1 },
+  // Black print on a clear background needs white behind it, in the dark theme too.
+  paper: { flex: 1, backgroundColor: colors.codePaper },
 }));

@@ -2,6 +2,7 @@
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../shared/components/Icon';
 import { RowGroup } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
@@ -31,26 +32,29 @@ export function SentDocuments({ documents }) {
         {documents.map((file) => {
           const busy = isPending && chosen.id === file.id;
           return (
-            <FileButton
-              key={file.id}
-              file={{ ...file, name: file.fileName }}
-              status={busy ? t('refunds.files.opening') : format.day(file.uploadedAt)}
-              aria-busy={busy}
-              disabled={!connected || isPending}
-              onPress={() => open(file)}
-            >
-              {connected && <Icon glyph={Download} tone="primary" />}
-            </FileButton>
+            <View key={file.id}>
+              <FileButton
+                file={{ ...file, name: file.fileName }}
+                status={busy ? t('refunds.files.opening') : format.day(file.uploadedAt)}
+                aria-busy={busy}
+                disabled={!connected || isPending}
+                onPress={() => open(file)}
+              >
+                {connected && <Icon glyph={Download} tone="primary" />}
+              </FileButton>
+              {error && chosen.id === file.id && (
+                <View style={styles.below}>
+                  <Notice
+                    tone="error"
+                    title={errorText('file_not_opened', { name: file.fileName })}
+                    text={error instanceof ApiError ? errorText(error) : undefined}
+                  />
+                </View>
+              )}
+            </View>
           );
         })}
       </RowGroup>
-      {error && (
-        <Notice
-          tone="error"
-          title={errorText('file_not_opened', { name: chosen.fileName })}
-          text={error instanceof ApiError ? errorText(error) : undefined}
-        />
-      )}
       {!connected && (
         <Text variant="small" tone="secondary">
           {t('refunds.files.needConnection')}
@@ -59,3 +63,5 @@ export function SentDocuments({ documents }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ below: { paddingHorizontal: 12, paddingBottom: 12 } });

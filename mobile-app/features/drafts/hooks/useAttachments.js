@@ -1,56 +1,75 @@
 import { MAX_DOCUMENTS_PER_SENDING } from '@beneficiary/rules';
 import { useEffect, useState } from 'react';
 import { useCanSend } from '../../../shared/hooks/useSession';
-import { attachFiles, readInvoice, removeFile } from '../services/attaching';
+import { attachFiles, dismissRefusals, removeFile } from '../services/attaching';
 import { fileUri } from '../services/draftFiles';
-import { activityOf, addDraft, draftOf, setActivity, useDraftStore } from '../services/draftStore';
-import { answerId, sendAnswer } from '../services/sending';
+import {
+  activityOf,
+  addDraft,
+  draftOf,
+  hasUnreadyFiles,
+  isLocked,
+  useDraftStore,
+} from '../services/draftStore';
+import { isUnread, markAsRead, readFiles, retryReading } from '../services/reading';
+import { answerId, cancelSending } from '../services/sending';
 import { useDraftField, useSendingState } from './useDrafts';
 
-const NO_FILES = [];
+const NONE = [];
 
-/** Has each new file read as soon as there is a connection. A file that has been read has an `invoice`, or null. */
-export function useInvoiceReading(id) {
+const useActivity = (id, field) => useDraftStore((state) => activityOf(id, state)[field]);
+
+/** Has new files read as soon as they are all on the phone and there is a connection: see `readFiles`. */
+export function useInvoiceReading(id, onRead) {
   const files = useDraftField(id, 'files');
+  const failed = useActivity(id, 'readingFailedFor');
+  const busy = useDraftStore((state) => activityOf(id, state).preparing || isLocked(id, state));
   const canSend = useCanSend();
   useEffect(() => {
-    if (!canSend) return;
-    for (const file of files ?? NO_FILES) if (file.invoice === undefined) readInvoice(id, file);
-  }, [id, files, canSend]);
+    if (canSend) retryReading(id);
+  }, [id, canSend]);
+  useEffect(() => {
+    if (canSend && !busy) readFiles(id, onRead);
+  }, [id, files, failed, busy, canSend, onRead]);
 }
 
 /**
  * A draft's files, each `{ id, name, mimeType, sizeBytes }`.
  *
- * - `attach(source)` takes `camera`, `library` or `files`; `remove(fileId)`.
- * - `refusals`: `[{ name, code }]` since the last pick, to word with `errorText(code, { name })`.
- * - `preparing`: a photo is being compressed. `beingRead`: the ids of files that await their invoice reading.
- * - `progress`: from 0 to 1 by file id, while `sending`.
- * - `full`, `locked`, `unconfirmed`, `sent`.
+ * - `attach(source, purpose)`: see `attachFiles`. `remove(fileId)`.
+ * - `refusals`: `[{ name, code }]`, kept until `dismissRefusals()` or the next pick.
+ * - `unready`: nothing can be sent yet, since a picker is open, or a file is `preparing` or `reading`.
+ * - `unreadable`: the files whose reading failed, for `retryReading()`.
+ * - `progress`: from 0 to 1 by file id, while `sending`; `cancel()`.
+ * - `full`, and what `useSendingState` gives.
  */
 export function useAttachments(id) {
-  const files = useDraftField(id, 'files') ?? NO_FILES;
-  const { refusals, preparing, beingRead, progress } = useDraftStore((state) => activityOf(id, state));
+  const files = useDraftField(id, 'files') ?? NONE;
+  const refusals = useDraftField(id, 'refusals') ?? NONE;
+  const { preparing, reading, readingFailedFor, movedFiles, progress } = useDraftStore((state) =>
+    activityOf(id, state),
+  );
   return {
     ...useSendingState(id),
-    ...{ files, refusals, preparing, beingRead, progress },
+    ...{ files, refusals, preparing, reading, movedFiles, progress },
+    unreadable: files.filter((file) => isUnread(file) && readingFailedFor.includes(file.id)),
+    unready: useDraftStore((state) => hasUnreadyFiles(id, state)),
     full: files.length >= MAX_DOCUMENTS_PER_SENDING,
-    attach: (source) => attachFiles(id, source),
+    attach: (source, purpose) => attachFiles(id, source, purpose),
     remove: (fileId) => removeFile(id, fileId),
-    dismissRefusals: () => setActivity(id, { refusals: [] }),
+    dismissRefusals: () => dismissRefusals(id),
+    retryReading: () => retryReading(id),
+    cancel: () => cancelSending(id),
   };
 }
 
-/** The same for the saved answer to a request's Awaiting documents, with `send()`: see `sendAnswer`. */
+/** The same for the saved answer to a request's Awaiting documents. `open()` gives its id, to send it by. */
 export function useAnswer(refundId) {
   const id = answerId(refundId);
-  useInvoiceReading(id);
+  useInvoiceReading(id, markAsRead);
   const { sent: _ofAnEarlierAnswer, ...attachments } = useAttachments(id);
-  function attach(source) {
-    if (!draftOf(id)) addDraft({ id, kind: 'answer', refundId });
-    return attachments.attach(source);
-  }
-  return { ...attachments, attach, send: () => sendAnswer(refundId) };
+  const open = () => draftOf(id)?.id ?? addDraft({ id, kind: 'answer', refundId });
+  return { ...attachments, open, attach: (source) => attachFiles(open(), source) };
 }
 
 /** Where an Image finds an attached file: undefined at first, and null if the file is gone. */

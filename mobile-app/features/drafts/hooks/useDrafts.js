@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useCanSend, useHolderId } from '../../../shared/hooks/useSession';
-import { activityOf, draftOf, isLocked, useDraftStore } from '../services/draftStore';
-import { checkArrival, mayHaveArrived } from '../services/sending';
+import { activityOf, isLocked, useDraftStore } from '../services/draftStore';
+import { checkArrival } from '../services/sending';
 
 const ASK_AGAIN_MS = 5_000;
 
@@ -15,18 +15,26 @@ function useInFocus(select) {
   return shown.current;
 }
 
-/** The holder's drafts, newest first. */
-export function useDrafts() {
+function useOwn(isListed) {
   const holder = useHolderId();
   const drafts = useInFocus((state) => state.drafts);
   return useMemo(
     () =>
       Object.values(drafts)
-        .filter(({ kind, holderId, touched }) => kind === 'request' && holderId === holder && touched)
+        .filter((draft) => draft.holderId === holder && draft.touched && isListed(draft))
         .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt)),
-    [drafts, holder],
+    [drafts, holder, isListed],
   );
 }
+
+const isRequest = ({ kind }) => kind === 'request';
+const isBegunAnswer = ({ kind, files, refusals }) => kind === 'answer' && files.length + refusals.length > 0;
+
+/** The holder's drafts, newest first. */
+export const useDrafts = () => useOwn(isRequest);
+
+/** The holder's unsent answers to Awaiting documents, each with its `refundId`. */
+export const useAnswers = () => useOwn(isBegunAnswer);
 
 const ownDraft = ({ drafts }, id, holder) => (drafts[id]?.holderId === holder ? drafts[id] : undefined);
 
@@ -46,9 +54,10 @@ export function useDraftField(id, field) {
 export const useSendingState = (id) =>
   useDraftStore(
     useShallow((state) => {
-      const { sending, sent, continuedAs } = activityOf(id, state);
+      const { sending, sent } = activityOf(id, state);
       const locked = isLocked(id, state);
-      return { sending, sent, continuedAs, locked, unconfirmed: locked && !sending };
+      const failure = state.drafts[id]?.failure ?? null;
+      return { sending, sent, failure, locked, unconfirmed: locked && !sending };
     }),
   );
 
@@ -60,14 +69,14 @@ export function useArrivalCheck(onConfirmed) {
   latest.current = onConfirmed;
   const ids = useDraftStore(
     useShallow(({ drafts }) =>
-      Object.keys(drafts).filter((id) => mayHaveArrived(drafts[id]) && drafts[id].holderId === holder),
+      Object.keys(drafts).filter((id) => drafts[id].unconfirmed && drafts[id].holderId === holder),
     ),
   );
 
   useEffect(() => {
     if (!canAsk || ids.length === 0) return undefined;
     const ask = (id) => checkArrival(id).then((refund) => refund && latest.current(refund));
-    const timer = setInterval(() => ids.filter((id) => draftOf(id)?.unconfirmed).forEach(ask), ASK_AGAIN_MS);
+    const timer = setInterval(() => ids.forEach(ask), ASK_AGAIN_MS);
     ids.forEach(ask);
     return () => clearInterval(timer);
   }, [canAsk, ids]);

@@ -17,6 +17,9 @@ export async function peek(uri, length) {
   }
 }
 
+/** Equal for files with the same bytes. */
+export const digestOf = async (uri) => new File(uri).md5;
+
 export async function saveDraftFile(uri, file) {
   folder().create({ idempotent: true });
   await new File(uri).copy(draftFile(file));

@@ -12,6 +12,11 @@ export async function peek(uri, length) {
   return { sizeBytes: blob.size, head: new Uint8Array(await blob.slice(0, length).arrayBuffer()) };
 }
 
+export async function digestOf(uri) {
+  const digest = await crypto.subtle.digest('SHA-256', await (await blobAt(uri)).arrayBuffer());
+  return btoa(String.fromCharCode(...new Uint8Array(digest)));
+}
+
 // The bytes are copied, since a picked file is only a reference to one that may change.
 export const saveDraftFile = async (uri, file) =>
   set(storedName(file), await (await blobAt(uri)).arrayBuffer(), store);

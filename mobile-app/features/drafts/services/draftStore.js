@@ -11,9 +11,18 @@ export const useDraftStore = create(() => ({
   saveFailed: false,
 }));
 
-const IDLE = { sending: false, sent: false, preparing: false, progress: {}, refusals: [], beingRead: [] };
+const IDLE = {
+  preparing: false,
+  reading: false,
+  readingFailedFor: [],
+  movedFiles: [],
+  sending: false,
+  progress: {},
+  sent: false,
+};
 
 export const draftOf = (id) => useDraftStore.getState().drafts[id];
+export const allDrafts = () => Object.values(useDraftStore.getState().drafts);
 export const activityOf = (id, state = useDraftStore.getState()) => state.activity[id] ?? IDLE;
 
 export const setActivity = (id, changes) =>
@@ -24,6 +33,12 @@ export const setActivity = (id, changes) =>
 /** Nothing may change a draft that the server may already have. */
 export const isLocked = (id, state = useDraftStore.getState()) =>
   Boolean(state.drafts[id]?.unconfirmed) || activityOf(id, state).sending;
+
+/** Some file is still in the picker, being compressed or being read. Sending now could leave it behind. */
+export function hasUnreadyFiles(id, state = useDraftStore.getState()) {
+  const { preparing, reading } = activityOf(id, state);
+  return Boolean(state.drafts[id]?.picking) || preparing || reading;
+}
 
 const unsaved = new Set();
 let saving = Promise.resolve(true);
@@ -54,12 +69,22 @@ function replaceDraft(id, draft) {
   return saveDrafts();
 }
 
+const UNTOUCHED = {
+  touched: false,
+  picking: false,
+  files: [],
+  evidence: {},
+  refusals: [],
+  attemptId: null,
+  unconfirmed: false,
+  failure: null,
+};
+
 /** Adds an untouched draft for the present holder. */
 export function addDraft(fields) {
   const now = new Date().toISOString();
   const { holderId } = useSessionStore.getState();
-  const flags = { touched: false, picking: false, unconfirmed: false };
-  replaceDraft(fields.id, { holderId, files: [], ...flags, createdAt: now, updatedAt: now, ...fields });
+  replaceDraft(fields.id, { ...UNTOUCHED, holderId, createdAt: now, updatedAt: now, ...fields });
   return fields.id;
 }
 
@@ -67,9 +92,10 @@ export function addDraft(fields) {
 export const markDraft = async (id, changes) =>
   Boolean(draftOf(id)) && replaceDraft(id, { ...draftOf(id), ...changes });
 
-/** A change by the user. It shows at once, and is saved in the background. */
+/** A change by the user. It shows at once, is saved in the background, and outdates the last failed sending. */
 export const editDraft = async (id, changes) =>
-  !isLocked(id) && markDraft(id, { ...changes, touched: true, updatedAt: new Date().toISOString() });
+  !isLocked(id) &&
+  markDraft(id, { ...changes, failure: null, touched: true, updatedAt: new Date().toISOString() });
 
 export const removeFromStore = (id) => replaceDraft(id, null);
 

@@ -1,54 +1,59 @@
 // A refund request that has not been sent. Its id becomes the request's.
-import { formatPlainAmount, isSameRequest, parseAmount, requestFields } from '@beneficiary/rules';
+import { formatPlainAmount, parseAmount, parseQuantity, requestFields } from '@beneficiary/rules';
 import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
 import { api } from '../../../shared/services/apiClient';
 import { forgetFiles } from './attaching';
-import { addDraft, draftOf, isLocked, removeFromStore, setActivity } from './draftStore';
+import { addDraft, draftOf, isLocked, removeFromStore } from './draftStore';
 
-const BLANK = {
-  kind: 'request',
-  step: 'member',
+export const BLANK_FIELDS = {
   beneficiaryId: null,
-  careTypeCode: null,
   careDate: null,
   providerTaxId: '',
   invoiceNumber: '',
   amountText: '',
-  staged: false,
-  overtaken: false,
 };
 
+const BLANK = { kind: 'request', step: 'member', filled: {}, replacesId: null, pile: null, staged: false };
+
+/** A line as it is typed. An only line's own amount is not used: the invoice's is. */
+export const newLine = (fields) => ({
+  key: randomUUID(),
+  careTypeCode: null,
+  quantityText: '1',
+  amountText: '',
+  ...fields,
+});
+
 /** Gives the id of a draft that is neither listed nor saved until it is edited. */
-export const openDraft = (fields) => addDraft({ ...BLANK, ...fields, id: randomUUID() });
+export const openDraft = ({ careTypeCode = null, ...fields } = {}) =>
+  addDraft({ ...BLANK, ...BLANK_FIELDS, lines: [newLine({ careTypeCode })], ...fields, id: randomUUID() });
 
 /** An amount as the user would have typed it. */
 export const amountTextOf = (cents) => formatPlainAmount(cents, i18next.language.slice(0, 2));
 
-/** Gives the id of a new draft with a rejected request's data. Its files are chosen anew. */
+/** Gives the id of a new draft that replaces a rejected request, with its data. Its files are chosen anew. */
 export function startDraftFrom(refund) {
-  const { amountClaimedCents, ...fields } = requestFields(refund);
+  const { amountClaimedCents, lineItems, ...fields } = requestFields(refund);
+  const lines = lineItems.map(({ careTypeCode, quantity, claimedCents }) =>
+    newLine({ careTypeCode, quantityText: String(quantity), amountText: amountTextOf(claimedCents) }),
+  );
   const amountText = amountTextOf(amountClaimedCents);
-  return openDraft({ ...fields, amountText, step: 'documents', touched: true });
+  return openDraft({ ...fields, lines, amountText, replacesId: refund.id, step: 'documents', touched: true });
 }
 
-/** The draft in the API's fields. The amount is null while what is typed is not one. */
-export const draftRequest = (draft) => ({
-  id: draft.id,
-  ...requestFields(draft),
-  amountClaimedCents: parseAmount(draft.amountText).cents ?? null,
-});
+const centsIn = (text) => parseAmount(text).cents ?? null;
 
-export const hasFile = (refund, file) => refund.documents.some(({ id }) => id === file.id);
-
-export const matchesSent = (draft, refund) =>
-  isSameRequest(draftRequest(draft), refund) && draft.files.every((file) => hasFile(refund, file));
-
-/** An earlier attempt arrived after the draft had been changed. The changes go on as a draft of their own. */
-export function keepLaterChanges(draft) {
-  const continuedAs = openDraft({ ...draft, staged: false, unconfirmed: false, overtaken: true });
-  setActivity(draft.id, { continuedAs });
-  return removeFromStore(draft.id);
+/** The draft in the API's fields. A number is null while what is typed is not one. */
+export function draftRequest(draft) {
+  const { id, lines, amountText, replacesId } = draft;
+  const lineItems = lines.map((line) => ({
+    careTypeCode: line.careTypeCode,
+    quantity: parseQuantity(line.quantityText).quantity ?? null,
+    claimedCents: centsIn(lines.length > 1 ? line.amountText : amountText),
+  }));
+  const typed = { careTypeCode: lines[0].careTypeCode, amountClaimedCents: centsIn(amountText), lineItems };
+  return { id, ...requestFields({ ...draft, ...typed }), replacesId };
 }
 
 /** The draft is erased first, so that a crash never leaves a draft without its files. */

@@ -1,26 +1,23 @@
-// A file's type, by its first bytes. Pickers and names lie: an iPhone's HEIC is often called a JPEG.
-export const PDF = 'application/pdf';
-export const JPEG = 'image/jpeg';
-export const PNG = 'image/png';
+// What follows from a file's type. Pickers and names lie, so the type always comes from the file's first bytes.
+import { fileTypeOf } from '@beneficiary/rules';
 
-const TYPES = {
-  [PDF]: { extension: 'pdf', signature: [0x25, 0x50, 0x44, 0x46] },
-  [JPEG]: { extension: 'jpg', signature: [0xff, 0xd8, 0xff] },
-  [PNG]: { extension: 'png', signature: [0x89, 0x50, 0x4e, 0x47] },
-};
+export const PDF = 'application/pdf';
+const EXTENSIONS = { [PDF]: 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
 
 const PNG_COLOUR_TYPE_AT = 25;
 const FIRST_COLOUR_TYPE_WITH_ALPHA = 3;
-export const HEAD_LENGTH = PNG_COLOUR_TYPE_AT + 1;
+const HEIC = /^.{4}ftyphei/s;
 
-export const typeOf = (head) =>
-  Object.keys(TYPES).find((type) => TYPES[type].signature.every((byte, at) => head[at] === byte)) ?? null;
+/** False only for what is known to be opaque: a camera's formats, and a PNG with no clear colour. */
+export function mayBeTransparent(head) {
+  const [type, text] = [fileTypeOf(head), String.fromCharCode(...head)];
+  if (type === 'image/png')
+    return head[PNG_COLOUR_TYPE_AT] >= FIRST_COLOUR_TYPE_WITH_ALPHA || text.includes('tRNS');
+  return type !== 'image/jpeg' && !HEIC.test(text);
+}
 
-export const mayBeTransparent = (head) =>
-  typeOf(head) === PNG && head[PNG_COLOUR_TYPE_AT] >= FIRST_COLOUR_TYPE_WITH_ALPHA;
-
-export const storedName = ({ id, mimeType }) => `${id}.${TYPES[mimeType].extension}`;
+export const storedName = ({ id, mimeType }) => `${id}.${EXTENSIONS[mimeType]}`;
 
 /** The name as it was picked, ending as its content requires. */
 export const nameFor = (name, mimeType) =>
-  `${name.replace(/\.(pdf|jpe?g|png|hei[cf]|webp|gif|avif)$/i, '')}.${TYPES[mimeType].extension}`;
+  `${name.replace(/\.(pdf|jpe?g|png|hei[cf]|webp|gif|avif)$/i, '')}.${EXTENSIONS[mimeType]}`;

@@ -1,13 +1,13 @@
 // Checks a picked file, compresses it if it is a photo, and saves it among the draft files.
-import { checkDocument, MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
+import { checkDocument, FILE_HEAD_BYTES, fileTypeOf, MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
 import { randomUUID } from 'expo-crypto';
-import { discardCopy, peek, saveDraftFile } from './draftFiles';
+import { digestOf, discardCopy, peek, saveDraftFile } from './draftFiles';
 import { encodePhoto } from './encodePhoto';
-import { HEAD_LENGTH, mayBeTransparent, nameFor, PDF, typeOf } from './fileTypes';
+import { mayBeTransparent, nameFor, PDF } from './fileTypes';
 
 async function describe(uri) {
-  const { head, sizeBytes } = await peek(uri, HEAD_LENGTH);
-  return { uri, head, sizeBytes, mimeType: typeOf(head) };
+  const { head, sizeBytes } = await peek(uri, FILE_HEAD_BYTES);
+  return { uri, head, sizeBytes, mimeType: fileTypeOf(head) };
 }
 
 async function compress({ uri, head }, copies) {
@@ -20,7 +20,10 @@ async function compress({ uri, head }, copies) {
   return lossless && lossless.sizeBytes <= MAX_DOCUMENT_BYTES ? lossless : encode('jpeg');
 }
 
-async function keep({ uri, name }, copies) {
+async function keep({ uri, name }, attached, copies) {
+  const digest = await digestOf(uri);
+  if (attached.some((file) => file.digest === digest)) return { refusal: { name, code: 'file_repeated' } };
+
   const picked = await describe(uri);
   const asItIs = picked.mimeType === PDF || picked.sizeBytes === 0;
   const ready = asItIs ? picked : await compress(picked, copies).catch(() => null);
@@ -29,17 +32,17 @@ async function keep({ uri, name }, copies) {
   if (code) return { refusal: { name, code } };
 
   const { mimeType, sizeBytes } = ready;
-  const file = { id: randomUUID(), name: nameFor(name, mimeType), mimeType, sizeBytes };
+  const file = { id: randomUUID(), name: nameFor(name, mimeType), mimeType, sizeBytes, digest };
   await saveDraftFile(ready.uri, file);
   return { file };
 }
 
-/** Takes `{ uri, name }`, and the number of files still allowed. Resolves to `{ file }`, or to `{ refusal: { name, code } }`. */
-export async function keepFile(picked, room) {
+/** Takes `{ uri, name }`, to join `attached` up to `most`. Resolves to `{ file }`, or to `{ refusal: { name, code } }`. */
+export async function keepFile(picked, attached, most) {
   const copies = [picked.uri];
   try {
-    if (room < 1) return { refusal: { name: picked.name, code: 'file_over_count' } };
-    return await keep(picked, copies);
+    if (attached.length >= most) return { refusal: { name: picked.name, code: 'file_over_count', most } };
+    return await keep(picked, attached, copies);
   } catch {
     return { refusal: { name: picked.name, code: 'file_not_kept' } };
   } finally {

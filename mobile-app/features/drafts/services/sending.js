@@ -1,27 +1,31 @@
 // Exactly once: the phone makes every id, so each call can be repeated, and a draft is erased only when the server
-// has confirmed it. Only `sendDraft` and `sendAnswer` send, and only a tap calls them.
+// has confirmed it. An attempt is the calls that follow one tap. It has failed only once it can no longer arrive.
+import { checkDocumentCount, isSameRequest } from '@beneficiary/rules';
+import { randomUUID } from 'expo-crypto';
 import { api } from '../../../shared/services/apiClient';
 import { ApiError, isTemporary } from '../../../shared/services/apiError';
-import { noteActivity } from '../../../shared/services/session/lifecycle';
 import { useSessionStore } from '../../../shared/services/session/sessionStore';
-import { uploadPart } from './draftFiles';
-import { deleteWithFiles, draftRequest, hasFile, keepLaterChanges, matchesSent } from './drafts';
-import { activityOf, draftOf, markDraft, setActivity } from './draftStore';
+import { deleteWithFiles, draftRequest } from './drafts';
+import { activityOf, draftOf, hasUnreadyFiles, markDraft, setActivity } from './draftStore';
+import { uploadFiles } from './uploading';
 
 export const answerId = (refundId) => `answer-${refundId}`;
 
-/** `staged` counts too: a delayed submit can arrive after the server has said that it had none. */
-export const mayHaveArrived = (draft) => Boolean(draft?.unconfirmed || draft?.staged);
+const INTERRUPTED = { code: 'interrupted' };
+const ALREADY_SENT = { code: 'already_sent' };
 
+const refundIdOf = (draft) => draft.refundId ?? draft.id;
 const isOfCurrentHolder = (draft) => draft.holderId === useSessionStore.getState().holderId;
+const hasFile = (refund, file) => refund.documents.some(({ id }) => id === file.id);
 
+/** Whether the server has received all that the draft holds. */
 const hasArrived = (draft, refund) =>
-  draft.kind === 'answer' ? draft.files.every((file) => hasFile(refund, file)) : refund.state !== 'draft';
+  refund.state !== 'draft' &&
+  draft.files.every((file) => hasFile(refund, file)) &&
+  (draft.kind === 'answer' || isSameRequest(draftRequest(draft), refund));
 
 async function confirm(draft, refund) {
-  const present = draftOf(draft.id);
-  if (present?.kind === 'request' && !matchesSent(present, refund)) await keepLaterChanges(present);
-  else if (present) {
+  if (draftOf(draft.id)) {
     setActivity(draft.id, { sent: true });
     await deleteWithFiles(draft.id);
   }
@@ -29,94 +33,93 @@ async function confirm(draft, refund) {
   return isOfCurrentHolder(draft) ? refund : null;
 }
 
-/** Asks what became of a draft. Resolves to the request if it arrived, else null. */
-async function askServer(draft) {
-  const refund = await api.getRefund(draft.refundId ?? draft.id).catch((error) => {
-    if (error.status !== 404) throw error;
-  });
-  if (refund && hasArrived(draft, refund)) return confirm(draft, refund);
-  // If the draft was sent again while we were asking, this reply says nothing of the new attempt.
-  const canUnlock = draft.unconfirmed && draftOf(draft.id) === draft && isOfCurrentHolder(draft);
-  if (canUnlock) await markDraft(draft.id, { unconfirmed: false });
+/** Unlocks the draft, and keeps why it was not sent. */
+async function fail(draft, { code, field, errors = [] }) {
+  const name = draft.files.find(({ id }) => id === field)?.name;
+  await markDraft(draft.id, { attemptId: null, unconfirmed: false, failure: { code, name, errors } });
   return null;
 }
 
-/** Finds out whether a draft has arrived, if the server can be asked. It sends nothing. */
-export async function checkArrival(id) {
-  const draft = draftOf(id);
-  return mayHaveArrived(draft) && !activityOf(id).sending ? askServer(draft).catch(() => null) : null;
-}
+/** At start-up: an attempt that the app's end cut short of its last call cannot have arrived. */
+export const noteInterruption = (draft) => draft.attemptId && !draft.unconfirmed && fail(draft, INTERRUPTED);
 
-async function upload(draft, files) {
-  const parts = await Promise.all(files.map(uploadPart));
-  const missing = files.find((_, index) => !parts[index]);
-  if (missing) throw new ApiError(422, { code: 'file_missing', field: missing.id });
-
-  // The files of a call upload in order, so the call's progress tells each file's.
-  function onProgress(share) {
-    noteActivity();
-    let bytes = share * files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-    const progress = { ...activityOf(draft.id).progress };
-    for (const { id, sizeBytes } of files) {
-      progress[id] = Math.min(1, Math.max(0, bytes / sizeBytes));
-      bytes -= sizeBytes;
-    }
-    setActivity(draft.id, { progress });
+/** Closes an unconfirmed attempt. Resolves to the request if it had arrived. With no answer it stays unconfirmed. */
+async function settle(draft, cause = INTERRUPTED) {
+  let refund;
+  try {
+    refund = await api.closeAttempt(refundIdOf(draft), draft.attemptId);
+  } catch (error) {
+    // To another holder, any request is not found.
+    if (error.status !== 404 || !isOfCurrentHolder(draft)) return null;
   }
-  const named = files.map(({ id, name }, index) => ({ id, name, part: parts[index] }));
-  const refund = await api.uploadDocuments(draft.refundId ?? draft.id, named, { onProgress });
-  onProgress(1);
-  return refund;
+  if (draftOf(draft.id)?.attemptId !== draft.attemptId) return null;
+  if (refund && hasArrived(draft, refund)) return confirm(draft, refund);
+  const sentOtherwise = draft.kind === 'request' && refund && refund.state !== 'draft';
+  return fail(draft, sentOtherwise ? ALREADY_SENT : cause);
 }
+
+/** Finds out what became of a draft that reads "Not confirmed". It sends nothing. */
+export const checkArrival = async (id) =>
+  draftOf(id)?.unconfirmed && !activityOf(id).sending ? settle(draftOf(id)) : null;
 
 /** `unconfirmed` is saved before the call, so that after a crash we ask the server before allowing edits. */
 async function commit(draft, call) {
   await markDraft(draft.id, { unconfirmed: true });
+  return call();
+}
+
+async function deliverRequest(draft, attempt) {
+  const { id, files, evidence } = draft;
+  const { attemptId, signal } = attempt;
+  markDraft(id, { staged: true });
+  const staged = await api.stageRefund({ ...draftRequest(draft), attemptId }, { signal });
+  if (staged.state !== 'draft') return staged;
+
+  const progress = Object.fromEntries(files.map((file) => [file.id, Number(hasFile(staged, file))]));
+  setActivity(id, { progress });
+  for (const file of files) if (!progress[file.id]) await uploadFiles(id, id, [file], attempt);
+  const documentIds = files.map((file) => file.id);
+  return commit(draft, () => api.submitRefund(id, { documentIds, evidence, attemptId }, { signal }));
+}
+
+async function deliverAnswer(answer, attempt) {
+  const code = checkDocumentCount(answer.files.length);
+  if (code) throw new ApiError(422, { code });
+  return commit(answer, () => uploadFiles(answer.id, answer.refundId, answer.files, attempt));
+}
+
+async function makeAttempt(id, signal) {
+  const attemptId = randomUUID();
+  await markDraft(id, { attemptId, failure: null });
+  const draft = draftOf(id);
+  const deliver = draft.kind === 'answer' ? deliverAnswer : deliverRequest;
   try {
-    return await confirm(draft, await call());
+    const refund = await deliver(draft, { attemptId, signal });
+    return hasArrived(draft, refund) ? confirm(draft, refund) : fail(draft, ALREADY_SENT);
   } catch (error) {
-    // This attempt was refused, but an earlier unconfirmed one may still have arrived.
-    if (!isTemporary(error)) await markDraft(draft.id, { unconfirmed: draft.unconfirmed });
-    throw error;
+    // The holder reads this after signing in again.
+    if (error.status === 401) return fail(draft, INTERRUPTED);
+    if (error.status >= 400 && !isTemporary(error)) return fail(draft, error);
+    const cause = { code: isTemporary(error) ? 'unavailable' : (error.code ?? 'unexpected') };
+    return draftOf(id)?.unconfirmed ? settle(draft, cause) : fail(draft, cause);
   }
 }
 
-async function deliverDraft(draft) {
-  await markDraft(draft.id, { staged: true });
-  const staged = await api.stageRefund(draftRequest(draft));
-  if (hasArrived(draft, staged)) return confirm(draft, staged);
-
-  const progress = Object.fromEntries(draft.files.map((file) => [file.id, Number(hasFile(staged, file))]));
-  setActivity(draft.id, { progress });
-  for (const file of draft.files) if (!progress[file.id]) await upload(draft, [file]);
-  const documentIds = draft.files.map(({ id }) => id);
-  return commit(draft, () => api.submitRefund(draft.id, documentIds));
-}
-
-const deliverAnswer = (answer) => commit(answer, () => upload(answer, answer.files));
-
-// These refusals mean that an earlier, delayed submit has arrived.
-const ALREADY_SENT_CODES = ['already_sent', 'wrong_state'];
-
-async function send(id, deliver) {
-  if (!draftOf(id) || activityOf(id).sending) return null;
-  setActivity(id, { sending: true, refusals: [] });
+/**
+ * Sends a request, or an answer's files, all or none. Only a tap calls it. Resolves to the request once the server has
+ * confirmed it. Otherwise it resolves to null, and the draft has a `failure` or is `unconfirmed`.
+ */
+export async function sendDraft(id) {
+  if (!draftOf(id) || activityOf(id).sending || hasUnreadyFiles(id)) return null;
+  const controller = new AbortController();
+  setActivity(id, { sending: true, cancel: () => controller.abort() });
   try {
-    return await deliver(draftOf(id));
-  } catch (error) {
-    const draft = draftOf(id);
-    const shouldAsk =
-      draft && error.status !== 401 && (draft.unconfirmed || ALREADY_SENT_CODES.includes(error.code));
-    const refund = shouldAsk && (await askServer(draft).catch(() => null));
-    if (refund || !draftOf(id)) return refund || null;
-    throw error;
+    const earlier = draftOf(id).unconfirmed && (await settle(draftOf(id)));
+    if (earlier) return earlier;
+    return draftOf(id)?.unconfirmed === false ? await makeAttempt(id, controller.signal) : null;
   } finally {
     setActivity(id, { sending: false, progress: {} });
   }
 }
 
-/** Resolves to the sent request, or to null for a second tap. It rejects with an ApiError, and keeps the draft. */
-export const sendDraft = (id) => send(id, deliverDraft);
-
-/** The same for the files chosen in answer to Awaiting documents: all of them, or none. */
-export const sendAnswer = (refundId) => send(answerId(refundId), deliverAnswer);
+export const cancelSending = (id) => activityOf(id).cancel();

@@ -3,6 +3,7 @@ import { deleteDraftFile, listDraftFiles } from './draftFiles';
 import { loadDrafts, useDraftStore } from './draftStore';
 import { storedName } from './fileTypes';
 import { leftInPicker } from './pickers';
+import { noteInterruption } from './sending';
 
 async function sweepOrphans(drafts) {
   const named = new Set(drafts.flatMap(({ files }) => files.map(storedName)));
@@ -14,5 +15,8 @@ export async function restoreDrafts() {
   const { drafts, allReadable } = useDraftStore.getState();
   // A draft that could not be read may name any of the files. A sweep that fails is tried at the next start.
   if (allReadable) await sweepOrphans(Object.values(drafts)).catch(() => {});
-  for (const { id, picking } of Object.values(drafts)) if (picking) attachPicked(id, leftInPicker);
+  for (const draft of Object.values(drafts)) {
+    noteInterruption(draft);
+    if (draft.picking) attachPicked(draft.id, leftInPicker, draft.picking);
+  }
 }

@@ -7,7 +7,7 @@ import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { useCanSend } from '../../../shared/hooks/useSession';
-import { AttachButtons, DocumentList } from '../../documents';
+import { AttachButtons, CancelSending, DocumentList, Refusals } from '../../documents';
 import { StorageNotices } from '../../drafts';
 import { OfficeMessage } from '../components/OfficeMessage';
 import { useAnswering } from '../hooks/useAnswering';
@@ -19,8 +19,8 @@ export function AddDocumentsScreen({ route, navigation }) {
   const canSend = useCanSend();
   const { id } = route.params;
   const { refund } = useRefund(id);
-  const { answer, submit, error } = useAnswering(id);
-  const { files, sending, unconfirmed, locked } = answer;
+  const { answer, submit } = useAnswering(id);
+  const { files, failure, unready, sending, unconfirmed, locked } = answer;
 
   const movedOn = Boolean(refund) && refund.state !== 'awaiting_documents';
   const done = movedOn && files.length === 0;
@@ -29,16 +29,15 @@ export function AddDocumentsScreen({ route, navigation }) {
   }, [done, navigation, id]);
 
   // A file's own error shows under that file.
-  const fault = files.some((file) => file.id === error?.field)
-    ? t('refunds.answer.fileRefused')
-    : errorText(error);
+  const fault = failure?.name ? t('refunds.answer.fileRefused') : errorText(failure?.code);
+  const idleLabel = unready ? 'refunds.files.preparing' : 'refunds.answer.send';
   const footer = (
     <>
-      {fault && !unconfirmed && <Notice tone="error" text={fault} />}
+      {fault && <Notice tone="error" text={fault} />}
       <Button
         icon={Send}
-        label={t(sending ? 'refunds.answer.sending' : 'refunds.answer.send')}
-        busy={sending}
+        label={t(sending ? 'refunds.answer.sending' : idleLabel)}
+        busy={sending || unready}
         disabled={!canSend || (movedOn && !locked)}
         onPress={submit}
       />
@@ -63,7 +62,9 @@ export function AddDocumentsScreen({ route, navigation }) {
       )}
       {!canSend && !unconfirmed && <Notice text={t('refunds.answer.offline')} />}
       <StorageNotices />
-      <DocumentList attachments={answer} errors={error?.errors} />
+      <Refusals attachments={answer} />
+      <DocumentList attachments={answer} errors={failure?.errors} />
+      <CancelSending attachments={answer} />
       {!movedOn && <AttachButtons attachments={answer} />}
     </Screen>
   );

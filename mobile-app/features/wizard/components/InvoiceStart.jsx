@@ -1,41 +1,41 @@
-// The short way through the wizard: hand over the invoice, and its code fills in the rest.
+// The short way through the wizard: hand over the invoice, or a pile of them, and each code fills in the rest.
 import Camera from 'lucide-react-native/icons/camera';
-import FileUp from 'lucide-react-native/icons/file-up';
-import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
-import { Card } from '../../../shared/components/Card';
-import { IconCircle } from '../../../shared/components/Icon';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { MAX_PILE_FILES } from '../../drafts';
 
 export function InvoiceStart({ attachments: { attach } }) {
   const { t } = useTranslation();
+  const stacked = useLargeText();
+  const from = (source, icon) => ({
+    icon: stacked ? undefined : icon,
+    label: t(`wizard.start.${source}`),
+    onPress: () => attach(source, { pile: true }),
+  });
+  const half = { variant: 'secondary', style: !stacked && styles.half };
   return (
-    <Card style={styles.card}>
-      <View style={styles.words}>
-        <IconCircle glyph={ScanQrCode} size={64} />
-        <Text variant="subheading" level={2} centered style={styles.line}>
-          {t('wizard.start.title')}
-        </Text>
-        <Text variant="small" tone="secondary" centered style={styles.line}>
-          {t('wizard.start.text')}
-        </Text>
+    <View style={styles.group}>
+      <Button {...from('camera', Camera)} style={styles.camera} />
+      <View style={[styles.group, !stacked && styles.row]}>
+        <Button {...from('files', FolderOpen)} {...half} />
+        <Button {...from('library', Images)} {...half} />
       </View>
-      <Button icon={Camera} label={t('wizard.start.camera')} onPress={() => attach('camera')} />
-      <Button
-        variant="secondary"
-        icon={FileUp}
-        label={t('wizard.start.file')}
-        onPress={() => attach('files')}
-      />
-    </Card>
+      <Text variant="small" tone="secondary">
+        {t('wizard.start.several', { most: MAX_PILE_FILES })}
+      </Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.lg },
-  words: { alignItems: 'center', gap: space.sm, marginBottom: space.sm },
-  line: { maxWidth: '100%' },
+  group: { gap: space.sm },
+  row: { flexDirection: 'row' },
+  camera: { minHeight: 64 },
+  half: { flex: 1, paddingHorizontal: 10 },
 });

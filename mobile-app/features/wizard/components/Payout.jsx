@@ -1,20 +1,24 @@
 // Where the refund will be paid, or why it cannot be yet.
-import { formatIban, payoutIban } from '@beneficiary/rules';
+import { formatIban, payeeOf } from '@beneficiary/rules';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
+import { NoticeAction } from '../../../shared/components/NoticeAction';
 import { Text } from '../../../shared/components/Text';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
-import { NoticeAction } from './NoticeAction';
 
 /** `pending` says that an IBAN which would take this one's place awaits validation. */
 export function payoutOf({ household, member }) {
   const holder = household.members.find(({ id }) => id === household.holderId);
-  const iban = payoutIban(member?.contact.iban, holder.contact.iban);
-  const owner = member?.contact.iban ? member : holder;
-  return { iban, owner, pending: [member, owner].some((person) => person?.contact.pending?.iban) };
+  const [own, holders] = [member, holder].map((person) => person && { ...person, iban: person.contact.iban });
+  const owner = payeeOf(own, holders) ?? holders;
+  return {
+    iban: owner.iban,
+    owner,
+    pending: [member, owner].some((person) => person?.contact.pending?.iban),
+  };
 }
 
 export function NoIbanNote({ payout: { owner, pending } }) {

@@ -3,9 +3,9 @@ import { approachingDeadline, isDate } from '@beneficiary/rules';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components/Notice';
+import { NoticeAction } from '../../../shared/components/NoticeAction';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
-import { NoticeAction } from './NoticeAction';
 
 export function DeadlineNote({ step: { draft, today } }) {
   const { t } = useTranslation();
@@ -13,6 +13,14 @@ export function DeadlineNote({ step: { draft, today } }) {
   const lastDay = isDate(draft.careDate) && approachingDeadline(draft.careDate, today);
   if (!lastDay) return null;
   return <Notice tone="warning" icon={Clock} text={t('wizard.deadline', { date: format.date(lastDay) })} />;
+}
+
+export function SharedInvoiceNote({ step: { check, leftCents } }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  if (leftCents === null || check.claimedCents === 0) return null;
+  const amounts = { claimed: money(check.claimedCents), left: money(leftCents) };
+  return <Notice announced tone={leftCents > 0 ? 'info' : 'warning'} text={t('wizard.shared', amounts)} />;
 }
 
 /** `kind` is `duplicate` or `similar`. */

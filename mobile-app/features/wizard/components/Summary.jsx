@@ -8,18 +8,23 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { ListRow, RowGroup } from '../../../shared/components/ListRow';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { draftRequest, markDraft } from '../../drafts';
+import { markDraft } from '../../drafts';
 
-export function Summary({ step: { id, draft, member, careType, locked } }) {
+export function Summary({ step: { id, draft, request, member, careTypeOf, locked } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const invoice = { number: singleSpaced(draft.invoiceNumber), taxId: tidyTaxId(draft.providerTaxId) };
+  const care = request.lineItems.map((line) => {
+    const name = careTypeOf(line)?.name ?? line.careTypeCode;
+    const acts = line.quantity > 1 ? `${line.quantity} × ${name}` : name;
+    return draft.lines.length > 1 ? `${acts} · ${format.money(line.claimedCents ?? 0)}` : acts;
+  });
   const rows = {
     member: [UserRound, member?.fullName, member && t(`common.roles.${member.role}`)],
-    care: [Stethoscope, careType?.name ?? draft.careTypeCode, format.date(draft.careDate)],
+    care: [Stethoscope, care.join('\n'), draft.careDate && format.date(draft.careDate)],
     invoice: [
       ReceiptText,
-      t('wizard.review.paid', { amount: format.money(draftRequest(draft).amountClaimedCents) }),
+      t('wizard.review.paid', { amount: format.money(request.amountClaimedCents ?? 0) }),
       t('wizard.review.invoice', invoice),
     ],
     documents: [

@@ -3,10 +3,14 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { useFieldScrolling } from '../../../shared/hooks/useFieldScrolling';
+import { useFormat } from '../../../shared/hooks/useFormat';
 import { buzzError } from '../../../shared/services/device/haptics';
-import { editDraft, markDraft, useDraft } from '../../drafts';
+import { amountTextOf, editDraft, markDraft, useDraft } from '../../drafts';
+import { fill } from '../services/readings';
 import { firstStepAtFault, isBefore, stepOf } from '../services/steps';
 import { useDraftFacts } from './useDraftFacts';
+import { useDraftFiles } from './useDraftFiles';
+import { UNKNOWN } from './useInvoiceCheck';
 
 const UNANSWERED = ['required', 'no_documents'];
 const GONE_STALE = ['unknown_member', 'unknown_care_type', 'care_date_too_old'];
@@ -14,22 +18,35 @@ const GONE_STALE = ['unknown_member', 'unknown_care_type', 'care_date_too_old'];
 export function useStep(name, wizard) {
   const { t } = useTranslation();
   const errorText = useErrorText();
+  const format = useFormat();
   const { id, locked } = wizard;
   const draft = useDraft(id);
-  const facts = useDraftFacts(draft, wizard);
+  const facts = useDraftFacts(draft, wizard.household);
+  const attachments = useDraftFiles(wizard);
   const scrolling = useFieldScrolling();
   const [tried, setTried] = useState(false);
 
-  const staleStep = firstStepAtFault(facts.faults.filter(({ code }) => GONE_STALE.includes(code)));
+  const stepToMend = firstStepAtFault([
+    ...facts.faults.filter(({ code }) => GONE_STALE.includes(code)),
+    ...facts.refused,
+  ]);
   useEffect(() => {
-    if (staleStep && isBefore(staleStep, name) && !locked) markDraft(id, { step: staleStep });
-  }, [id, name, staleStep, locked]);
+    if (stepToMend && isBefore(stepToMend, name) && !locked) markDraft(id, { step: stepToMend });
+  }, [id, name, stepToMend, locked]);
+
+  // A shared invoice's total gives way to what is left of it, unless the user has typed an amount.
+  const { leftCents, check, request } = facts;
+  const isOffered = draft.amountText === draft.filled.amountText && check !== UNKNOWN;
+  const offerCents = isOffered && leftCents !== request.amountClaimedCents && leftCents;
+  useEffect(() => {
+    if (offerCents) editDraft(id, fill(draft, { amountText: amountTextOf(offerCents) }));
+  }, [id, draft, offerCents]);
 
   /** An empty field is at fault only once the user has tried to go on. */
   function errorOf(field) {
-    const fault = facts.faults.find((candidate) => candidate.field === field);
-    if (!UNANSWERED.includes(fault?.code)) return errorText(fault?.code);
-    return tried ? t(`wizard.required.${field}`) : undefined;
+    const code = facts.faults.find((candidate) => candidate.field === field)?.code;
+    if (!UNANSWERED.includes(code)) return errorText(code, { left: format.money(leftCents ?? 0) });
+    return tried ? t(`wizard.required.${field.split('.').at(-1)}`) : undefined;
   }
 
   /** Goes on to `to`, or to the first step still incomplete. Gives the field at fault if this step has one. */
@@ -43,5 +60,5 @@ export function useStep(name, wizard) {
   }
 
   const edit = (changes) => editDraft(id, changes);
-  return { ...wizard, ...facts, ...scrolling, name, draft, edit, errorOf, next };
+  return { ...wizard, ...facts, ...scrolling, name, draft, attachments, tried, edit, errorOf, next };
 }

@@ -1,13 +1,20 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { buzzSuccess } from '../../../shared/services/device/haptics';
-import { markDraft } from '../../drafts';
+import { markDraft, useDraftField } from '../../drafts';
+import { nextInPile } from '../services/pile';
 import { stepBefore } from '../services/steps';
 
-/** Back, the system's too, goes one step back. `close` leaves at once, and a sent request opens in its detail. */
+/**
+ * Back, the system's too, goes one step back, and `close` leaves at once. A sent request leads to the next draft of
+ * its pile, or else opens in its detail.
+ */
 export function useStepNavigation({ id, step, locked, sent }) {
   const navigation = useNavigation();
   const leaving = useRef(false);
+  // Kept, since the draft is gone once it is sent.
+  const pile = useRef(null);
+  pile.current = useDraftField(id, 'pile') ?? pile.current;
   const earlier = !locked && stepBefore(step);
 
   function close() {
@@ -23,8 +30,11 @@ export function useStepNavigation({ id, step, locked, sent }) {
     if (!sent || leaving.current) return;
     leaving.current = true;
     buzzSuccess();
-    navigation.popTo('RefundDetail', { id });
+    const next = nextInPile(pile.current);
+    if (next) navigation.setParams({ draftId: next.id, followsSent: true });
+    else navigation.popTo('RefundDetail', { id });
   }, [id, sent, navigation]);
 
-  return { back, close };
+  const skipTo = (draftId) => navigation.setParams({ draftId, followsSent: undefined });
+  return { back, close, skipTo };
 }

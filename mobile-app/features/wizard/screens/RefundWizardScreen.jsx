@@ -1,13 +1,13 @@
 // Opens the draft that the route names, or a new one, and shows the step that it is on.
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryPlaceholder } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
-import { openDraft, useDraftField, useSendingState } from '../../drafts';
+import { openDraft, useDraftField, useInvoiceReading, useSendingState } from '../../drafts';
 import { useHousehold } from '../../household';
-import { useInvoiceFilling } from '../hooks/useInvoiceFilling';
 import { useStepNavigation } from '../hooks/useStepNavigation';
 import { useSubmission } from '../hooks/useSubmission';
+import { onlyMemberOf, placeReading } from '../services/pile';
 import { CareStep } from '../steps/CareStep';
 import { DocumentsStep } from '../steps/DocumentsStep';
 import { InvoiceStep } from '../steps/InvoiceStep';
@@ -22,37 +22,43 @@ const STEP_VIEWS = {
   review: ReviewStep,
 };
 
-function Wizard({ id, household }) {
+function Wizard({ id, household, followsSent }) {
   const step = useDraftField(id, 'step');
   const sendingState = useSendingState(id);
-  const submission = useSubmission(id);
+  const submit = useSubmission(id);
   const navigation = useStepNavigation({ id, step, ...sendingState });
   const [reviewed, setReviewed] = useState(false);
   if (step === 'review' && !reviewed) setReviewed(true);
-  useInvoiceFilling(id, household.members);
+  const [firstStep] = useState(step);
+  const justSent = followsSent && step === firstStep;
+  const { members } = household;
+  useInvoiceReading(
+    id,
+    useCallback((...reading) => placeReading(...reading, members), [members]),
+  );
 
   const Step = STEP_VIEWS[step && sendingState.locked ? 'review' : step];
   if (!Step) return <Screen />;
-  return <Step wizard={{ id, household, reviewed, ...sendingState, ...submission, ...navigation }} />;
+  return <Step wizard={{ id, household, reviewed, ...sendingState, submit, justSent, ...navigation }} />;
 }
 
 export function RefundWizardScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const { draftId, beneficiaryId, careTypeCode } = route.params ?? {};
+  const { draftId, beneficiaryId, careTypeCode, followsSent } = route.params ?? {};
   const household = useHousehold();
   const members = household.data?.members;
-  const { sent, continuedAs } = useSendingState(draftId);
+  const { sent } = useSendingState(draftId);
   const found = useDraftField(draftId, 'kind') === 'request' || sent;
 
   useEffect(() => {
     if (found || !members) return;
-    const onlyMember = members.length === 1 ? members[0].id : null;
-    const known = { beneficiaryId: beneficiaryId ?? onlyMember, careTypeCode: careTypeCode ?? null };
+    const known = { beneficiaryId: beneficiaryId ?? onlyMemberOf(members), careTypeCode };
     // In the route, the id is what brings the user back here after a lapsed session or a restart.
-    navigation.setParams({ draftId: continuedAs ?? openDraft(known) });
-  }, [found, continuedAs, members, beneficiaryId, careTypeCode, navigation]);
+    navigation.setParams({ draftId: openDraft(known), followsSent: undefined });
+  }, [found, members, beneficiaryId, careTypeCode, navigation]);
 
-  if (found && members) return <Wizard key={draftId} id={draftId} household={household.data} />;
+  if (found && members)
+    return <Wizard key={draftId} id={draftId} household={household.data} followsSent={followsSent} />;
   return (
     <Screen back title={t('screens.RefundWizard')}>
       {!members && <QueryPlaceholder query={household} />}

@@ -8,39 +8,29 @@ import { Notice } from '../../../shared/components/Notice';
 import { QueryView } from '../../../shared/components/QueryView';
 import { space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { editDraft } from '../../drafts';
-import { CareTypeSelect } from '../../tariff';
+import { amountTextOf, editDraft } from '../../drafts';
+import { CareLines } from '../components/CareLines';
 import { MemberField } from '../components/MemberField';
-import { DeadlineNote, EarlierRequestNote } from '../components/RequestNotes';
+import { DisagreementNotes } from '../components/ReadingNotes';
+import { DeadlineNote, EarlierRequestNote, SharedInvoiceNote } from '../components/RequestNotes';
 import { StepFrame } from '../components/StepFrame';
 import { useStep } from '../hooks/useStep';
-import { usableFiles } from '../services/readings';
+import { centsInLines } from '../services/lines';
+import { fill, invoiceOf, proposeCareType } from '../services/readings';
 
-function CareTypeField({ step: { id, draft, tariff, check, edit, errorOf } }) {
-  const { t } = useTranslation();
-  const lastUsed = tariff.data?.find(({ code }) => code === check.lastCareTypeCode)?.code;
-  const proposal = !draft.careTypeCode && lastUsed;
+/** Proposes the care type last claimed from this provider, while none is chosen. */
+function useProposal({ id, draft, check, careTypeOf }) {
+  const lastUsed = careTypeOf({ careTypeCode: check.lastCareTypeCode });
+  const proposal = !draft.lines[0].careTypeCode && lastUsed?.active && lastUsed.code;
   useEffect(() => {
-    if (proposal) editDraft(id, { careTypeCode: proposal });
-  }, [id, proposal]);
-
-  return (
-    <QueryView query={tariff} skeleton={{ count: 1 }}>
-      {(careTypes) => (
-        <CareTypeSelect
-          careTypes={careTypes}
-          value={draft.careTypeCode}
-          hint={draft.careTypeCode === lastUsed ? t('wizard.care.lastUsed') : undefined}
-          error={errorOf('careTypeCode')}
-          onChange={(careTypeCode) => edit({ careTypeCode })}
-        />
-      )}
-    </QueryView>
-  );
+    if (proposal) editDraft(id, proposeCareType(draft, proposal));
+  }, [id, draft, proposal]);
 }
 
-function CareDateField({ step: { draft, today, edit, errorOf }, invoice }) {
+function CareDateField({ step: { draft, request, today, edit, errorOf }, invoice }) {
   const { t } = useTranslation();
+  const isCourse = request.lineItems.some(({ quantity }) => quantity > 1);
+  const usualHint = invoice?.date === draft.careDate ? 'wizard.care.invoiceDate' : 'wizard.care.dateHint';
   const choice = { value: draft.careDate, onChange: (careDate) => edit({ careDate }) };
   const recentDays = [
     { value: today, label: t('wizard.care.today') },
@@ -50,7 +40,7 @@ function CareDateField({ step: { draft, today, edit, errorOf }, invoice }) {
     <>
       <DateField
         label={t('wizard.care.date')}
-        hint={t(invoice?.date === draft.careDate ? 'wizard.care.invoiceDate' : 'wizard.care.dateHint')}
+        hint={t(isCourse ? 'wizard.care.lastSession' : usualHint)}
         error={errorOf('careDate')}
         min={earliestCareDate(today)}
         max={today}
@@ -65,11 +55,19 @@ export function CareStep({ wizard }) {
   const { t } = useTranslation();
   const format = useFormat();
   const step = useStep('care', wizard);
-  const invoice = usableFiles(step.draft.files)[0]?.invoice;
+  const { draft, request, tariff } = step;
+  const invoice = invoiceOf(draft);
   const { duplicate } = step.check;
+  useProposal(step);
+
+  function next() {
+    const hasNoAmount = draft.lines.length > 1 && !draft.amountText;
+    if (!step.next() && hasNoAmount)
+      step.edit(fill(draft, { amountText: amountTextOf(centsInLines(request)) }));
+  }
 
   return (
-    <StepFrame step={step}>
+    <StepFrame step={step} action={{ onPress: next }}>
       <EarlierRequestNote kind="duplicate" refund={duplicate} />
       {invoice && !duplicate && (
         <Notice
@@ -79,10 +77,12 @@ export function CareStep({ wizard }) {
           text={`${invoice.invoiceNumber} · ${format.money(invoice.totalCents)}`}
         />
       )}
+      <SharedInvoiceNote step={step} />
       <MemberField step={step} />
-      <View ref={step.fieldRef('careTypeCode')}>
-        <CareTypeField step={step} />
-      </View>
+      <DisagreementNotes step={step} only="beneficiaryId" />
+      <QueryView query={tariff} skeleton={{ count: 1 }}>
+        {() => <CareLines step={step} />}
+      </QueryView>
       <View ref={step.fieldRef('careDate')} style={styles.date}>
         <CareDateField step={step} invoice={invoice} />
       </View>

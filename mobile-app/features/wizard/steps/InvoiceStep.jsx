@@ -3,19 +3,20 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountField, TextField } from '../../../shared/components/TextField';
-import { EarlierRequestNote } from '../components/RequestNotes';
+import { LinesTotal } from '../components/LinesTotal';
+import { EarlierRequestNote, SharedInvoiceNote } from '../components/RequestNotes';
 import { StepFrame } from '../components/StepFrame';
 import { useStep } from '../hooks/useStep';
 
 // Room for "PT 123 456 789", as it may be pasted.
 const TAX_ID_INPUT_LENGTH = 20;
 // Typing more cannot fix these, so they show at once.
-const FINAL = ['tax_id_invalid', 'tax_id_is_buyers', 'too_long', 'duplicate_invoice'];
+const FINAL = ['tax_id_invalid', 'tax_id_is_buyers', 'too_long', 'duplicate_invoice', 'amount_over_invoice'];
 
 export function InvoiceStep({ wizard }) {
   const { t } = useTranslation();
   const step = useStep('invoice', wizard);
-  const { draft, member, faults } = step;
+  const { draft, household, faults } = step;
   const inputs = useRef({});
   const [typingIn, setTypingIn] = useState(null);
   const focus = (field) => inputs.current[field]?.focus();
@@ -40,7 +41,7 @@ export function InvoiceStep({ wizard }) {
         setTypingIn(field);
         step.edit({ [draftField]: text });
         // An iPhone's number pad has no Next key.
-        const complete = field === 'providerTaxId' && !checkProviderTaxId(text, member?.taxId);
+        const complete = field === 'providerTaxId' && !checkProviderTaxId(text, household.members);
         if (complete && !draft.invoiceNumber) focus('invoiceNumber');
       },
     };
@@ -74,6 +75,8 @@ export function InvoiceStep({ wizard }) {
           onSubmitEditing={next}
         />
       </View>
+      <SharedInvoiceNote step={step} />
+      {draft.lines.length > 1 && <LinesTotal step={step} />}
       <EarlierRequestNote kind="duplicate" refund={step.check.duplicate} />
     </StepFrame>
   );

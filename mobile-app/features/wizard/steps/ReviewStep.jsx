@@ -1,62 +1,31 @@
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components/Notice';
-import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { buzzError } from '../../../shared/services/device/haptics';
-import { DocumentList, Refusals } from '../../documents';
-import { draftRequest, markDraft, useAttachments } from '../../drafts';
+import { markDraft } from '../../drafts';
 import { EstimateCard, useEstimate } from '../../limits';
 import { NoIbanNote, PayoutCard, payoutOf } from '../components/Payout';
-import { BuyerNote, DisagreementNotes, UnusableNotes } from '../components/ReadingNotes';
-import { DeadlineNote, EarlierRequestNote } from '../components/RequestNotes';
+import { BuyerNote, DisagreementNotes, ReadingStatus, UnusableNotes } from '../components/ReadingNotes';
+import { DeadlineNote, EarlierRequestNote, SharedInvoiceNote } from '../components/RequestNotes';
+import { SendingStatus } from '../components/SendingNotes';
 import { StepFrame } from '../components/StepFrame';
 import { Summary } from '../components/Summary';
+import { useSimilarRequests } from '../hooks/useInvoiceCheck';
 import { useStep } from '../hooks/useStep';
-import { firstStepAtFault } from '../services/steps';
+import { evidenceFor, firstStepAtFault } from '../services/steps';
 
 const SIMILAR_SHOWN = 3;
-
-function SendingStatus({ step: { sending, unconfirmed, refusal }, attachments, canSend, iban }) {
-  const { t } = useTranslation();
-  const errorText = useErrorText();
-  if (sending) return <DocumentList attachments={attachments} readOnly />;
-
-  // A refusal with faults is shown beside their fields, and a missing IBAN by its own note.
-  const saidElsewhere = refusal?.faults.length > 0 || (refusal?.error.code === 'no_iban' && !iban);
-  const failure = !saidElsewhere && refusal?.error;
-  const name = failure && attachments.files.find(({ id }) => id === failure.field)?.name;
-  return (
-    <>
-      {failure && (
-        <Notice tone="error" title={errorText(failure, { name })} text={!unconfirmed && t('wizard.kept')} />
-      )}
-      {unconfirmed && (
-        <Notice
-          announced
-          tone="warning"
-          title={t('wizard.notConfirmed')}
-          text={t('wizard.notConfirmedHelp')}
-        />
-      )}
-      {!canSend && !unconfirmed && <Notice text={t('wizard.sendLater')} />}
-    </>
-  );
-}
 
 export function ReviewStep({ wizard }) {
   const { t } = useTranslation();
   const step = useStep('review', wizard);
-  const { id, draft, check, sending, unconfirmed } = step;
-  const attachments = useAttachments(id);
+  const { id, draft, attachments, tariff, check, sending, unconfirmed } = step;
   const canSend = useCanSend();
   const payout = payoutOf(step);
-  const estimate = useEstimate({
-    beneficiaryId: draft.beneficiaryId,
-    careType: step.tariffIsOfYear ? step.careType : undefined,
-    priceCents: draftRequest(draft).amountClaimedCents,
-    year: step.year,
-  });
+  const estimate = useEstimate(step.request);
+  const similar = useSimilarRequests(draft).slice(0, SIMILAR_SHOWN);
+  const goesWithout = evidenceFor(draft, tariff.data).filter((kind) => draft.evidence[kind] === null);
 
   function submit() {
     const stepAtFault = !unconfirmed && firstStepAtFault(step.faults);
@@ -69,28 +38,35 @@ export function ReviewStep({ wizard }) {
     }
   }
 
+  // A file still being read may be another invoice, and the tariff may ask for a prescription.
+  const isReady = !attachments.unready && !tariff.isLoading;
   const idleLabel = unconfirmed ? 'wizard.sendAgain' : 'wizard.submit';
   const action = {
     label: t(sending ? 'wizard.sending' : idleLabel),
     icon: Send,
     busy: sending,
-    disabled: !sending && (!canSend || !payout.iban || attachments.preparing),
+    disabled: !sending && !(canSend && payout.iban && isReady),
     onPress: submit,
   };
   return (
     <StepFrame step={step} action={action}>
-      <SendingStatus step={step} attachments={attachments} canSend={canSend} iban={payout.iban} />
-      <Refusals refusals={attachments.refusals} />
+      <SendingStatus step={step} />
+      {canSend && !step.locked && <ReadingStatus attachments={attachments} />}
       {!payout.iban && <NoIbanNote payout={payout} />}
       <EarlierRequestNote kind="duplicate" refund={check.duplicate} />
-      {check.similar.slice(0, SIMILAR_SHOWN).map((refund) => (
+      {similar.map((refund) => (
         <EarlierRequestNote key={refund.id} kind="similar" refund={refund} />
       ))}
+      <SharedInvoiceNote step={step} />
       <UnusableNotes files={draft.files} />
       <BuyerNote step={step} />
       <DisagreementNotes step={step} />
+      {goesWithout.map((kind) => (
+        <Notice key={kind} tone="warning" text={t(`wizard.evidence.${kind}.missing`)} />
+      ))}
       <DeadlineNote step={step} />
-      {estimate ? <EstimateCard estimate={estimate} /> : <Notice text={t('wizard.review.noEstimate')} />}
+      {estimate && <EstimateCard estimate={estimate} />}
+      {!tariff.data && <Notice text={t('wizard.review.noEstimate')} />}
       {payout.iban && <PayoutCard payout={payout} />}
       <Summary step={step} />
     </StepFrame>

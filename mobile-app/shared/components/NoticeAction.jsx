@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../shared/components/Button';
+import { Button } from './Button';
 
 /** A link at the foot of a Notice, in line with its text. */
 export const NoticeAction = (props) => <Button variant="plain" style={styles.action} {...props} />;

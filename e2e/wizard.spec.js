@@ -3,19 +3,7 @@ import { button, openTab, shown, signIn } from './support/app.js';
 import { expect, test } from './support/test.js';
 import * as wizard from './support/wizard.js';
 
-const { expectStep, field, next, pick, reachReview, startFromInvoice, submit } = wizard;
-
-const sentBy = async (household) => (await household.call('GET', '/refunds')).items;
-
-/** Counts real taps and printable keys from now on. Choosing a file counts as the tap that opens the picker. */
-async function countEffort(page) {
-  await page.evaluate(() => {
-    window.effort = { taps: 0, characters: 0 };
-    addEventListener('pointerdown', () => window.effort.taps++, true);
-    addEventListener('input', (event) => (window.effort.characters += event.data?.length ?? 0), true);
-  });
-  return () => page.evaluate(() => window.effort);
-}
+const { countEffort, expectStep, field, next, pick, reachReview, sentBy, startFromInvoice, submit } = wizard;
 
 test('acceptance 3: a refund for a dependant is Submitted, and first on Home', async ({
   page,

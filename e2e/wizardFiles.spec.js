@@ -1,8 +1,11 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { makeLockedPdf, makePrintRestrictedPdf } from '../backend/src/testing/invoices.js';
-import { button, NO_CONNECTION, shown, signIn } from './support/app.js';
+import { button, chooseFiles, NO_CONNECTION, shown, signIn } from './support/app.js';
 import { expect, test } from './support/test.js';
-import { asFile, attach, next, reachReview, submit, typeRequest } from './support/wizard.js';
+import * as wizard from './support/wizard.js';
+
+const { asFile, attach, next, reachReview, submit, typeRequest } = wizard;
 
 const canvas = (width, height, background, channels = 3) =>
   sharp({ create: { width, height, background, channels } });
@@ -35,12 +38,88 @@ test('a sideways photo arrives upright, at 2,000 pixels and without its location
   expect([pixels[100 * width + 750] < 20, pixels[1900 * width + 750] > 235]).toEqual([true, true]);
 });
 
-test('a scan with a clear background does not arrive black', async ({ page, household }) => {
-  const scan = await canvas(600, 800, '#00000000', 4).png().toBuffer();
+for (const format of ['png', 'webp']) {
+  test(`black print on a clear ${format} does not arrive all black`, async ({ page, household }) => {
+    const print = { input: await canvas(200, 40, 'black').png().toBuffer(), left: 0, top: 0 };
+    const scan = await canvas(600, 800, '#00000000', 4).composite([print]).toFormat(format).toBuffer();
+    await signIn(page, household.holder);
+    await reachReview(page, household.dependant, { file: asFile(`scan.${format}`, scan, `image/${format}`) });
+    await submit(page);
+    const pixels = await (
+      await sentFile(household)
+    )
+      .flatten({ background: 'white' })
+      .greyscale()
+      .raw()
+      .toBuffer();
+    expect([pixels[10 * 600 + 10], pixels[400 * 600 + 300]].map((value) => value > 128)).toEqual([
+      false,
+      true,
+    ]);
+  });
+}
+
+test('a long screenshot keeps its width', async ({ page, household }) => {
+  const screenshot = await canvas(1080, 7200, 'white').png().toBuffer();
   await signIn(page, household.holder);
-  await reachReview(page, household.dependant, { file: asFile('scan.png', scan, 'image/png') });
+  await reachReview(page, household.dependant, { file: asFile('long.png', screenshot, 'image/png') });
   await submit(page);
-  expect((await (await sentFile(household)).stats()).isOpaque).toBe(false);
+  expect(await (await sentFile(household)).metadata()).toMatchObject({ width: 1080, height: 7200 });
+});
+
+test('PDFs with bytes before their header, a large scan and an invoice with its receipt attach and are read', async ({
+  page,
+  household,
+}) => {
+  await signIn(page, household.holder);
+  for (const name of ['pdf-after-blank-line', 'pdf-after-text', 'colour-scan-12mp', 'invoice-and-receipt']) {
+    await page.goto('/new-refund');
+    const bytes = await readFile(new URL(`../backend/src/testing/cases/${name}.pdf`, import.meta.url));
+    await wizard.pick(page, 'Member', household.holder.fullName);
+    await chooseFiles(page, button(page, 'Choose files'), asFile(`${name}.pdf`, bytes));
+    await expect(shown(page, /Invoice read and attached|Nobody in your household/)).toBeVisible();
+    if (await shown(page, /Nobody in your household/).isVisible()) await next(page);
+    await expect(shown(page, /^F\w .* · €15\.77$/)).toBeVisible();
+  }
+});
+
+test('in Add documents, Send waits for all of four large photos', async ({ page, household }) => {
+  const { id, documents } = await household.fileRefund({ state: 'awaiting_documents' });
+  const photos = await Promise.all(
+    ['red', 'green', 'blue', 'grey'].map(async (colour) =>
+      asFile(`${colour}.jpg`, await canvas(4000, 3000, colour).jpeg().toBuffer(), 'image/jpeg'),
+    ),
+  );
+  await signIn(page, household.holder);
+  await page.goto(`/refund/${id}/documents`);
+  await attach(page, photos);
+  await expect(button(page, 'Remove red.jpg')).toBeVisible();
+  await button(page, 'Send documents').click({ timeout: 90_000 });
+  await expect(shown(page, 'Documents sent')).toBeVisible();
+  expect((await household.call('GET', `/refunds/${id}`)).documents).toHaveLength(documents.length + 4);
+});
+
+test('a held submit is closed before the app says "not submitted", so editing makes no second request', async ({
+  page,
+  household,
+  expectedErrors,
+}) => {
+  expectedErrors.push(NO_CONNECTION);
+  await signIn(page, household.holder);
+  await reachReview(page, household.dependant);
+  const [held] = await Promise.all([
+    page.waitForRequest('**/submit'),
+    page.route('**/submit', (route) => route.abort(), { times: 1 }),
+    button(page, 'Submit').click(),
+  ]);
+  await expect(shown(page, /was not submitted/)).toBeVisible();
+  expect((await page.request.fetch(held)).status()).toBe(409);
+
+  await button(page, 'Edit invoice').click();
+  await wizard.field(page, 'Invoice number').fill('FT 1/119');
+  await next(page);
+  await submit(page);
+  expect(await wizard.sentBy(household)).toMatchObject([{ invoiceNumber: 'FT 1/119' }]);
 });
 
 test('a locked PDF and a file that only claims to be one are refused; print limits are fine', async ({

@@ -14,7 +14,7 @@ inLooks(({ inspect }) => {
     await household.fileRefund({ careDate: date, amountClaimedCents: 5400, careTypeCode: 'DEN-SC' });
     const inputs = page.getByRole('main').getByRole('textbox');
     const chooseFile = (name, file) => chooseFiles(page, button(page, name), file);
-    const START = /^(Choose its file|Escolher o ficheiro)$/;
+    const START = /^(Choose files|Escolher ficheiros)$/;
 
     async function check(name, sign) {
       await expect(shown(page, sign).first()).toBeVisible();

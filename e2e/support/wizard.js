@@ -1,7 +1,9 @@
 // The refund wizard, as a user goes through it.
 import { expect } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { makeInvoicePdf, makePlainPdf } from '../../backend/src/testing/invoices.js';
 import { button, chooseFiles, heading } from './app.js';
+import { LOOKING_MS } from './deliberateTaps.js';
 import { PROVIDER_TAX_ID } from './scheme.js';
 
 export const CARE_TYPE = 'General practice consultation';
@@ -24,7 +26,7 @@ export async function pick(page, picker, option) {
 
 export async function startFromInvoice(page, file) {
   await button(page, /^(New refund|Novo reembolso)$/).click();
-  await chooseFiles(page, button(page, /^(Choose its file|Escolher o ficheiro)$/), file);
+  await chooseFiles(page, button(page, /^(Choose files|Escolher ficheiros)$/), file);
 }
 
 /** From Home to the end of step 3, with only the keys for moving between its fields. */
@@ -55,3 +57,33 @@ export async function submit(page) {
   await button(page, 'Submit').click();
   await expect(page).toHaveURL(/\/refund\/[\da-f-]{36}$/);
 }
+
+export const sentBy = async (household) => (await household.call('GET', '/refunds')).items;
+
+/** Counts real taps and printable keys from now on. Choosing a file counts as the tap that opens the picker. */
+export async function countEffort(page) {
+  await page.evaluate(() => {
+    window.effort = { taps: 0, characters: 0 };
+    addEventListener('pointerdown', () => window.effort.taps++, true);
+    addEventListener('input', (event) => (window.effort.characters += event.data?.length ?? 0), true);
+  });
+  return () => page.evaluate(() => window.effort);
+}
+
+/** Two taps on the spot where a control is now. Each carries its own time, so a busy machine cannot part them. */
+export async function doubleTap(page, control, apartMs) {
+  await control.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await control.boundingBox();
+  const browser = await page.context().newCDPSession(page);
+  const start = Date.now();
+  for (const at of [start, start + apartMs]) {
+    await sleep(Math.max(0, at - Date.now()));
+    const tap = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, timestamp: at / 1000 };
+    for (const type of ['mousePressed', 'mouseReleased'])
+      await browser.send('Input.dispatchMouseEvent', { type, ...tap });
+  }
+  await browser.detach();
+}
+
+/** Longer than any double tap. */
+export const lookAtScreen = () => sleep(LOOKING_MS);

@@ -1,11 +1,12 @@
-// Generated bad requests on every route, then damaged and oversized files: no 5xx, crash or hang, under a memory cap.
-// `node drills/badInput.js SEED` tries other requests.
+// Generated bad requests on every route, then damaged and oversized files: no 5xx, crash or hang, within memory caps.
+// `npm run drill:bad-input [-- SEED [REFUSALS]]`. Another seed tries other requests.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import fc from 'fast-check';
+import { DECODING_CAPS, PDF_CHECK_CAPS } from '../backend/src/modules/invoices/caps.js';
 import { bodyOf } from '../backend/src/testing/index.js';
 import { ROUTE_TABLE, callRoute, setScene } from '../backend/src/testing/routeTable.js';
 import { badCalls } from './support/badCalls.js';
@@ -13,27 +14,37 @@ import { badFiles } from './support/badFiles.js';
 import { runDrill } from './support/scheme.js';
 
 const SEED = Number(process.argv[2] ?? 1);
-const REFUSALS_WANTED = 10_000;
-const CALLS_PER_SCENE = 100;
+const REFUSALS_WANTED = Number(process.argv[3] ?? 10_000);
+const CALLS_PER_SCENE = Math.ceil(REFUSALS_WANTED / 100);
 const HANG_MS = 30_000;
-const MEMORY_CAP_MB = 512;
+// A child is stopped once it is seen past its cap, by when it has taken a little more.
+const OVERSHOOT = 1.25;
+const childCapMb = ({ memoryBytes }) => (memoryBytes / 2 ** 20) * OVERSHOOT;
+/** A process is the first of these whose program is in its command line. */
+const PROCESSES = [
+  { name: 'a decoder', program: /decoderProcess/, capMb: childCapMb(DECODING_CAPS), peakMb: 0 },
+  { name: 'a PDF check', program: /pdfCheckerProcess/, capMb: childCapMb(PDF_CHECK_CAPS), peakMb: 0 },
+  { name: 'the API or an import', program: /./, capMb: 512, peakMb: 0 },
+];
 
 const faults = new Map();
 const counts = { calls: 0, refused: 0 };
-let peakMb = 0;
 
-/** Ends the drill as soon as one of the node's processes passes the cap. */
+/** Ends the drill as soon as one of the node's processes passes its cap. */
 async function watchMemory(node) {
   for (;;) {
-    const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-g', String(node.process.pid)]);
-    peakMb = Math.max(
-      peakMb,
-      ...stdout
-        .trim()
-        .split(/\s+/)
-        .map((kb) => Math.round(kb / 1024)),
-    );
-    assert.ok(peakMb <= MEMORY_CAP_MB, `A process took ${peakMb} MB`);
+    const { stdout } = await promisify(execFile)('ps', [
+      '-ww',
+      '-o',
+      'rss=,args=',
+      '-g',
+      String(node.process.pid),
+    ]);
+    for (const line of stdout.trim().split('\n')) {
+      const kind = PROCESSES.find(({ program }) => program.test(line));
+      kind.peakMb = Math.max(kind.peakMb, Math.round(parseInt(line) / 1024));
+      assert.ok(kind.peakMb <= kind.capMb, `The process of ${kind.name} took ${kind.peakMb} MB`);
+    }
     await pause(100);
   }
 }
@@ -63,6 +74,11 @@ async function attempt(client, route, call) {
 async function sendBadRequests(scheme) {
   const [node] = scheme.nodes;
   const { paths } = await bodyOf(node.client().get('/openapi.json'));
+  assert.equal(
+    Object.values(paths).flatMap(Object.keys).length,
+    Object.keys(ROUTE_TABLE).length,
+    'The table lacks a route',
+  );
   // Some spoilt calls turn out to be good ones, so rounds go on until enough have been refused.
   for (let seed = SEED * 1000; counts.refused < REFUSALS_WANTED; seed += 1) {
     for (const [route, { access, call }] of Object.entries(ROUTE_TABLE)) {
@@ -107,6 +123,6 @@ await runDrill({ nodeCount: 1 }, async (scheme) => {
     'generated requests': calls,
     'refused with a problem document': refused,
     'bad files, each read and uploaded': files.length,
-    'peak memory of a process (MB)': peakMb,
+    ...Object.fromEntries(PROCESSES.map(({ name, peakMb }) => [`peak memory of ${name} (MB)`, peakMb])),
   };
 });

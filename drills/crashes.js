@@ -1,4 +1,5 @@
 // Two nodes under a load of sendings and approvals, while nodes and the database are killed with SIGKILL.
+// `npm run drill:crashes [-- NODE_KILLS]`. Every tenth is followed by a kill of the database.
 import assert from 'node:assert/strict';
 import { randomInt } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
@@ -6,8 +7,8 @@ import { assertMatchesLedger } from './support/checks.js';
 import { startLoad } from './support/load.js';
 import { runDrill } from './support/scheme.js';
 
-const NODE_KILLS = 50;
-const DATABASE_KILLS = 5;
+const NODE_KILLS = Number(process.argv[2] ?? 50);
+const NODE_KILLS_PER_DATABASE_KILL = 10;
 
 const isHealthy = async (node) => (await node.client().get('/health')).status === 200;
 
@@ -27,7 +28,7 @@ await runDrill({ nodeCount: 2 }, async (scheme) => {
     const node = nodes[randomInt(nodes.length)];
     await node.process.kill();
     await node.start();
-    if (kills % (NODE_KILLS / DATABASE_KILLS) !== 0) continue;
+    if (kills % NODE_KILLS_PER_DATABASE_KILL !== 0) continue;
 
     await awaitTraffic();
     await cluster.kill();

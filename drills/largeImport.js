@@ -1,9 +1,8 @@
 // Imports 1.3 million made-up members into `serve` on a throwaway PostgreSQL, while a holder keeps using the API.
 // `npm run drill:import [-- MEMBERS]`. It reads peak memory from /proc, so it needs Linux.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { mkdtemp, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -22,6 +21,7 @@ import {
   sendRefund,
   serveEnv,
 } from '../backend/src/testing/index.js';
+import { childrenOf, peakMegabytes } from '../bench/support/servers.js';
 import { startPostgres } from '../scripts/postgres.js';
 
 const MEMBERS = Number(process.argv[2] ?? 1_300_000);
@@ -77,26 +77,11 @@ async function timesDuring(work, call, gapMs) {
 
 const rounded = (number) => Number(number.toFixed(1));
 
-/** A process that has just ended counts as 0. */
-const peakKbOf = (pid) =>
-  readFile(`/proc/${pid}/status`, 'utf8').then(
-    (status) => Number(/VmHWM:\s+(\d+)/.exec(status)?.[1] ?? 0),
-    () => 0,
-  );
-
-/** The peaks of the API's process and of those that it starts, added together. */
+/** Looks again and again, since the process that reads the file ends with the import. */
 async function peakMbDuring(work, workerPid) {
-  let mostKb = 0;
-  async function look() {
-    const children = await readFile(`/proc/${workerPid}/task/${workerPid}/children`, 'utf8');
-    const peaks = await Promise.all([workerPid, ...(children.match(/\d+/g) ?? [])].map(peakKbOf));
-    mostKb = Math.max(
-      mostKb,
-      peaks.reduce((sum, kb) => sum + kb),
-    );
-  }
-  await timesDuring(work, look, BETWEEN_LOOKS_MS);
-  return Math.round(mostKb / 1024);
+  let most = 0;
+  await timesDuring(work, () => (most = Math.max(most, peakMegabytes(workerPid))), BETWEEN_LOOKS_MS);
+  return Math.round(most);
 }
 
 async function measure(holder, workerPid, work) {
@@ -130,7 +115,7 @@ const node = launch(['serve'], env);
 const db = await openDatabase({ url: postgres.url });
 try {
   const url = await node.ready();
-  const workerPid = Number(execFileSync('pgrep', ['-P', String(node.pid)]));
+  const [workerPid] = childrenOf(node.pid);
   const [first, second] = [join(folder, 'first.csv'), join(folder, 'second.csv')];
   await pipeline(memberLines(1), createWriteStream(first));
   await pipeline(memberLines(2), createWriteStream(second));

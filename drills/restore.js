@@ -1,4 +1,5 @@
 // A backup made with pg_dump, restored into an empty database, gives the same requests, limits and file bytes.
+// `npm run drill:restore [-- REQUESTS]`
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -10,7 +11,7 @@ import { assertMatchesLedger } from './support/checks.js';
 import { startLoad } from './support/load.js';
 import { runDrill, startNode } from './support/scheme.js';
 
-const REQUESTS = 300;
+const REQUESTS = Number(process.argv[2] ?? 300);
 
 async function copyByBackup(fromUrl, toUrl) {
   const dump = spawn(postgresProgram('pg_dump'), ['--format=custom', fromUrl], {

@@ -136,12 +136,24 @@ function spoiltImport(call) {
   });
 }
 
+/** The paths of a JSON schema's fields at every depth, as `['lineItems', 0, 'quantity']`. */
+const fieldPaths = (schema) =>
+  Object.entries(schema?.items ? { 0: schema.items } : (schema?.properties ?? {})).flatMap(([key, inner]) => {
+    const step = schema.items ? 0 : key;
+    return [[step], ...fieldPaths(inner).map((path) => [step, ...path])];
+  });
+
+function withValueAt(good, [step, ...rest], bad) {
+  if (step === undefined) return bad;
+  return Object.assign(step === 0 ? [] : {}, good, { [step]: withValueAt(good?.[step], rest, bad) });
+}
+
 /** `operation` is the route's entry in the OpenAPI document, which names the optional fields too. */
 export function badCalls(call, method, operation) {
   const queryNames = (operation.parameters ?? [])
     .filter((parameter) => parameter.in === 'query')
     .map(({ name }) => name);
-  const bodyNames = Object.keys(operation.requestBody?.content['application/json']?.schema.properties ?? {});
+  const bodyPaths = fieldPaths(operation.requestBody?.content['application/json']?.schema);
   const goodQuery = new URLSearchParams(call.query);
   const ways = [
     ...spoilOne(Object.keys(call.params ?? {}), fc.oneof(inAddress, brokenEscape), (name, bad) => ({
@@ -150,7 +162,10 @@ export function badCalls(call, method, operation) {
     })),
     ...spoilOne(queryNames, awkwardText, (name, bad) => ({ ...call, query: { ...call.query, [name]: bad } })),
     ...spoilOne(queryNames, awkwardText, (name, bad) => ({ ...call, query: { [name]: bad } })),
-    ...spoilOne(bodyNames, awkwardValue, (name, bad) => ({ ...call, body: { ...call.body, [name]: bad } })),
+    ...spoilOne(bodyPaths, awkwardValue, (path, bad) => ({
+      ...call,
+      body: withValueAt(call.body, path, bad),
+    })),
     ...spoilOne(call.files ? ['id', 'name', 'bytes'] : [], awkwardText, (name, bad) => ({
       ...call,
       files: [{ ...call.files[0], [name]: bad }],

@@ -1,23 +1,29 @@
 import assert from 'node:assert/strict';
+import { claimOfLine } from '@beneficiary/rules';
 import { bodyOf } from '../../backend/src/testing/index.js';
 import { sha256 } from './load.js';
 
 // Worked out from the stored rows alone, with none of the code that enforces the limits.
 const LIMITS_EXCEEDED = `
   with used as (
-    select r.*, c.category, c.annual_qty_limit from refunds r join care_types c on c.code = r.care_type_code
+    select r.member_id, r.care_year, line.*, c.category, c.annual_qty_limit
+    from refunds r join refund_lines line on line.refund_id = r.id join care_types c on c.code = line.care_type_code
     where r.state in ('approved', 'paid')
   )
   select member_id from used group by member_id, care_year, care_type_code, annual_qty_limit
-  having sum(quantity) > annual_qty_limit
+  having sum(refunded_quantity) > annual_qty_limit
   union all
   select member_id from used join category_limits l using (category)
   group by member_id, care_year, category, l.limit_qty, l.limit_cents
-  having sum(quantity) > l.limit_qty or sum(amount_refunded_cents) > l.limit_cents`;
+  having sum(refunded_quantity) > l.limit_qty or sum(refunded_cents) > l.limit_cents`;
+
+const TOTALS_THAT_DIFFER = `
+  select r.id from refunds r left join refund_lines on refund_id = r.id group by r.id
+  having (amount_claimed_cents, amount_refunded_cents) is distinct from (sum(claimed_cents), sum(refunded_cents))`;
 
 /** Everything in the ledger is there, exactly once, with nothing else beside it and no limit exceeded → its counts. */
 export async function assertMatchesLedger({ db, node }, ledger) {
-  for (const { id, token, files, states, amountRefundedCents } of ledger) {
+  for (const { id, token, files, lineItems, states, amountRefundedCents } of ledger) {
     const client = node.client(token);
     const refund = await bodyOf(client.get(`/refunds/${id}`));
     assert.deepEqual(
@@ -25,6 +31,7 @@ export async function assertMatchesLedger({ db, node }, ledger) {
       states,
     );
     assert.deepEqual([refund.state, refund.amountRefundedCents], [states.at(-1), amountRefundedCents]);
+    assert.deepEqual(refund.lineItems.map(claimOfLine), lineItems);
     const stored = {};
     for (const document of refund.documents) {
       stored[document.id] = sha256(await bodyOf(client.get(`/refunds/${id}/documents/${document.id}`)));
@@ -41,5 +48,6 @@ export async function assertMatchesLedger({ db, node }, ledger) {
     transitions: ledger.flatMap(({ states }) => states).length,
   });
   assert.deepEqual(await db.query(LIMITS_EXCEEDED), []);
+  assert.deepEqual(await db.query(TOTALS_THAT_DIFFER), []);
   return counts;
 }

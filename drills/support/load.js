@@ -1,12 +1,13 @@
 // Holders who send requests and operators who decide them, with a ledger of all that the server acknowledged.
 import assert from 'node:assert/strict';
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { createHash, randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import {
   OPERATOR,
   aFile,
   addHousehold,
   bodyOf,
+  lineItem,
   refundFields,
   stageWithFile,
   transition,
@@ -17,8 +18,9 @@ const SENDERS = 3;
 /** Each member sends this many at once, which is more than these care types' limits allow. */
 const RIVALS = 3;
 const SCARCE_CARE = [
-  { careTypeCode: 'DEN-SC', amountClaimedCents: 3000 },
-  { careTypeCode: 'OPT', amountClaimedCents: 12_000 },
+  [lineItem('DEN-SC', 3000)],
+  [lineItem('DEN-SC', 6000, 2), lineItem('DEN-FI', 45_000, 10)],
+  [lineItem('OPT', 7000), lineItem('OPT', 5000)],
 ];
 const REST_MS = 100;
 const RETRY_MS = 50;
@@ -74,8 +76,8 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
     return true;
   }
 
-  async function send(holder, care) {
-    const fields = refundFields(holder, { ...care, careDate: clock.today() });
+  async function send(holder, lineItems) {
+    const fields = refundFields(holder, { lineItems, careDate: clock.today(), attemptId: randomUUID() });
     const client = retryingClient(holder.token);
     const { id, file, submit } = await stageWithFile(client, fields, await distinctFile());
     await bodyOf(submit());
@@ -83,6 +85,7 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
       id,
       token: holder.token,
       files: { [file.id]: sha256(file.bytes) },
+      lineItems,
       states: ['submitted'],
     };
     ledger.push(entry);

@@ -4,7 +4,6 @@ import {
   claimedLines,
   dateAt,
   requiredEvidence,
-  sumOf,
   tariffFromReply,
   taxIdCheckDigit,
 } from '@beneficiary/rules';
@@ -94,18 +93,10 @@ export async function connectToScheme({ url, operatorToken }) {
 
     /** Each of `files` may give its `id`, `name` and `bytes`. The spec's two fields follow from any `lineItems`. */
     async function fileRefund({ state = 'submitted', decision, evidence, files = [{}], ...fields } = {}) {
-      const { lineItems } = fields;
-      const request = refundFields(dependant, {
-        careDate: today,
-        ...(lineItems && {
-          careTypeCode: lineItems[0].careTypeCode,
-          amountClaimedCents: sumOf(lineItems, 'claimedCents'),
-        }),
-        ...fields,
-      });
+      const request = refundFields(dependant, { careDate: today, ...fields });
       const attached = await Promise.all(files.map(aFile));
+      request.evidence = evidence ?? (await evidenceIn(attached[0], request));
       const calls = sendingCalls(request, attached);
-      calls.submit.json.evidence = evidence ?? (await evidenceIn(attached[0], request));
       for (const step of Object.values(calls))
         await bodyOf(createHttpClient(`${url}/api`, accessToken).call(step));
       await advance(request.id, state, decision);

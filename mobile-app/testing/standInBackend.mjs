@@ -11,16 +11,19 @@ const sessions = createSessionTokens({ db, clock, settings: { tokenSecret: testi
 const basisPoints = (rate) => Math.round(rate * 10_000);
 
 const COMMANDS = {
-  async addReferenceData(data) {
-    for (const { refundRate, from, ...careType } of data.careTypes) {
+  async setTariff(data) {
+    await db.query('truncate care_types, category_limits');
+    for (const { refundRate, ...careType } of data.careTypes) {
       delete careType.categoryName;
       await testing.addCareType(db, {
         ...careType,
-        validFrom: from,
         rateBasisPoints: basisPoints(refundRate),
       });
     }
     for (const limits of data.categoryLimits) await testing.addCategoryLimit(db, limits);
+  },
+
+  async addReferenceData(data) {
     for (const { rate, ...bracket } of data.supportBrackets)
       await testing.insert(db, 'support_brackets', { ...bracket, rateBasisPoints: basisPoints(rate) });
     for (const provider of data.providers) {
@@ -52,6 +55,8 @@ const COMMANDS = {
     setTime(instant);
     return sessions.start(holderId);
   },
+
+  correct: async ({ id }, correction) => testing.bodyOf(testing.correct(operator, id, correction)),
 
   advanceTo: (refund, state, decision) =>
     testing.advanceTo(operator, refund, state, { checked: FLAGS, ...decision }),

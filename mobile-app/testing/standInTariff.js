@@ -9,9 +9,11 @@ export function getTariff(year, knownEtag) {
   const holdsOn = (date, row) => tariff.careTypeOn(row.code, date) === row;
   const reply = {
     items: [...items].sort((first, second) => first.name.localeCompare(second.name)),
-    otherRows: server.careTypes.filter(
-      (row) => !items.includes(row) && (row.from.startsWith(year) || holdsOn(makeDate(year, 1, 1), row)),
-    ),
+    otherRows: server.careTypes
+      .filter(
+        (row) => !items.includes(row) && (row.from.startsWith(year) || holdsOn(makeDate(year, 1, 1), row)),
+      )
+      .sort((first, second) => first.from.localeCompare(second.from)),
     categoryLimits: Object.keys(server.categoryLimits)
       .sort()
       .map((category) => ({ category, year, ...tariff.limitsIn(category, year) })),

@@ -27,11 +27,12 @@ export async function setTime(instant) {
   useSessionStore.setState({ tokens: await tellBackend('signInAt', instant, server.household.holderId) });
 }
 
-/** Starts both afresh, with a household that `change` may edit first. */
+/** Starts both afresh, with a household and a tariff that `change` may edit first. */
 export async function reset(change) {
   resetDisk();
   resetStandIn();
-  change?.(server.household);
+  change?.(server);
+  await tellBackend('setTariff', { careTypes: server.careTypes, categoryLimits: categoryLimitRows() });
   await tellBackend('setHousehold', server.household);
   await setTime('2027-03-15T10:00:00.000Z');
 }
@@ -41,7 +42,7 @@ beforeAll(async () => {
   const [started] = await once(child, 'message');
   http.defaults.baseURL = `${started.url}/api`;
   invoicePdf = Buffer.from(started.invoicePdf, 'base64');
-  await tellBackend('addReferenceData', { ...server, categoryLimits: categoryLimitRows() });
+  await tellBackend('addReferenceData', server);
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'setTimeout', 'clearTimeout'] });
 });
 
@@ -65,13 +66,16 @@ const DECIDED_FIELDS = [
 ];
 
 /** The backend's operator decides, and the stand-in is given the outcome. */
-export async function advanceTo({ id }, state, decision) {
-  const decided = await tellBackend('advanceTo', { id }, state, decision);
+async function decide(command, { id }, ...args) {
+  const decided = await tellBackend(command, { id }, ...args);
   const refund = server.refunds.find((stored) => stored.id === id);
   const outcome = Object.fromEntries(DECIDED_FIELDS.map((field) => [field, decided[field]]));
-  for (const { state: to, message } of decided.timeline.slice(refund.timeline.length))
-    enterState(refund, to, { message, ...outcome });
+  for (const { state, event, message } of decided.timeline.slice(refund.timeline.length))
+    enterState(refund, state, { event, message, ...outcome });
 }
+
+export const advanceTo = (...args) => decide('advanceTo', ...args);
+export const correct = (...args) => decide('correct', ...args);
 
 // Each side makes up its own cursors, tokens, references, ETags and movement ids.
 function blankOpaque(key, value) {

@@ -153,7 +153,7 @@ export function printRefund(refund) {
   printSection('Timeline', refund.timeline, {
     'When (UTC)': ({ at }) => toMinute(at),
     Step: ({ state, event }) => event ?? state,
-    By: ({ actor }) => actor,
+    By: ({ actor }) => actor.replace(/^holder:.*/, 'holder'),
     Message: ({ message }) => message,
   });
   const steps = nextSteps(refund);

@@ -4,20 +4,25 @@ import { isInPeriod, leftInPeriods, tightest, usedInPeriod, yearOfMoreRoom } fro
 import { PENDING_STATES, USED_STATES } from './refundStates.js';
 import { dayShownFor } from './tariff.js';
 
+// Fields are copied by name throughout: spreading rows made `GET /limits` cost twice as much.
+
 function sumByYear(lines, states, field) {
   const sums = {};
-  for (const line of lines) {
-    if (states.includes(line.state)) sums[line.year] = (sums[line.year] ?? 0) + line[field];
+  for (const { line, year } of lines) {
+    if (states.includes(line.state)) sums[year] = (sums[year] ?? 0) + line[field];
   }
   return sums;
 }
 
 /** Every period that holds the year, its own first. A late claim must fit the later ones too. */
 function periodsHolding(year, today, limitsIn) {
-  const lastYears = Array.from({ length: Math.max(1, yearOf(today) - year + 1) }, (_, index) => year + index);
-  return lastYears
-    .map((lastYear) => ({ lastYear, ...limitsIn(lastYear) }))
-    .filter(({ lastYear, periodYears }) => isInPeriod(year, lastYear, periodYears));
+  const periods = [];
+  for (let lastYear = year; lastYear <= Math.max(year, yearOf(today)); lastYear += 1) {
+    const { limitQty, limitCents, periodYears } = limitsIn(lastYear);
+    if (isInPeriod(year, lastYear, periodYears))
+      periods.push({ lastYear, periodYears, limitQty, limitCents });
+  }
+  return periods;
 }
 
 const fallsIn = (periods, { year }) =>
@@ -25,7 +30,11 @@ const fallsIn = (periods, { year }) =>
 
 /** One limit's figures. `fields` name a period's limit, and what a used and a pending line count against it. */
 function measure(lines, periods, fields) {
-  const [own, ...later] = periods.map((period) => ({ ...period, limit: period[fields.limit] }));
+  const [own, ...later] = periods.map((period) => ({
+    lastYear: period.lastYear,
+    periodYears: period.periodYears,
+    limit: period[fields.limit],
+  }));
   const usedByYear = sumByYear(lines, USED_STATES, fields.used);
   const leftLater = leftInPeriods(usedByYear, later);
   return {
@@ -51,12 +60,11 @@ function careTypeUsage(code, lines, { tariff, year, today }) {
     return { limitQty: annualQtyLimit, periodYears };
   });
   const { category } = rowIn(year);
-  const categoryPeriod = { lastYear: year, ...tariff.limitsIn(category, year) };
+  const categoryPeriod = { lastYear: year, periodYears: tariff.limitsIn(category, year).periodYears };
   if (!lines.some((line) => fallsIn([...periods, categoryPeriod], line))) return undefined;
 
   const acts = measure(lines, periods, ACTS);
-  return {
-    category,
+  const figures = {
     code,
     limitQty: acts.limit,
     periodYears: periods[0].periodYears,
@@ -67,6 +75,7 @@ function careTypeUsage(code, lines, { tariff, year, today }) {
     usedQtyByYear: acts.usedByYear,
     remainingInLaterPeriods: acts.leftLater,
   };
+  return { category, figures };
 }
 
 const categoryPeriods = (category, { tariff, year, today }) =>
@@ -96,7 +105,7 @@ function categoryUsage(category, lines, careTypes, whose) {
     pendingCents: money.pending,
     remainingCents: money.left,
     moreAvailableIn: moreAvailableIn([acts, money]),
-    careTypes: careTypes.map(({ category: _category, ...figures }) => figures),
+    careTypes: careTypes.map(({ figures }) => figures),
   };
 }
 
@@ -110,19 +119,22 @@ const having = (items, field, value) => items.filter((item) => item[field] === v
  */
 export function limitsInUse(care, whose) {
   const lines = care.map((line) => ({
-    ...line,
+    line,
+    careTypeCode: line.careTypeCode,
     year: yearOf(line.careDate),
     category: whose.tariff.careTypeOn(line.careTypeCode, line.careDate).category,
   }));
-  const careTypes = distinct(lines, 'careTypeCode').flatMap(
-    (code) => careTypeUsage(code, having(lines, 'careTypeCode', code), whose) ?? [],
-  );
-  return distinct([...lines, ...careTypes], 'category').flatMap((category) => {
-    const [itsLines, itsTypes] = [lines, careTypes].map((items) => having(items, 'category', category));
-    const periods = categoryPeriods(category, whose);
-    const isInUse = itsTypes.length > 0 || itsLines.some((line) => fallsIn(periods, line));
-    return isInUse ? categoryUsage(category, itsLines, itsTypes, whose) : [];
-  });
+  const careTypes = distinct(lines, 'careTypeCode')
+    .map((code) => careTypeUsage(code, having(lines, 'careTypeCode', code), whose))
+    .filter(Boolean);
+  return distinct([...lines, ...careTypes], 'category')
+    .map((category) => {
+      const [itsLines, itsTypes] = [lines, careTypes].map((items) => having(items, 'category', category));
+      const periods = categoryPeriods(category, whose);
+      const isInUse = itsTypes.length > 0 || itsLines.some((line) => fallsIn(periods, line));
+      return isInUse && categoryUsage(category, itsLines, itsTypes, whose);
+    })
+    .filter(Boolean);
 }
 
 /** The LimitUsage of a category, from a member's `limitsInUse`. */

@@ -3,10 +3,11 @@ import { remaining } from './limits.js';
 
 export const isInPeriod = (year, lastYear, periodYears) => year <= lastYear && year > lastYear - periodYears;
 
-export const usedInPeriod = (usedByYear, lastYear, periodYears) =>
-  Object.entries(usedByYear)
-    .filter(([year]) => isInPeriod(Number(year), lastYear, periodYears))
-    .reduce((total, [, used]) => total + used, 0);
+export function usedInPeriod(usedByYear, lastYear, periodYears) {
+  let total = 0;
+  for (let year = lastYear; year > lastYear - periodYears; year -= 1) total += usedByYear[year] ?? 0;
+  return total;
+}
 
 /** The least of what several limits leave; null if none of them limits. */
 export function tightest(...amountsLeft) {
@@ -25,6 +26,9 @@ export const leftInPeriods = (usedByYear, periods) =>
 /** The first year after `year` in which a limit leaves more than it does now; null if none does. */
 export function yearOfMoreRoom(usedByYear, year, { limit, periodYears }) {
   const leftIn = (lastYear) => remaining(limit, usedInPeriod(usedByYear, lastYear, periodYears));
-  const laterYears = Array.from({ length: periodYears }, (_, index) => year + 1 + index);
-  return laterYears.find((later) => leftIn(later) > leftIn(year)) ?? null;
+  if (limit === null) return null;
+  for (let later = year + 1; later <= year + periodYears; later += 1) {
+    if (leftIn(later) > leftIn(year)) return later;
+  }
+  return null;
 }

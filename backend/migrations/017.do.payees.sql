@@ -9,15 +9,6 @@ create temp table moved on commit drop as
 create index on moved (member_id);
 analyze moved;
 
--- An IBAN that a former holder entered for a member gives way to the imported one. 0.1.0 did not record who entered it, so
--- it is known by the former household having had it.
-update members m set iban = imported_contact ->> 'iban' from moved
-where m.id = moved.member_id and m.role = 'dependant' and m.iban is distinct from m.imported_contact ->> 'iban' and m.iban in (
-  select iban from members where household_id = former_household_id
-  union all select iban from refunds
-    where household_id = m.household_id and member_id = m.id and iban_household_id = former_household_id
-);
-
 update movements v set household_id = r.iban_household_id
   from refunds r where r.id = v.refund_id and r.iban_household_id <> r.household_id;
 update refunds set household_id = iban_household_id where iban_household_id <> household_id;

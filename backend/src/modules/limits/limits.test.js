@@ -122,3 +122,19 @@ test('a late claim cannot overfill a later period, and the limits say when more 
   assert.deepEqual([periodYears, usedCents, remainingCents, moreAvailableIn], [3, 50_000, 0, 2029]);
   assert.equal((await usageOf(family, 'Hearing', 2029)).remainingCents, 10_000);
 });
+
+test("`inUse` lists an unused category too when a later period's lower limit holds it back", async () => {
+  await addCareType(server.db, { code: 'SOLE', category: 'Insoles' });
+  for (const [year, limitCents] of [
+    [2026, 9000],
+    [2027, 5000],
+  ]) {
+    await addCategoryLimit(server.db, { category: 'Insoles', year, limitCents, periodYears: 2 });
+  }
+  const { client, child } = await server.family();
+  const { items } = await bodyOf(client.get(`/limits?inUse=true&year=2026&beneficiaryId=${child.id}`));
+  assert.deepEqual(
+    items.map((usage) => [usage.category, usage.limitCents, usage.remainingCents]),
+    [['Insoles', 9000, 5000]],
+  );
+});

@@ -42,7 +42,10 @@ export async function limitRoutes(app, context) {
         {
           beneficiaryId: uuid,
           year,
-          inUse: { ...boolean, description: 'Leave out categories with no care' },
+          inUse: {
+            ...boolean,
+            description: 'Leave out categories with no care and all of their limits left',
+          },
         },
       ),
       response: { 200: list(limitUsageSchema) },

@@ -13,7 +13,10 @@ function makeResendable(tx, { state, resendable }) {
   return { event: 'made_resendable', set: { resendable: true } };
 }
 
-/** `same` confirms an account whose owner has left, or whose transfer came back. `current` takes the one that the household gives now. */
+/**
+ * `same` confirms an account whose owner has left, or whose transfer came back. `current` takes the one that the
+ * household gives now.
+ */
 async function chooseAccount(tx, refund, { account }) {
   if (![...PENDING_STATES, 'approved'].includes(refund.state)) throw wrongState('Nothing is left to pay');
   const others = refund.checkedFlags.filter((flag) => flag !== 'payee_retired');

@@ -56,6 +56,8 @@ const CASES = [
 
   // A holder enters their own IBAN for a dependant, who then moves and is claimed for again.
   member('mover', 'first', 'dependant', IBANS.ana, null),
+  `insert into contact_changes (member_id, fields, state, created_at)
+   values ('${ids.mover}', '{"iban": "${IBANS.ana}"}', 'accepted', '2027-03-01');`,
   request('sentBefore', { of: 'mover', by: 'ana' }),
   move('mover', 'second'),
   request('sentAfter', { of: 'mover', by: 'rui', home: 'second', iban: IBANS.ana }),

@@ -7,6 +7,7 @@ const asInstant = (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"
 
 const DETAIL = `
   select ${REFUND_COLUMNS}, r.claimed_lines as "claimedLineItems", r.iban, r.evidence,
+    (select json_agg(calculation order by position) from refund_lines where refund_id = r.id) as calculations,
     (select full_name from members where id = r.payee_id) as "payeeName",
     r.checked_flags as "checkedFlags", r.payment_run_id as "paymentRunId",
     (select coalesce(json_agg(t), '[]') from (
@@ -20,9 +21,20 @@ const DETAIL = `
     ) d) as documents
   from refunds r where ${ONE_IN_SCOPE}`;
 
+const NO_CALCULATION = {
+  decidedBy: null,
+  refundRate: null,
+  capPerActCents: null,
+  formulaCents: null,
+  allowedCents: null,
+};
+
 export async function readRefund(db, scope, id, language) {
   const [refund] = await completeRows(db, await db.read(DETAIL, [id, scope]), language);
   if (!refund) throw notFound();
+  refund.lineItems.forEach((line, index) =>
+    Object.assign(line, refund.calculations[index] ?? NO_CALCULATION),
+  );
   return refund;
 }
 

@@ -6,7 +6,7 @@ import { currentTariff } from '../tariff/index.js';
 export const LINE_ITEMS = `(
   select json_agg(l) from (
     select care_type_code as "careTypeCode", quantity, claimed_cents as "claimedCents",
-      refunded_quantity as "refundedQuantity", refunded_cents as "refundedCents", calculation
+      refunded_quantity as "refundedQuantity", refunded_cents as "refundedCents"
     from refund_lines where refund_id = r.id order by position
   ) l)`;
 
@@ -28,20 +28,11 @@ export const BACK_OFFICE = null;
 export const ONE_IN_SCOPE = `
   r.id = $1 and case when $2::uuid is null then r.state <> 'draft' else r.household_id = $2 end`;
 
-const NO_CALCULATION = {
-  decidedBy: null,
-  refundRate: null,
-  capPerActCents: null,
-  formulaCents: null,
-  allowedCents: null,
-};
-
 function nameLines(lines, careDate, tariff, language) {
   for (const line of lines) {
     const careType = tariff.careTypeOn(line.careTypeCode, careDate);
     line.careTypeName = tariff.careTypeName(careType, language);
     line.category = careType.category;
-    Object.assign(line, line.calculation ?? NO_CALCULATION);
   }
 }
 
@@ -53,14 +44,11 @@ export async function completeRows(db, rows, language) {
     nameLines(row.lineItems, row.careDate, tariff, language);
     nameLines(row.claimedLineItems ?? [], row.careDate, tariff, language);
     const [{ careTypeCode, careTypeName, category }] = row.lineItems;
-    const reference = row.state === 'draft' ? null : referenceOf(row.seq);
-    Object.assign(row, {
-      careTypeCode,
-      careTypeName,
-      category,
-      reference,
-      quantity: sumOf(row.lineItems, 'quantity'),
-    });
+    row.careTypeCode = careTypeCode;
+    row.careTypeName = careTypeName;
+    row.category = category;
+    row.reference = row.state === 'draft' ? null : referenceOf(row.seq);
+    row.quantity = sumOf(row.lineItems, 'quantity');
   }
   return rows;
 }

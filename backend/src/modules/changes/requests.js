@@ -6,13 +6,14 @@ import { Problem, assertValid, notFound } from '../../shared/errors.js';
 import { findContact } from '../households/index.js';
 
 /** Asks for the fields of `edited` that differ from the accepted ones, and returns the member's contact data. */
-export const requestChange = ({ db, clock }, householdId, { beneficiaryId, ...edited }) =>
+export const requestChange = ({ db, clock }, holder, { beneficiaryId, ...edited }) =>
   db.transaction(async (tx) => {
     await tx.query('select from members where id = $1 and household_id = $2 for no key update', [
       beneficiaryId,
-      householdId,
+      holder.householdId,
     ]);
-    const contact = await findContact(tx, householdId, beneficiaryId);
+    // Read after the lock, since an import that held it may have replaced the holder.
+    const contact = await findContact(tx, holder, beneficiaryId);
     if (!contact) throw notFound();
 
     const fields = contactChanges(contact, edited);

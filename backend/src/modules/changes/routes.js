@@ -27,7 +27,7 @@ export async function changeRoutes(app, context) {
       body: object({ beneficiaryId: uuid }, contactFields),
       response: { 200: contactSchema },
     },
-    handler: ({ holder, body }) => requestChange(context, holder.householdId, body),
+    handler: ({ holder, body }) => requestChange(context, holder, body),
   });
 
   app.get('/operator/changes', {

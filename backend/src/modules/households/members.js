@@ -26,8 +26,9 @@ const ACTIVE_MEMBERS = `
 /** The active members, holder first. */
 export const listMembers = (db, householdId) => db.read(ACTIVE_MEMBERS, [householdId]);
 
-/** An active member's contact data, or undefined if the household has no such member. */
-export async function findContact(db, householdId, memberId) {
-  const members = await listMembers(db, householdId);
+/** An active member's contact data, or undefined unless `holder` holds that member's household. */
+export async function findContact(db, holder, memberId) {
+  const members = await listMembers(db, holder.householdId);
+  if (!members.some(({ id, role }) => id === holder.id && role === 'holder')) return undefined;
   return members.find(({ id }) => id === memberId)?.contact;
 }

@@ -142,6 +142,17 @@ test('a change cannot be accepted while its holder is being replaced', interleav
   assert.equal(await ibanOf(child), CHILDS);
 });
 
+test('a holder who is being replaced cannot ask for a change', interleaving, async () => {
+  const [holder, child] = await family();
+  const [client, { id: beneficiaryId }] = [await signIn(holder), await stored(child)];
+  const rows = [
+    { ...holder, role: 'dependant' },
+    { ...holder, beneficiaryNumber: '57', nationalId: '' },
+  ];
+  const asking = () => client.post('/contact-changes', { beneficiaryId, iban: CHOSEN });
+  await assertRefused(duringImport(server, 'members', rows, asking), 404, 'not_found');
+});
+
 test('a request sent while its member moves never reaches the new household', interleaving, async () => {
   const [[holder, child], [next]] = [await family(), await family(OTHER_HOLDERS)];
   await change(holder, child, { iban: CHOSEN });

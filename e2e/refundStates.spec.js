@@ -16,10 +16,10 @@ inLooks(({ inspect }) => {
       await household.fileRefund({ state, decision: state === 'rejected' && { resendable: true } });
     }
     await signIn(page, household.holder);
-    await expect(button(page, /consultation, Duarte/)).toHaveCount(5);
+    await expect(button(page, /, Duarte Ensaio, /)).toHaveCount(5);
     await inspect(page, 'refund-movements');
     await openTab(page, /Refunds|Reembolsos/);
-    const rows = button(page, /^General.*Duarte Ensaio/);
+    const rows = button(page, /^(General|Consulta).*Duarte Ensaio/);
     await expect(rows).toHaveCount(SENT_STATES.length);
     await inspect(page, 'refund-list');
 
@@ -49,7 +49,7 @@ inLooks(({ inspect }) => {
     await expect(rows).toHaveCount(SENT_STATES.length + 1);
     await inspect(page, 'refund-draft-row');
     await button(page, /^(Details|Detalhes)/).click();
-    await expect(heading(page, /^General/)).toBeVisible();
+    await expect(heading(page, /^(General|Consulta)/)).toBeVisible();
     await inspect(page, 'refund-draft');
     await button(page, /Delete draft|Apagar rascunho/).click();
     await inspect(page, 'refund-draft-delete');

@@ -4,6 +4,7 @@ import { BlurView } from 'expo-blur';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAttention } from '../features/refunds';
 import { Icon } from '../shared/components/Icon';
 import { Text } from '../shared/components/Text';
 import { Touchable } from '../shared/components/Touchable';
@@ -11,16 +12,19 @@ import { radius, size, space } from '../shared/constants/theme';
 import { pickStyles, themedStyles, useTheme } from '../shared/hooks/useTheme';
 import { TAB_SCREENS } from './screens';
 
+const MOST_SHOWN = 9;
+
 export function FloatingTabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { dark } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const counts = { Refunds: useAttention().count };
 
   function open(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (event.defaultPrevented) return;
-    navigation.navigate(route.name, route.name === 'Benefits' ? { screen: 'BenefitsHub' } : undefined);
+    navigation.navigate(route.name, route.name === 'Benefits' ? { screen: 'BenefitsHub' } : route.params);
   }
 
   return (
@@ -38,18 +42,28 @@ export function FloatingTabBar({ state, navigation, insets }) {
           {state.routes.map((route, index) => {
             const active = index === state.index;
             const tone = active ? 'primary' : 'secondary';
+            const [name, count] = [t(`screens.${route.name}`), counts[route.name]];
             return (
               <Touchable
                 key={route.key}
                 role="tab"
                 aria-selected={active}
-                aria-label={t(`screens.${route.name}`)}
+                aria-label={count ? t('refunds.attention.tab', { name, count }) : name}
                 style={pickStyles(styles, 'tab', { active })}
                 onPress={() => open(route)}
               >
-                <Icon glyph={TAB_SCREENS[route.name].icon} tone={tone} />
+                <View>
+                  <Icon glyph={TAB_SCREENS[route.name].icon} tone={tone} />
+                  {count > 0 && (
+                    <View aria-hidden style={styles.count}>
+                      <Text variant="tab" tone="onPrimary" numberOfLines={1}>
+                        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+                      </Text>
+                    </View>
+                  )}
+                </View>
                 <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
-                  {t(`screens.${route.name}`)}
+                  {name}
                 </Text>
               </Touchable>
             );
@@ -88,6 +102,17 @@ const useStyles = themedStyles(({ colors, tints, liftedShadow }) => ({
     justifyContent: 'center',
     gap: 2,
     borderRadius: radius.round,
+  },
+  count: {
+    position: 'absolute',
+    top: -5,
+    right: -12,
+    alignItems: 'center',
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.error,
   },
   active: { backgroundColor: tints.primary },
 }));

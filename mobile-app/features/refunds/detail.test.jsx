@@ -1,5 +1,6 @@
 import { addDays, earliestCareDate } from '@beneficiary/rules';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { shareAsync } from 'expo-sharing';
 import { signOut } from '../../shared/services/session/lifecycle';
 import { rememberPlace } from '../../shared/services/session/sessionStore';
@@ -7,6 +8,8 @@ import { makeRefund, today } from '../../testing/fixtures';
 import { launchApp, restartApp, setOffline } from '../../testing/launchApp';
 import { aPdf, disk, willPick } from '../../testing/phoneFiles';
 import { failWith, server, standIn } from '../../testing/standIn';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 const button = (name) => screen.findByRole('button', { name });
 const noButton = (name) => expect(screen.queryByRole('button', { name })).toBeNull();
@@ -27,7 +30,9 @@ test("opens on the row's data before the server answers", async () => {
   standIn.getRefund.mockImplementation(() => new Promise(() => {}));
   const user = await launchApp({ at: 'Refunds' });
   await user.press(await button(/Rejected$/));
-  for (const text of ['€30.00', 'No patient named.', 'FT 7']) expect(screen.getByText(text)).toBeVisible();
+  for (const text of ['No patient named.', 'FT 7', server.refunds[0].reference])
+    expect(screen.getByText(text)).toBeVisible();
+  expect(screen.getByLabelText('General practice consultation, 1 act, €30.00')).toBeVisible();
 });
 
 test.each([
@@ -40,7 +45,9 @@ test.each([
 ])('%s says what happens next, and the steps ahead', async (state, next, ahead) => {
   await openDetail({ state });
   expect(screen.getByText(next)).toBeVisible();
-  expect(steps().slice(1)).toEqual(ahead.map((step) => `${step}, still to come`));
+  expect(steps().filter((step) => step.endsWith('still to come'))).toEqual(
+    ahead.map((step) => `${step}, still to come`),
+  );
   expect(screen.queryAllByRole('button', { name: 'Add documents' })).toHaveLength(
     Number(state === 'awaiting_documents'),
   );
@@ -48,7 +55,7 @@ test.each([
   expect(screen.queryByText('Request sent')).toBeNull();
 });
 
-test('a paid request shows its history, its line item, the refund and the IBAN', async () => {
+test('a paid request shows its history, the refund and whose account was paid', async () => {
   const timeline = [
     entry('submitted', 10),
     entry('awaiting_documents', 11, 'The prescription.'),
@@ -58,11 +65,15 @@ test('a paid request shows its history, its line item, the refund and the IBAN',
   expect(steps()).toEqual([
     expect.stringMatching(/^Submitted, 10 Mar 2026, /),
     expect.stringMatching(/^Awaiting documents, 11 Mar 2026, .*, The prescription\.$/),
-    expect.stringMatching(/^Paid, 12 Mar 2026, /),
+    expect.stringMatching(/^Paid, €20.00, 12 Mar 2026, /),
   ]);
-  for (const text of ['Amount refunded', '2', '€10.00', 'PT50 9999 0001 0000 0000 0016 7'])
+  for (const text of [
+    'Amount refunded',
+    '€10.00',
+    'Inês Conceição Exemplo',
+    'PT50 9999 0001 0000 0000 0016 7',
+  ])
     expect(screen.getByText(text)).toBeVisible();
-  expect(screen.getAllByText('€20.00')).toHaveLength(2);
 });
 
 test('an imported refund says why it has no files', async () => {
@@ -70,6 +81,29 @@ test('an imported refund says why it has no files', async () => {
   expect(screen.getByText(/settled this refund outside the app/)).toBeVisible();
   expect(screen.getByText('This request has no files in the app.')).toBeVisible();
   expect(screen.queryByText(/IBAN/)).toBeNull();
+});
+
+test('an imported refund of nothing shows its amount', async () => {
+  await openDetail({ state: 'paid', source: 'import', iban: null, amountRefundedCents: 0 });
+  expect(screen.getByText('Amount refunded')).toBeVisible();
+  expect(screen.getByLabelText(/^General practice consultation, .*, Refund €0.00$/)).toBeVisible();
+});
+
+test('a member who has left the household is still named on their requests', async () => {
+  server.refunds = [makeRefund({ state: 'paid' })];
+  server.household.members = [server.household.members[0]];
+  const user = await launchApp({ at: 'Refunds' });
+  await user.press(await button(/^General practice consultation, João Exemplo, .*Paid/));
+  await screen.findByRole('heading', { name: 'Progress' });
+  expect(screen.getByText('João Exemplo')).toBeVisible();
+});
+
+test('the reference is spelled out for a screen reader, and copied with a tap', async () => {
+  const user = await openDetail({ reference: 'R1042-79' });
+  expect(screen.getByLabelText('Reference, R 1 0 4 2 - 7 9')).toBeVisible();
+  await user.press(await button('Copy'));
+  expect(setStringAsync).toHaveBeenCalledWith('R1042-79');
+  expect(await button('Copied')).toBeVisible();
 });
 
 test('a request that does not exist says so', async () => {
@@ -107,9 +141,28 @@ describe('a rejection that may be sent again', () => {
     expect(server.refunds.map(({ state }) => state)).toEqual(['submitted', 'rejected']);
 
     await user.press(await button('Back'));
-    await user.press(await button(/^Submitted, /));
+    await user.press((await screen.findAllByRole('button', { name: /^Submitted, / }))[0]);
     await screen.findByText(/will review your request/);
     expect(screen.queryByText('Request sent')).toBeNull();
+  });
+
+  test('and the request sent in its place link to each other, and it is not offered again', async () => {
+    const user = await openDetail(resendable);
+    const [rejected] = server.refunds;
+    await user.press(await button('Send again'));
+    willPick(aPdf());
+    await user.press(await button('Choose a file'));
+    await button('Remove invoice.pdf');
+    await user.press(await button('Next'));
+    await user.press(await button(/^Submit/));
+    const toRejected = await button(`Replaces a rejected request, ${rejected.reference}, Rejected`);
+
+    await setOffline();
+    await user.press(toRejected);
+    const toNew = await button(`Sent again as a new request, ${server.refunds[0].reference}, Submitted`);
+    noButton('Send again');
+    await user.press(toNew);
+    expect(await screen.findByText(/will review your request/)).toBeVisible();
   });
 
   test('says when the care has grown too old for that', async () => {

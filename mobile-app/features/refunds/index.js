@@ -1,7 +1,10 @@
 export { LatestMovements } from './components/LatestMovements';
+export { NeedsAttention } from './components/NeedsAttention';
 export { StateBadge } from './components/StateBadge';
+export { useAttention } from './hooks/useAttention';
 export { useSaveRefund } from './hooks/useJustSent';
 export { useRefundPages } from './hooks/useRefunds';
+export { useRefundsForOffline } from './hooks/useRefundsForOffline';
 export { AddDocumentsScreen } from './screens/AddDocumentsScreen';
 export { RefundDetailScreen } from './screens/RefundDetailScreen';
 export { RefundsScreen } from './screens/RefundsScreen';

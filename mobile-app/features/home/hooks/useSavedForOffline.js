@@ -1,5 +1,5 @@
 import { useThisYear } from '../../../shared/hooks/useToday';
-import { useRefundPages } from '../../refunds';
+import { useRefundsForOffline } from '../../refunds';
 import { useLimits, useTariff } from '../../tariff';
 
 /** Loads what the wizard, Limits and Refunds show, so that they open at once, and later with no signal. */
@@ -7,5 +7,5 @@ export function useSavedForOffline() {
   const year = useThisYear();
   useTariff(year);
   useLimits(year);
-  useRefundPages();
+  useRefundsForOffline();
 }

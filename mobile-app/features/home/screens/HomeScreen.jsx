@@ -6,7 +6,7 @@ import { QueryPlaceholder } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { useHousehold, useSavedCards } from '../../household';
-import { LatestMovements } from '../../refunds';
+import { LatestMovements, NeedsAttention } from '../../refunds';
 import { CardCarousel } from '../components/CardCarousel';
 import { Shortcuts } from '../components/Shortcuts';
 import { useSavedForOffline } from '../hooks/useSavedForOffline';
@@ -33,6 +33,7 @@ export function HomeScreen() {
   return (
     <Screen title={title} onRefresh={() => client.refetchQueries({ type: 'active' })}>
       <Cards />
+      <NeedsAttention />
       <Shortcuts />
       <LatestMovements />
       <DemoLabel style={{ alignSelf: 'center' }} />

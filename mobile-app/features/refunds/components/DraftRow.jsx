@@ -16,6 +16,8 @@ export function DraftRow({ draft }) {
   const goTo = useGoTo();
   const facts = useDraftSummary(draft);
   const { id } = draft;
+  // The badge already says that it is not confirmed.
+  const notes = facts.concerns.filter(({ kind }) => kind !== 'unconfirmed');
   // Every draft has these two buttons, so a screen reader also says whose they are.
   const named = (label) => ({
     label,
@@ -24,7 +26,7 @@ export function DraftRow({ draft }) {
   });
   return (
     <Card flush>
-      <RowSummary request={facts} note={facts.note} onPress={() => goTo('RefundWizard', { draftId: id })} />
+      <RowSummary request={facts} notes={notes} onPress={() => goTo('RefundWizard', { draftId: id })} />
       <View style={styles.actions}>
         <Button
           variant="plain"

@@ -9,25 +9,29 @@ import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
+import { useCareTitle } from '../hooks/useCareTitle';
 import { useLatestMovements } from '../hooks/useRefunds';
-import { STATE_LOOKS } from './stateLooks';
+import { STEP_LOOKS, stepTitleKey } from './stateLooks';
 
-function MovementRow({ movement: { refundId, state, careTypeName, beneficiaryName, amountCents, at } }) {
+function MovementRow({ movement }) {
   const { t } = useTranslation();
   const format = useFormat();
   const goTo = useGoTo();
-  const [title, day] = [t(`refunds.states.${state}`), format.day(at)];
+  const care = useCareTitle()(movement);
+  const { refundId, state, event, beneficiaryName, amountCents, at } = movement;
+  const step = event ?? state;
+  const [title, day] = [t(stepTitleKey(step)), format.day(at)];
   const amount = amountCents === null ? null : format.money(amountCents);
   return (
     <ListRow
-      {...STATE_LOOKS[state]}
+      {...STEP_LOOKS[step]}
       title={title}
-      subtitle={`${beneficiaryName}\n${careTypeName}`}
-      aria-label={[title, careTypeName, beneficiaryName, amount, day].filter(Boolean).join(', ')}
+      subtitle={`${beneficiaryName}\n${care}`}
+      aria-label={[title, care, beneficiaryName, amount, day].filter(Boolean).join(', ')}
       trailing={
         <>
           {amount && (
-            <Text variant="strong" tone={state === 'paid' ? 'success' : 'text'}>
+            <Text variant="strong" tone={step === 'paid' ? 'success' : 'text'}>
               {amount}
             </Text>
           )}
@@ -46,7 +50,11 @@ export function LatestMovements() {
   const goTo = useGoTo();
   const query = useLatestMovements();
   const seeAll = query.data?.length > 0 && (
-    <Button variant="plain" label={t('refunds.movements.seeAll')} onPress={() => goTo('Refunds')} />
+    <Button
+      variant="plain"
+      label={t('refunds.movements.seeAll')}
+      onPress={() => goTo('Refunds', { state: undefined })}
+    />
   );
   return (
     <Section title={t('refunds.movements.title')} action={seeAll}>

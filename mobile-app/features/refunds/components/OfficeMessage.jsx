@@ -2,12 +2,15 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components/Notice';
-import { latestMessage } from '../services/timeline';
+import { entryExplainingLines, entryWithMessage } from '../services/timeline';
+import { stepTitleKey } from './stateLooks';
 
 export function OfficeMessage({ refund }) {
   const { t } = useTranslation();
   const { state, rejectionReason } = refund;
-  const message = latestMessage(refund);
+  const entry = entryWithMessage(refund);
+  // The reason for changed lines stands beside them.
+  const message = entry === entryExplainingLines(refund) ? null : entry?.message;
   return (
     <>
       {state === 'rejected' && (
@@ -17,7 +20,7 @@ export function OfficeMessage({ refund }) {
         <Notice
           tone={state === 'awaiting_documents' ? 'warning' : 'info'}
           icon={MessageSquareText}
-          title={t('refunds.detail.message')}
+          title={t(entry.event ? stepTitleKey(entry.event) : 'refunds.detail.message')}
           text={message}
         />
       )}

@@ -11,13 +11,16 @@ export const RefundRow = memo(function RefundRow({ refund }) {
   const format = useFormat();
   const goTo = useGoTo();
   const { id, amountRefundedCents: cents } = refund;
-  const note =
-    cents === null
-      ? null
-      : { tone: 'success', text: t('refunds.list.refund', { amount: format.money(cents) }) };
+  const notes = [
+    cents !== null && {
+      tone: cents > 0 ? 'success' : 'secondary',
+      text: t('refunds.list.refund', { amount: format.money(cents) }),
+    },
+    refund.replacedById && { tone: 'secondary', text: t('refunds.list.sentAgain') },
+  ].filter(Boolean);
   return (
     <Card flush>
-      <RowSummary request={refund} note={note} onPress={() => goTo('RefundDetail', { id })} />
+      <RowSummary request={refund} notes={notes} onPress={() => goTo('RefundDetail', { id })} />
     </Card>
   );
 });

@@ -5,20 +5,26 @@ import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
+import { isTransferReturned } from '../services/timeline';
 import { StateBadge } from './StateBadge';
 
 const AMOUNT_LABELS = { approved: 'toBeRefunded', paid: 'refunded' };
+
+function situationOf(request) {
+  if (request.source === 'import') return 'imported';
+  return isTransferReturned(request) ? 'returned' : request.state;
+}
 
 /** `children` are the notices that belong to the state. */
 export function RequestHead({ request, children }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { state, source, amountClaimedCents, amountRefundedCents } = request;
+  const { state, amountClaimedCents, amountRefundedCents } = request;
   const cents = amountRefundedCents ?? amountClaimedCents;
   return (
     <Card style={styles.head}>
       <StateBadge state={state} style={styles.badge} />
-      {Boolean(cents) && (
+      {Number.isInteger(cents) && (
         <View accessible>
           <Text variant="small" tone="secondary">
             {t(`refunds.detail.${AMOUNT_LABELS[state] ?? 'claimed'}`)}
@@ -28,7 +34,7 @@ export function RequestHead({ request, children }) {
           </Text>
         </View>
       )}
-      <Text>{t(`refunds.next.${source === 'import' ? 'imported' : state}`)}</Text>
+      <Text>{t(`refunds.next.${situationOf(request)}`)}</Text>
       {children}
     </Card>
   );

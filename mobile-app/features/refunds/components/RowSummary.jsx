@@ -6,17 +6,26 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
+import { useCareTitle } from '../hooks/useCareTitle';
 import { StateBadge } from './StateBadge';
 
-/** `note` is `{ text, tone }`. A draft's `request` may lack any field but its state and its care's name. */
-export function RowSummary({ request, note, onPress }) {
+/** Each note is `{ text, tone }`. A draft's `request` may lack any field but its state and its care's name. */
+export function RowSummary({ request, notes, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const stacked = useLargeText();
-  const { careTypeName: title, beneficiaryName: member, state } = request;
+  const title = useCareTitle()(request);
+  const { beneficiaryName: member, state } = request;
   const date = request.careDate && format.date(request.careDate);
-  const amount = request.amountClaimedCents && format.money(request.amountClaimedCents);
-  const spoken = [title, member, date, amount, t(`refunds.states.${state}`), note?.text];
+  const amount = Number.isInteger(request.amountClaimedCents) && format.money(request.amountClaimedCents);
+  const spoken = [
+    title,
+    member,
+    date,
+    amount,
+    t(`refunds.states.${state}`),
+    ...notes.map(({ text }) => text),
+  ];
   return (
     <Touchable aria-label={spoken.filter(Boolean).join(', ')} style={styles.summary} onPress={onPress}>
       <View style={!stacked && styles.head}>
@@ -32,11 +41,11 @@ export function RowSummary({ request, note, onPress }) {
       )}
       <View style={styles.foot}>
         <StateBadge state={state} />
-        {note && (
-          <Text variant="label" tone={note.tone} style={styles.note}>
-            {note.text}
+        {notes.map(({ text, tone }) => (
+          <Text key={text} variant="label" tone={tone} style={styles.note}>
+            {text}
           </Text>
-        )}
+        ))}
       </View>
     </Touchable>
   );

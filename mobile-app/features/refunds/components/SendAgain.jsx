@@ -1,5 +1,5 @@
 // For a rejection that may be sent again: starts a draft from its data, while the care is recent enough.
-import { checkCareDate, invoiceRelation } from '@beneficiary/rules';
+import { checkCareDate, replacedRequest } from '@beneficiary/rules';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
@@ -11,7 +11,7 @@ import { draftRequest, startDraftFrom, useDrafts } from '../../drafts';
 export function SendAgain({ refund }) {
   const { t } = useTranslation();
   const goTo = useGoTo();
-  const begun = useDrafts().find((draft) => invoiceRelation(refund, draftRequest(draft)) === 'duplicate');
+  const begun = useDrafts().find((draft) => replacedRequest(draftRequest(draft), [refund]));
   if (checkCareDate(refund.careDate, useToday()))
     return <Text tone="secondary">{t('refunds.detail.tooOldToResend')}</Text>;
   return (

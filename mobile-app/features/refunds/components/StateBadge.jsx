@@ -1,4 +1,4 @@
-// A request's state, or `unconfirmed` for a draft whose sending got no reply.
+// A request's state. A draft may also be `sending`, or `unconfirmed` when its sending got no reply.
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../shared/components/Badge';
 import { STATE_LOOKS } from './stateLooks';

@@ -1,4 +1,4 @@
-// The states that a request has entered, with their dates, and the steps still ahead of it.
+// What has happened to a request, with the dates, and the steps still ahead of it.
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../shared/components/Card';
@@ -8,15 +8,16 @@ import { Text } from '../../../shared/components/Text';
 import { radius, space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { pickStyles, themedStyles } from '../../../shared/hooks/useTheme';
-import { statesEntered, stepsAhead } from '../services/timeline';
-import { STATE_LOOKS } from './stateLooks';
+import { entryWithMessage, statesEntered, stepName, stepsAhead } from '../services/timeline';
+import { STEP_LOOKS, stepTitleKey } from './stateLooks';
 
 const MARK = 32;
+const STEPS_WITH_AMOUNT = ['approved', 'corrected', 'paid'];
 
-function Step({ title, when, message, look, travelled, last }) {
+function Step({ title, amount, when, message, look, travelled, last }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const spoken = [title, when ?? t('refunds.timeline.toCome'), message].filter(Boolean).join(', ');
+  const spoken = [title, amount, when ?? t('refunds.timeline.toCome'), message].filter(Boolean).join(', ');
   return (
     <View accessible role="listitem" aria-label={spoken} style={styles.step}>
       <View style={styles.rail}>
@@ -25,7 +26,7 @@ function Step({ title, when, message, look, travelled, last }) {
       </View>
       <View style={pickStyles(styles, 'words', { spaced: !last })}>
         <Text variant={look ? 'strong' : 'body'} tone={look ? 'text' : 'secondary'}>
-          {title}
+          {[title, amount].filter(Boolean).join(' · ')}
         </Text>
         {when && (
           <Text variant="small" tone="secondary">
@@ -46,11 +47,18 @@ export function Timeline({ refund }) {
   const stamp = refund.source === 'import' ? format.day : format.dayAndTime;
   const entered = statesEntered(refund);
   const steps = [
-    ...entered.map(({ state, at, message }, index) => {
-      const travelled = index < entered.length - 1;
-      const title = t(`refunds.states.${state}`);
-      // The present state's message is left out: it shows at the top of the screen.
-      return { title, when: stamp(at), message: travelled && message, look: STATE_LOOKS[state], travelled };
+    ...entered.map((entry, index) => {
+      const name = stepName(entry, entered[index - 1]);
+      const hasAmount = STEPS_WITH_AMOUNT.includes(name) && Number.isInteger(entry.amountCents);
+      return {
+        title: t(stepTitleKey(name)),
+        amount: hasAmount && format.money(entry.amountCents),
+        when: stamp(entry.at),
+        // The present state's message is left out: it shows higher up.
+        message: entry !== entryWithMessage(refund) && entry.message,
+        look: STEP_LOOKS[name],
+        travelled: index < entered.length - 1,
+      };
     }),
     ...stepsAhead(refund.state).map((step) => ({ title: t(`refunds.timeline.${step}`) })),
   ];

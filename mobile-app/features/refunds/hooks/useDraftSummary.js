@@ -1,34 +1,38 @@
-import { approachingDeadline, checkCareDate, yearOf } from '@beneficiary/rules';
+import { checkCareDate, yearOf } from '@beneficiary/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useToday } from '../../../shared/hooks/useToday';
-import { draftRequest } from '../../drafts';
+import { draftRequest, useSendingState } from '../../drafts';
 import { useHousehold } from '../../household';
-import { useCareTypes } from '../../tariff';
+import { useTariff } from '../../tariff';
+import { concernsOf } from '../services/draftConcerns';
 
-/** A draft in the fields of a sent request, as far as it is filled in, with a `note` on its deadline. */
+/** A draft in the fields of a sent request, as far as it is filled in, with its `concerns`, each with a `text`. */
 export function useDraftSummary(draft) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const { sending } = useSendingState(draft.id);
   const dateFault = checkCareDate(draft.careDate, today);
-  const tooOld = dateFault === 'care_date_too_old';
-  const careDate = dateFault === 'date_invalid' ? null : draft.careDate;
+  const namedOn = dateFault ? today : draft.careDate;
   const members = useHousehold().data?.members;
-  const careTypes = useCareTypes(yearOf(dateFault ? today : careDate)).data;
-  const lastDay = !dateFault && approachingDeadline(careDate, today);
+  const tariff = useTariff(yearOf(namedOn)).data;
 
-  let note;
-  if (lastDay) note = { tone: 'warning', text: t('refunds.draft.sendBy', { date: format.date(lastDay) }) };
-  if (tooOld && !draft.unconfirmed) note = { tone: 'error', text: t('refunds.draft.tooOld') };
+  const request = draftRequest(draft);
+  const lineItems = request.lineItems
+    .map((line) => ({ ...line, careTypeName: tariff?.careTypeOn(line.careTypeCode, namedOn)?.name }))
+    .filter(({ careTypeName }) => careTypeName);
+  const word = ({ kind, lastDay }) =>
+    t(`refunds.concerns.${kind}`, { date: lastDay && format.date(lastDay) });
+  const unsentState = draft.unconfirmed ? 'unconfirmed' : 'draft';
   return {
-    ...draftRequest(draft),
-    careDate,
-    state: draft.unconfirmed ? 'unconfirmed' : 'draft',
+    ...request,
+    lineItems,
+    careDate: dateFault === 'date_invalid' ? null : draft.careDate,
+    state: sending ? 'sending' : unsentState,
     beneficiaryName: members?.find(({ id }) => id === draft.beneficiaryId)?.fullName,
-    careTypeName:
-      careTypes?.find(({ code }) => code === draft.careTypeCode)?.name ?? t('refunds.draft.untitled'),
+    careTypeName: lineItems[0]?.careTypeName ?? t('refunds.draft.untitled'),
     amountRefundedCents: null,
-    note,
+    concerns: sending ? [] : concernsOf(draft, today).map((concern) => ({ ...concern, text: word(concern) })),
   };
 }

@@ -2,7 +2,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { cacheRefund } from '../services/refundCache';
+import { cacheRefund } from '../services/refundQueries';
 
 const useJustSentStore = create(() => ({ id: null }));
 

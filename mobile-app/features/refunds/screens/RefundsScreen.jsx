@@ -1,13 +1,14 @@
 import { SENT_STATES } from '@beneficiary/rules';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../../shared/components/Chips';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { MorePages } from '../../../shared/components/MorePages';
+import { Notice } from '../../../shared/components/Notice';
 import { QueryPlaceholder, Staleness } from '../../../shared/components/QueryView';
 import { ListScreen } from '../../../shared/components/Screen';
+import { Skeleton } from '../../../shared/components/Skeleton';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { itemsIn } from '../../../shared/hooks/useHolderQuery';
 import { useCanSend } from '../../../shared/hooks/useSession';
@@ -23,11 +24,11 @@ const ROW_SKELETON = { height: 110 };
 // Only a sent request has a state; a draft has a step.
 const renderRow = ({ item }) => (item.state ? <RefundRow refund={item} /> : <DraftRow draft={item} />);
 
-export function RefundsScreen() {
+export function RefundsScreen({ route, navigation }) {
   const { t } = useTranslation();
   const goTo = useGoTo();
-  const [state, setState] = useState(null);
-  const query = useRefundPages(state ? { state } : {});
+  const state = SENT_STATES.find((sentState) => sentState === route.params?.state);
+  const query = useRefundPages({ state });
   const canLoad = useCanSend();
   const drafts = useDrafts();
   useArrivalCheck(useSaveRefund());
@@ -38,11 +39,9 @@ export function RefundsScreen() {
   const rows = [...unsent, ...sent];
   const empty = rows.length === 0 && query.data !== undefined;
 
-  const foot = query.data ? (
-    <MorePages query={query} />
-  ) : (
-    <QueryPlaceholder query={query} skeleton={ROW_SKELETON} />
-  );
+  let foot = <MorePages query={query} />;
+  if (!query.data) foot = <QueryPlaceholder query={query} skeleton={ROW_SKELETON} />;
+  else if (query.isLoading && query.isPartial) foot = <Skeleton {...ROW_SKELETON} count={1} />;
 
   function loadMore() {
     // After a failure it waits for a tap, or the list's end would ask again and again.
@@ -50,7 +49,7 @@ export function RefundsScreen() {
       query.fetchNextPage();
   }
   const startRefund = () => goTo('RefundWizard');
-  const filters = [null, ...SENT_STATES].map((value) => ({
+  const filters = [undefined, ...SENT_STATES].map((value) => ({
     value,
     label: t(value ? `refunds.states.${value}` : 'refunds.list.all'),
   }));
@@ -62,8 +61,17 @@ export function RefundsScreen() {
       floating={!empty && <NewRefundButton onPress={startRefund} />}
       list={{ data: rows, renderItem: renderRow, onEndReached: loadMore, ListFooterComponent: foot }}
     >
-      <Chips oneLine label={t('refunds.list.filter')} options={filters} value={state} onChange={setState} />
+      <Chips
+        oneLine
+        label={t('refunds.list.filter')}
+        options={filters}
+        value={state}
+        onChange={(chosen) => navigation.setParams({ state: chosen })}
+      />
       <Staleness query={query} />
+      {query.data && query.isPartial && (!canLoad || query.isRefetchError) && (
+        <Notice text={t('refunds.list.partial')} />
+      )}
       <StorageNotices />
       {empty && (
         <EmptyState

@@ -9,14 +9,23 @@ import { Section } from '../../../shared/components/Section';
 import { Text } from '../../../shared/components/Text';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { SentDocuments } from '../../documents';
+import { ContactScheme } from '../components/ContactScheme';
+import { Expectation } from '../components/Expectation';
+import { InvoiceFacts } from '../components/InvoiceFacts';
+import { LineItems } from '../components/LineItems';
+import { LinkedRequests } from '../components/LinkedRequests';
 import { OfficeMessage } from '../components/OfficeMessage';
-import { InvoiceFacts, LineItems } from '../components/RequestFacts';
+import { Reference } from '../components/Reference';
 import { RequestHead } from '../components/RequestHead';
 import { SendAgain } from '../components/SendAgain';
 import { SentMoment } from '../components/SentMoment';
 import { Timeline } from '../components/Timeline';
+import { UnsentAnswer } from '../components/UnsentAnswer';
+import { useCareTitle } from '../hooks/useCareTitle';
 import { useJustSent } from '../hooks/useJustSent';
 import { useRefund } from '../hooks/useRefunds';
+import { useUnsentAnswer } from '../hooks/useUnsentAnswer';
+import { isTransferReturned } from '../services/timeline';
 
 function Documents({ documents }) {
   const { t } = useTranslation();
@@ -36,6 +45,8 @@ export function SentRequest({ id }) {
   const goTo = useGoTo();
   const { query, refund } = useRefund(id);
   const justSent = useJustSent(id);
+  const answer = useUnsentAnswer(id);
+  const careTitle = useCareTitle();
   if (!refund) {
     return (
       <Screen back title={t('screens.RefundDetail')}>
@@ -44,26 +55,31 @@ export function SentRequest({ id }) {
     );
   }
 
-  const { state } = refund;
-  const addDocuments = state === 'awaiting_documents' && (
-    <Button icon={FilePlus} label={t('screens.AddDocuments')} onPress={() => goTo('AddDocuments', { id })} />
+  const { state, reference, expected } = refund;
+  // Files that the request no longer needs are removed on the screen where they were chosen.
+  const label = t(answer ? 'refunds.unsentAnswer.open' : 'screens.AddDocuments');
+  const footer = (state === 'awaiting_documents' || answer) && (
+    <Button icon={FilePlus} label={label} onPress={() => goTo('AddDocuments', { id })} />
   );
   return (
-    <Screen back onRefresh={query.refetch} footer={addDocuments}>
+    <Screen back onRefresh={query.refetch} footer={footer}>
       {justSent && ['submitted', 'under_review'].includes(state) && <SentMoment refund={refund} />}
-      <ScreenHeader title={refund.careTypeName} subtitle={refund.beneficiaryName} />
+      <ScreenHeader title={careTitle(refund)} subtitle={refund.beneficiaryName} />
       <Staleness query={query} />
       <RequestHead request={refund}>
         <OfficeMessage refund={refund} />
-        {refund.resendable && <SendAgain refund={refund} />}
-      </RequestHead>
-      <QueryView query={query} skeleton={{ count: 1, height: 200 }}>
-        {({ lineItems }) => (
-          <>
-            <Timeline refund={refund} />
-            <LineItems items={lineItems} />
-          </>
+        {answer && <UnsentAnswer answer={answer} />}
+        {expected && !isTransferReturned(refund) && (
+          <Expectation expected={expected} answeredAt={query.dataUpdatedAt} />
         )}
+        {refund.resendable && !refund.replacedById && <SendAgain refund={refund} />}
+        {reference && <Reference reference={reference} />}
+      </RequestHead>
+      {reference && <ContactScheme reference={reference} />}
+      <LinkedRequests refund={refund} />
+      <LineItems request={refund} />
+      <QueryView query={query} skeleton={{ count: 1, height: 200 }}>
+        {() => <Timeline refund={refund} />}
       </QueryView>
       <InvoiceFacts request={refund} />
       {refund.documents && <Documents documents={refund.documents} />}

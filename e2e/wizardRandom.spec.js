@@ -59,7 +59,8 @@ for (const seed of SEEDS) {
     expectedErrors.push(NO_CONNECTION);
     const [{ roll, oneOf }, fileDice] = [diceFor(seed), diceFor(-seed)];
     const done = { requests: 0, answers: 0, doubleTaps: 0 };
-    let [filesMade, calls, choosing] = [0, [], null];
+    const calls = [];
+    let [filesMade, choosing] = [0, null];
 
     async function aFile() {
       const number = ++filesMade;

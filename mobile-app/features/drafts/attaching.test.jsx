@@ -49,6 +49,22 @@ test('type is judged by content, and each refusal names the file and the cause',
   expect(disk.files.size).toBe(1);
 });
 
+test('the same file is attached once, whatever it is called', async () => {
+  await attach(await onDocuments(), 'Choose a file', aPdf(), { ...aPdf(), name: 'copy.pdf' });
+  expect(await screen.findByText('copy.pdf is already attached.')).toBeVisible();
+  expect(disk.files.size).toBe(1);
+});
+
+test.each([
+  [1080, 7200, { width: 1080, height: 7200 }],
+  [2400, 12_000, { width: 1200, height: 6000 }],
+  [1000, 64_000, { width: 500, height: 32_000 }],
+])('a long receipt of %i by %i stays as wide as it can', async (width, height, kept) => {
+  await attach(await onDocuments(), 'Choose a photo', aPhoto('long.jpg', { width, height }));
+  await button('Remove long.jpg');
+  expect(sizeOfPhoto(disk.files.get(storedFiles()[0]))).toEqual(kept);
+});
+
 test('a sixth file is refused, and a removed one is deleted', async () => {
   const user = await onDocuments();
   await attach(user, 'Choose a file', ...[1, 2, 3, 4, 5, 6].map((number) => aPdf(`${number}.pdf`)));

@@ -7,7 +7,7 @@ import { disk } from '../../testing/phoneFiles';
 import { server } from '../../testing/standIn';
 import * as wizard from '../../testing/wizard';
 
-const { button, heading, resumeDraft, storedDrafts, storedFiles, storeDraft, storePdf } = wizard;
+const { aReading, button, heading, resumeDraft, storedDrafts, storedFiles, storeDraft, storePdf } = wizard;
 
 test.each([
   ['damaged', '{"version":1,"id":'],
@@ -21,6 +21,28 @@ test.each([
   await waitFor(async () => expect(await AsyncStorage.getItem(`draft:${draft.id}`)).toContain('FT 9'));
   expect(await AsyncStorage.getItem('draft:x')).toBe(text);
   expect(storedFiles()).toHaveLength(2);
+});
+
+test('a form 1 draft that held two invoices keeps the first, and the other gets a draft', async () => {
+  const [first, second] = [aReading(), aReading({ invoiceNumber: 'FR 1/119' })];
+  server.invoicesByFileName = { 'b.pdf': [second] };
+  const files = [
+    { ...storePdf('a.pdf'), invoice: first },
+    { ...storePdf('b.pdf'), invoice: second },
+  ];
+  const { lines: _lines, ...draft } = await storeDraft({ files });
+  await AsyncStorage.setItem(
+    `draft:${draft.id}`,
+    JSON.stringify({ ...draft, version: 1, careTypeCode: 'LAB' }),
+  );
+  await launchApp({ at: 'RefundWizard', params: { draftId: draft.id } });
+  await screen.findByText(/^b\.pdf holds another invoice/);
+  await waitFor(async () =>
+    expect(await storedDrafts()).toMatchObject([
+      { invoiceNumber: 'FR 1/118', lines: [{ careTypeCode: 'LAB' }], files: [{ name: 'a.pdf' }] },
+      { invoiceNumber: 'FR 1/119', files: [{ name: 'b.pdf' }] },
+    ]),
+  );
 });
 
 test('a failed save is shown, loses nothing, and can be tried again', async () => {

@@ -41,7 +41,8 @@ describe('lines', () => {
     const lines = [aLine('DEN-SC', '1', '30'), aLine('LAB', '1', '10,5')];
     const { user } = await resumeDraft({ step: 'care', lines, amountText: '' });
     await user.press(await button('Next'));
-    await screen.findByText('€40.50 paid');
+    await screen.findByDisplayValue('40.50');
+    await user.press(await button('Next'));
     await user.press(await button('Edit care'));
     await user.press(await button('Remove line 1'));
     await user.press(await button('Next'));

@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  part: { flexShrink: 1 },
+  part: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -113,6 +113,12 @@ test.each([
   },
 );
 
+test('the overtaken draft still says that an earlier attempt arrived', async () => {
+  await launchUpdatedApp(DAY);
+  await signInAt('RefundWizard', { draftId: OVERTAKEN_DRAFT });
+  await expectTexts('An earlier version of this request was sent', '€210.50 paid');
+});
+
 test('the answer is sent with its photo', async () => {
   server.refunds = [makeRefund({ id: AWAITING_REQUEST, state: 'awaiting_documents' })];
   const uploads = watchUploads();

@@ -46,13 +46,15 @@ export function useInvoiceReading(id, onRead) {
 export function useAttachments(id) {
   const files = useDraftField(id, 'files') ?? NONE;
   const refusals = useDraftField(id, 'refusals') ?? NONE;
-  const { preparing, reading, readingFailedFor, movedFiles, progress } = useDraftStore((state) =>
+  const { preparing, readingFailedFor, movedFiles, progress } = useDraftStore((state) =>
     activityOf(id, state),
   );
+  const unread = files.filter(isUnread);
+  const unreadable = unread.filter((file) => readingFailedFor.includes(file.id));
+  const reading = useCanSend() && unread.length > unreadable.length;
   return {
     ...useSendingState(id),
-    ...{ files, refusals, preparing, reading, movedFiles, progress },
-    unreadable: files.filter((file) => isUnread(file) && readingFailedFor.includes(file.id)),
+    ...{ files, refusals, preparing, reading, unreadable, movedFiles, progress },
     unready: useDraftStore((state) => hasUnreadyFiles(id, state)),
     full: files.length >= MAX_DOCUMENTS_PER_SENDING,
     attach: (source, purpose) => attachFiles(id, source, purpose),

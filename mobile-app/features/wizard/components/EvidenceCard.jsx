@@ -37,7 +37,9 @@ export function EvidenceCard({ step: { draft, attachments, careTypeOf, edit, err
         </View>
       </View>
       {Boolean(error) && <Notice tone="error" text={error} />}
-      {!answer && <AttachButtons attachments={attachments} purpose={{ evidence: kind }} subject={title} />}
+      {!answer && !attachments.full && (
+        <AttachButtons attachments={attachments} purpose={{ evidence: kind }} subject={title} />
+      )}
       <View role="radiogroup" aria-label={title}>
         {options.map((option) => (
           <OptionRow

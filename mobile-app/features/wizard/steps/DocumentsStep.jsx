@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../../shared/components/Notice';
+import { Section } from '../../../shared/components/Section';
 import { space } from '../../../shared/constants/theme';
 import { AttachButtons, DocumentList } from '../../documents';
 import { EvidenceCard } from '../components/EvidenceCard';
@@ -9,14 +11,14 @@ import { useStep } from '../hooks/useStep';
 import { evidenceFor } from '../services/steps';
 
 export function DocumentsStep({ wizard }) {
+  const { t } = useTranslation();
   const step = useStep('documents', wizard);
   const { draft, attachments } = step;
   const error = step.errorOf('documents');
   const fileErrors = step.faults.map(({ fileId, code }) => ({ field: fileId, code }));
-  const required = evidenceFor(draft, step.tariff.data);
-  // One set of buttons at a time: the invoice's first, then those of each document still asked for.
-  const hasInvoice = draft.files.length > 0;
-  const isAsking = hasInvoice && required.some((kind) => !draft.evidence[kind]);
+  // The invoice is asked for first.
+  const required = draft.files.length > 0 ? evidenceFor(draft, step.tariff.data) : [];
+  const buttons = <AttachButtons attachments={attachments} />;
 
   return (
     <StepFrame step={step} action={{ disabled: attachments.preparing }}>
@@ -25,8 +27,10 @@ export function DocumentsStep({ wizard }) {
         <UnusableNotes files={draft.files} />
         <DocumentList attachments={attachments} errors={fileErrors} />
         {attachments.unreadable.length > 0 && <ReadingStatus attachments={attachments} />}
-        {hasInvoice && required.map((kind) => <EvidenceCard key={kind} step={step} kind={kind} />)}
-        {!isAsking && <AttachButtons attachments={attachments} />}
+        {required.map((kind) => (
+          <EvidenceCard key={kind} step={step} kind={kind} />
+        ))}
+        {required.length > 0 ? <Section title={t('wizard.documents.others')}>{buttons}</Section> : buttons}
       </View>
     </StepFrame>
   );

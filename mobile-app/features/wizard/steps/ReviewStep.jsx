@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../shared/components/Notice';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { buzzError } from '../../../shared/services/device/haptics';
-import { markDraft } from '../../drafts';
+import { editDraft, markDraft } from '../../drafts';
 import { EstimateCard, useEstimate } from '../../limits';
 import { NoIbanNote, PayoutCard, payoutOf } from '../components/Payout';
 import { BuyerNote, DisagreementNotes, ReadingStatus, UnusableNotes } from '../components/ReadingNotes';
@@ -25,7 +25,8 @@ export function ReviewStep({ wizard }) {
   const payout = payoutOf(step);
   const estimate = useEstimate(step.request);
   const similar = useSimilarRequests(draft).slice(0, SIMILAR_SHOWN);
-  const goesWithout = evidenceFor(draft, tariff.data).filter((kind) => draft.evidence[kind] === null);
+  const required = evidenceFor(draft, tariff.data);
+  const goesWithout = required.filter((kind) => draft.evidence[kind] === null);
 
   function submit() {
     const stepAtFault = !unconfirmed && firstStepAtFault(step.faults);
@@ -34,6 +35,9 @@ export function ReviewStep({ wizard }) {
       markDraft(id, { step: stepAtFault });
     } else {
       step.scrollRef.current.scrollTo({ y: 0 });
+      // An answer given for care that has since been changed is not sent.
+      if (tariff.data)
+        editDraft(id, { evidence: Object.fromEntries(required.map((kind) => [kind, draft.evidence[kind]])) });
       step.submit();
     }
   }

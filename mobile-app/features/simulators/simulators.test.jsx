@@ -3,6 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { JOAO, makeRefund, today } from '../../testing/fixtures';
 import { launchApp } from '../../testing/launchApp';
 import { failWith, server } from '../../testing/standIn';
+import { pick } from '../../testing/wizard';
 
 const YEAR = yearOf(today());
 const paid = (careTypeCode, amountRefundedCents, fields) =>
@@ -24,25 +25,33 @@ describe('the free-regime simulator', () => {
   test('follows the price as it is typed, from the rate to the cap', async () => {
     const user = await simulate('CON-GP', '3');
     expectFigures('€2.40', '€0.60');
-    expect(screen.getByText("The scheme's rate decides: 80% of €3.00.")).toBeVisible();
+    expect(screen.getByText('The rate decides: 80% of €3.00.')).toBeVisible();
     await user.type(screen.getByLabelText('Price'), '0,00');
     expectFigures('€20.00', '€10.00');
     expect(screen.getByText(/80% of €30.00 is €24.00, but the most for one act is €20.00/)).toBeVisible();
-    expect(screen.queryByText(/left out/)).toBeNull();
+    expect(screen.queryByText(/not counted|used nothing/)).toBeNull();
   });
 
   test("expects the money left, with the formula's figure beside it", async () => {
     server.refunds = [paid('OPT', 16800)];
     await simulate('OPT', '210');
     expectFigures('€12.00', '€198.00');
-    expect(estimate()).toHaveTextContent(/Before the yearly limit€168.00.*only €12.00 left of its €180.00/);
+    expect(estimate()).toHaveTextContent(/only €12.00 of this category's money.*would be €168.00/);
   });
 
   test.each([
-    ['DEN-SC', () => (server.refunds = [paid('DEN-SC', 4000, { quantity: 2 })]), /refunded 2 times a year/],
-    ['CON-GP', () => (server.refunds = [paid('CON-GP', 4000, { quantity: 24 })]), /allows 24 acts a year/],
-    ['OPT', () => (server.refunds = [paid('OPT', 18000)]), /the €180.00 for Optical is used up/],
-    ['LAB', () => (server.categoryLimits.Diagnostics.limitQty = 0), /Laboratory tests is not covered/],
+    [
+      'DEN-SC',
+      () => (server.refunds = [paid('DEN-SC', 4000, { quantity: 2 })]),
+      /acts allowed for this care type are used up/,
+    ],
+    [
+      'CON-GP',
+      () => (server.refunds = [paid('CON-GP', 4000, { quantity: 24 })]),
+      /acts allowed for this category are used up/,
+    ],
+    ['OPT', () => (server.refunds = [paid('OPT', 18000)]), /money is used up/],
+    ['LAB', () => (server.categoryLimits.Diagnostics.limitQty = 0), /This care is not covered/],
   ])('gives nothing for %s past its limit, and says why', async (code, arrange, reason) => {
     arrange();
     await simulate(code, '30');
@@ -50,11 +59,37 @@ describe('the free-regime simulator', () => {
     expect(screen.getByText(reason)).toBeVisible();
   });
 
+  test('takes a number of acts, stepped or typed', async () => {
+    const user = await simulate('PHY', '350');
+    await user.press(screen.getByRole('button', { name: 'One more: Number of acts' }));
+    expectFigures('€24.00', '€326.00');
+    await user.paste(screen.getByLabelText('Number of acts'), '10');
+    expectFigures('€120.00', '€230.00');
+    await user.paste(screen.getByLabelText('Number of acts'), '1,5');
+    expect(screen.queryByLabelText('Estimated refund')).toBeNull();
+  });
+
+  test.each([
+    [{ limitQty: null, limitCents: 18000 }, '€180.00', /as for someone who has used nothing/],
+    [{ limitQty: 0, limitCents: null }, '€0.00', /not covered/],
+  ])("a visitor's estimate keeps within %j", async (limits, refund, note) => {
+    server.categoryLimits.Optical = limits;
+    server.careTypes.find(({ code }) => code === 'OPT').capPerActCents = 50000;
+    const user = await launchApp({ signedIn: false });
+    await user.press(await screen.findByRole('button', { name: 'Continue without signing in' }));
+    await user.press(await screen.findByRole('tab', { name: 'Benefits' }));
+    await user.press(await screen.findByRole('button', { name: /^Free-regime simulator/ }));
+    await pick(user, 'Care type', /^Glasses/);
+    await user.paste(screen.getByLabelText('Price'), '500');
+    expect(estimate()).toHaveTextContent(`Estimated refund${refund}`, { exact: false });
+    expect(screen.getByText(note)).toBeVisible();
+  });
+
   test('a pending request only adds a caution', async () => {
     server.refunds = [makeRefund({ careTypeCode: 'OPT', amountClaimedCents: 90000 })];
     await simulate('OPT', '100');
     expectFigures('€80.00', '€20.00');
-    expect(screen.getByText(/^1 request in Optical is still pending/)).toBeVisible();
+    expect(screen.getByText(/are still pending/)).toBeVisible();
   });
 
   test('counts the limits of the year of care', async () => {
@@ -66,11 +101,13 @@ describe('the free-regime simulator', () => {
     expectFigures('€80.00', '€20.00');
   });
 
-  test('says that limits were left out when they cannot be loaded', async () => {
+  test("gives only an upper bound when the member's use cannot be loaded", async () => {
     failWith('5xx', 'listLimits');
     await simulate('CON-GP', '30');
-    expect(await screen.findByText(/could not be loaded and were left out/)).toBeVisible();
-    expectFigures('€20.00', '€10.00');
+    expect(await screen.findByText(/could not be loaded and is not counted/)).toBeVisible();
+    expect(screen.getByLabelText('Estimated refund, at most')).toHaveTextContent(
+      /€20.00Out of pocket, at least€10.00/,
+    );
   });
 
   test('lets a number begin with 0, and explains an ambiguous one instead of estimating', async () => {

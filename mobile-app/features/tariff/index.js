@@ -3,5 +3,5 @@ export { CareTypeTerms } from './components/CareTypeTerms';
 export { QuantityField } from './components/QuantityField';
 export { useCareTypes } from './hooks/useCareTypes';
 export { useCareTypeSearch } from './hooks/useCareTypeSearch';
-export { usageOf, useLimits } from './hooks/useLimits';
+export { LIMITS_KEY, usageOf, useLimits } from './hooks/useLimits';
 export { TARIFF_KEY, useTariff } from './hooks/useTariff';

@@ -36,7 +36,7 @@ export function ScreenFrame({ back, pinned, toolbar, footer, floating, children 
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         <OfflineBanner />
         {Boolean(back || toolbar) && (
-          <View style={styles.bar}>
+          <View style={[styles.bar, pinned && styles.ruled]}>
             {back && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />}
             {pinned && <PinnedHeader {...pinned} />}
             <View style={[styles.toolbar, !pinned && styles.fill]}>{toolbar}</View>
@@ -57,13 +57,14 @@ export function ScreenFrame({ back, pinned, toolbar, footer, floating, children 
 const FLOATING_BUTTON_CLEARANCE = 80;
 
 /** The scrolling content's style, clear of whatever the frame puts below or over it. */
-export function useContentStyle({ back, toolbar, footer, floating }) {
+export function useContentStyle({ back, pinned, toolbar, footer, floating }) {
   const bottom = useBottomClearance();
+  const belowBar = back || toolbar ? 0 : space.lg;
   return {
     ...contentColumn,
     flexGrow: 1,
     gap: space.md,
-    paddingTop: back || toolbar ? 0 : space.lg,
+    paddingTop: pinned ? 12 : belowBar,
     paddingBottom: space.lg + (footer ? 0 : bottom) + (floating ? FLOATING_BUTTON_CLEARANCE : 0),
   };
 }
@@ -78,6 +79,7 @@ const useStyles = themedStyles(({ colors }) => ({
     padding: space.xs,
     paddingHorizontal: space.xs,
   },
+  ruled: { borderBottomWidth: 1, borderBottomColor: colors.border },
   toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   footer: { paddingTop: 12, borderTopWidth: 1, borderTopColor: colors.border },
   footerColumn: { ...contentColumn, gap: space.sm },

@@ -117,7 +117,7 @@ export function SelectField({ label, hint, error, placeholder, options, find, re
                 renderInputSearch={() => search}
                 renderRightIcon={() => null}
                 backgroundColor={colors.scrim}
-                containerStyle={styles.list}
+                containerStyle={[styles.list, search && styles.searched]}
                 flatListProps={{
                   role: 'radiogroup',
                   accessibilityLabel: label,
@@ -165,5 +165,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
+  // A fixed height keeps the search field still while the list under it shrinks.
+  searched: { height: '80%' },
   search: { padding: space.sm },
 }));

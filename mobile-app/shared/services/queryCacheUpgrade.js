@@ -33,7 +33,7 @@ const upgradeLimits = (usages) =>
           periodYears: 1,
           remainingQty: remaining(own.limitQty, own.usedQty),
           moreAvailableIn: renewal(usage.year, own.limitQty, own.usedQty),
-          usedQtyByYear: { [usage.year]: own.usedQty },
+          usedQtyByYear: own.usedQty > 0 ? { [usage.year]: own.usedQty } : {},
           remainingInLaterPeriods: null,
         })),
     }));

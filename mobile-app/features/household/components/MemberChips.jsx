@@ -1,15 +1,13 @@
-// Switches between members in one tap. A first name stands for a member unless two share it.
+// Switches between members in one tap.
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../../shared/components/Chips';
-
-const firstName = ({ fullName }) => fullName.split(' ')[0];
+import { shortName } from '../services/shortName';
 
 export function MemberChips({ members, ...props }) {
   const { t } = useTranslation();
-  const isUnique = (member) => members.filter((other) => firstName(other) === firstName(member)).length === 1;
   const options = members.map((member) => ({
     value: member.id,
-    label: isUnique(member) ? firstName(member) : member.fullName,
+    label: shortName(member, members),
     spoken: member.fullName,
   }));
   return <Chips label={t('common.member')} options={options} {...props} />;

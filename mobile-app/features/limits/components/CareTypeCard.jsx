@@ -10,6 +10,7 @@ import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useToday } from '../../../shared/hooks/useToday';
 import { CareTypeTerms } from '../../tariff';
 
@@ -18,8 +19,10 @@ function Actions({ careType: { code, name }, beneficiaryId, year }) {
   const goTo = useGoTo();
   const isYearOpen = year >= yearOf(earliestCareDate(useToday()));
   const chosen = { beneficiaryId, careTypeCode: code };
-  const action = (label) => ({
+  const hasRoomForIcons = !useLargeText();
+  const action = (label, icon) => ({
     label,
+    icon: hasRoomForIcons && icon,
     'aria-label': `${label}: ${name}`,
     variant: 'plain',
     style: styles.action,
@@ -27,16 +30,11 @@ function Actions({ careType: { code, name }, beneficiaryId, year }) {
   return (
     <View style={styles.actions}>
       <Button
-        icon={Calculator}
-        {...action(t('limits.careType.simulate'))}
+        {...action(t('limits.careType.simulate'), Calculator)}
         onPress={() => goTo('RefundSimulator', { ...chosen, year: String(year) })}
       />
       {isYearOpen && (
-        <Button
-          icon={Plus}
-          {...action(t('screens.RefundWizard'))}
-          onPress={() => goTo('RefundWizard', chosen)}
-        />
+        <Button {...action(t('screens.RefundWizard'), Plus)} onPress={() => goTo('RefundWizard', chosen)} />
       )}
     </View>
   );

@@ -8,7 +8,7 @@ export const STATUS_TONES = {
   used_up: 'error',
   nearly_used: 'warning',
   available: 'primary',
-  no_limit: 'primary',
+  no_limit: 'secondary',
 };
 
 /**

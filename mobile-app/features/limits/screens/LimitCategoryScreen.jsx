@@ -10,6 +10,7 @@ import { careTypeList } from '../components/careTypeList';
 import { CategorySummary } from '../components/CategorySummary';
 import { RequestsBehind } from '../components/RequestsBehind';
 import { useMemberLimits } from '../hooks/useMemberLimits';
+import { useWhoseFigures } from '../hooks/useWhoseFigures';
 import { categoryOf } from '../services/categories';
 
 /** The member's own use comes first. The category's other care types follow, as the list is scrolled. */
@@ -17,6 +18,7 @@ function Category({ category, member, limits, facts }) {
   const { t } = useTranslation();
   const client = useQueryClient();
   const { usage, name, isInUse } = category;
+  const subtitle = useWhoseFigures(member, usage.year);
   const offered = facts.tariff.offeredOn(facts.careDate).inCategory(usage.category);
   const usedCodes = new Set(usage.careTypes.map(({ code }) => code));
   const used = offered.filter(({ code }) => usedCodes.has(code));
@@ -26,7 +28,7 @@ function Category({ category, member, limits, facts }) {
   return (
     <ListScreen
       back
-      pinned={{ title: name, subtitle: `${member.fullName} · ${usage.year}` }}
+      pinned={{ title: name, subtitle }}
       onRefresh={() => client.refetchQueries({ type: 'active' })}
       list={{ ...careTypeList([...used, ...others], whose), initialNumToRender: 2 }}
     >

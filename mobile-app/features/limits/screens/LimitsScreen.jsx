@@ -11,7 +11,7 @@ import { ListScreen } from '../../../shared/components/Screen';
 import { YearChips } from '../../../shared/components/YearChips';
 import { space } from '../../../shared/constants/theme';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
-import { useToday, useThisYear } from '../../../shared/hooks/useToday';
+import { useThisYear, useToday } from '../../../shared/hooks/useToday';
 import { MemberChips, useHousehold } from '../../household';
 import { useCareTypeSearch } from '../../tariff';
 import { careTypeList } from '../components/careTypeList';
@@ -20,6 +20,8 @@ import { CoverSearchField } from '../components/CoverSearchField';
 import { Legend } from '../components/Legend';
 import { YearNote } from '../components/YearNote';
 import { useMemberLimits } from '../hooks/useMemberLimits';
+import { useRefreshOnChange } from '../hooks/useRefreshOnChange';
+import { useWhoseFigures } from '../hooks/useWhoseFigures';
 import { categoriesOf } from '../services/categories';
 
 const SKELETON = { count: 5, height: 88 };
@@ -62,18 +64,13 @@ export function LimitsScreen() {
     [thisYear - 1]: useMemberLimits(member?.id, thisYear - 1),
   };
   const { whose, facts, limits, missing, refresh } = years[year];
+  useRefreshOnChange(member?.id, year);
+  const subtitle = useWhoseFigures(member, year);
   const waitingFor = member ? missing : household;
   const categories = useMemo(() => whose && categoriesOf(facts.usage, whose), [whose, facts]);
   const { find } = useCareTypeSearch({ careDate: dayShownFor(year, today), beneficiaryId: member?.id });
   const found = !waitingFor && typed.trim() ? find(typed) : null;
   useAnnouncement(found && t('limits.search.found', { count: found.length }));
-
-  function show(beneficiaryId, shownYear) {
-    setMemberId(beneficiaryId);
-    setYear(shownYear);
-    const query = years[shownYear].limits;
-    if (query.isStale) query.refetch({ cancelRefetch: false });
-  }
 
   function list() {
     if (waitingFor)
@@ -94,18 +91,18 @@ export function LimitsScreen() {
   return (
     <ListScreen
       back
-      pinned={{ title: t('screens.Limits'), subtitle: member && `${member.fullName} · ${year}` }}
+      pinned={{ title: t('screens.Limits'), subtitle }}
       toolbar={<DrawerButton />}
       onRefresh={() => Promise.all([household.refetch(), refresh()])}
       list={list()}
     >
       <View style={styles.controls}>
         {members.length > 1 && (
-          <MemberChips oneLine members={members} value={member.id} onChange={(id) => show(id, year)} />
+          <MemberChips oneLine members={members} value={member.id} onChange={setMemberId} />
         )}
         <View style={styles.searchAndYear}>
           <CoverSearchField value={typed} onChange={setTyped} />
-          <YearChips value={year} onChange={(chosen) => show(member?.id, chosen)} />
+          <YearChips value={year} onChange={setYear} />
         </View>
         <Staleness query={limits} />
       </View>
@@ -114,7 +111,7 @@ export function LimitsScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.xs, marginBottom: -space.xs },
+  controls: { gap: space.xs, marginTop: -space.xs, marginBottom: -space.xs },
   searchAndYear: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

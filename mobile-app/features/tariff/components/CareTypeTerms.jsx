@@ -6,7 +6,7 @@ import { useFormat } from '../../../shared/hooks/useFormat';
 
 const TONES = { not_covered: 'secondary', used_up: 'error', available: 'success', no_limit: 'success' };
 
-/** With no `facts.usage`, it gives the care type's own limit in place of what is left. */
+/** With no `facts.usage`, the phone does not know what is left, and it is not said. */
 export function CareTypeTerms({ careType, facts }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -31,7 +31,6 @@ export function CareTypeTerms({ careType, facts }) {
     t('tariff.terms', { rate: format.rate(refundRate), cap: format.money(capPerActCents) }),
     annualQtyLimit > 0 &&
       t('tariff.ownLimit', { acts: t('limits.acts', { count: annualQtyLimit }), count: periodYears }),
-    requires.length > 0 && t(`tariff.needs.${requires.length > 1 ? 'both' : requires[0]}`),
   ];
   return (
     <>
@@ -39,6 +38,9 @@ export function CareTypeTerms({ careType, facts }) {
         <Text variant="small" tone="secondary">
           {terms.filter(Boolean).join(' · ')}
         </Text>
+      )}
+      {isCovered && requires.length > 0 && (
+        <Text variant="small">{t(`tariff.needs.${requires.length > 1 ? 'both' : requires[0]}`)}</Text>
       )}
       {(!isCovered || facts.usage) && (
         <Text variant="label" tone={TONES[status]}>

@@ -57,13 +57,14 @@ inLooks(({ inspect, texts: { auth, benefits, common, providers, screens } }) => 
 
     await tab('Benefits');
     await open('Limits');
-    await open('LimitCategory', button(page, /^Consultations:/), heading(page, 'Consultations'));
+    await open('LimitCategory', button(page, /^(Optical|Ótica):/), heading(page, /^(Optical|Ótica)$/));
     await back();
     await button(page, benefits.menu).click();
     const drawer = page.getByRole('navigation', { name: screens.Benefits });
     await expect(button(drawer, screens.Limits)).toBeInViewport({ ratio: 1 });
     await inspect(page, 'Drawer');
     await open('GlobalPosition', button(drawer, screens.GlobalPosition));
+    await back();
     await back();
     for (const name of ['RefundSimulator', 'HomeSupportSimulator', 'Faq', 'Contacts']) {
       await open(name);
@@ -88,6 +89,8 @@ inLooks(({ inspect, texts: { auth, benefits, common, providers, screens } }) => 
     await open('EditContact');
 
     const paths = pathsIn(await page.getByRole('main').evaluate(linkingAbove));
-    expect(new Set(visited)).toEqual(new Set(['/sign-in', ...paths]));
+    // The screens of Benefits have a second address, for when they cover the tabs.
+    const screenPaths = paths.filter((path) => !path.startsWith('/over-tabs'));
+    expect(new Set(visited)).toEqual(new Set(['/sign-in', ...screenPaths]));
   });
 });

@@ -1,6 +1,7 @@
 import { parseAmount, yearOf } from '@beneficiary/rules';
 import {
   button,
+  cutOffBackend,
   DEMO_FAMILY,
   heading,
   NO_CONNECTION,
@@ -23,7 +24,7 @@ test('a request goes from pending to used, and after the last act both estimates
   household,
 }) => {
   const ownLimitReached =
-    /Estimated refund€0\.00Out of pocket€45\.00.*Dental scaling is refunded 2 times a year/;
+    /Estimated refund€0\.00Out of pocket€45\.00.*the acts allowed for this care type are used up/;
 
   async function reviewScaling(invoiceNumber) {
     await button(page, 'New refund: Dental scaling').click();
@@ -52,14 +53,14 @@ test('a request goes from pending to used, and after the last act both estimates
   await expect(group(page, 'Estimated refund')).toContainText('€20.00');
   await wizard.submit(page);
   await back(page);
-  await expect(group(page, /^Dental: €300.00 left.* 1 request pending, for €45.00/)).toBeVisible();
+  await expect(group(page, /^Dental: €300.00 left.* €45.00 pending/)).toBeVisible();
   await expect(group(page, 'Total pending, €45.00 claimed, 1 act')).toBeVisible();
 
   const { items } = await household.call('GET', '/refunds');
   await scheme.advance(items[0].id, 'approved');
   await reopenDental();
   await expect(group(page, /^Dental: €280.00 left of €300.00, €20.00 used; 11 acts left/)).toBeVisible();
-  await expect(shown(page, 'No request is waiting')).toBeVisible();
+  await expect(group(page, /^Total pending/)).toHaveCount(0);
   await button(page, /Approved, €20.00 refunded, 1 act$/).click();
   await expect(page).toHaveURL(new RegExp(items[0].id));
   await back(page);
@@ -67,7 +68,7 @@ test('a request goes from pending to used, and after the last act both estimates
   await household.fileRefund({ careTypeCode: 'DEN-SC', state: 'paid' });
   await reopenDental();
   await expect(group(page, 'Total used, €40.00 refunded, 2 acts')).toBeVisible();
-  await expect(shown(page, 'Used up (2 acts)')).toBeVisible();
+  await expect(shown(page, /^Used up: available again in /)).toBeVisible();
   await picture(page, 'limit-category-own-limit');
 
   await button(page, 'Simulate: Dental scaling').click();
@@ -91,18 +92,20 @@ test("the global position's refunds are what Limits shows as used, for each memb
     const cents = {};
     for (const year of years) {
       await choose(page, year);
-      for (const member of members) cents[`${member} ${year}`] = await read(member);
+      for (const member of members) cents[`${member} ${year}`] = await read(member, year);
     }
     return cents;
   }
 
   await signIn(page, DEMO_FAMILY);
   await button(page, 'Limits').click();
-  const used = await forEachMemberAndYear(async (member) => {
+  const used = await forEachMemberAndYear(async (member, year) => {
     await choose(page, member);
     await expect(button(page, /^Dental:/)).toBeVisible();
     const rows = await button(page, / used[;.]/).evaluateAll((all) => all.map((row) => row.ariaLabel));
-    return rows.reduce((total, row) => total + centsIn(row, /(€[\d,.]+) used/), 0);
+    // Maria's hearing aids of last year still count in this year's period.
+    const ofThisYear = rows.filter((row) => year !== years[0] || !row.startsWith('Hearing'));
+    return ofThisYear.reduce((total, row) => total + centsIn(row, /(€[\d,.]+) used/), 0);
   });
 
   await openTab(page, 'Home');
@@ -113,6 +116,61 @@ test("the global position's refunds are what Limits shows as used, for each memb
   );
   expect(refunded).toEqual(used);
   expect(Math.min(...Object.values(used))).toBeGreaterThan(0);
+});
+
+test('five categories show at once, under a name and year that stay, and Back leads Home', async ({
+  page,
+  scheme,
+}) => {
+  await signIn(page, DEMO_FAMILY);
+  await button(page, 'Limits').click();
+  const fifth = await button(page, /^[\w ]+: /)
+    .nth(4)
+    .boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  expect(fifth.y + fifth.height).toBeLessThan(tabBar.y);
+
+  await choose(page, 'Maria do Céu Exemplo');
+  await button(page, /^Thermal spa: Not covered/).scrollIntoViewIfNeeded();
+  await expect(shown(page, `Maria do Céu Exemplo · ${yearOf(scheme.today)}`)).toBeInViewport();
+  await back(page);
+  await expect(heading(page, /^Hello/)).toBeVisible();
+});
+
+test('the drawer is closed when the user comes back to it', async ({ page }) => {
+  const drawer = page.getByRole('navigation', { name: 'Benefits' });
+  await signIn(page, DEMO_FAMILY);
+  await openTab(page, 'Benefits');
+  await button(page, /^Limits/).click();
+  await button(page, 'Benefits menu').click();
+  await expect(drawer).toBeVisible();
+  await openTab(page, 'Home');
+  await openTab(page, 'Benefits');
+  await expect(heading(page, 'Limits')).toBeVisible();
+  await expect(drawer).toHaveCount(0);
+});
+
+test.describe('on a Portuguese phone', () => {
+  test.use({ locale: 'pt-PT' });
+
+  test('the search answers in Portuguese, also with no signal', async ({ page, scheme, expectedErrors }) => {
+    expectedErrors.push(NO_CONNECTION);
+    await signIn(page, DEMO_FAMILY);
+    await button(page, 'Limites').click();
+    await expect(button(page, /^Ótica: Esgotado/)).toBeVisible();
+    await page.waitForFunction(
+      () => localStorage.replies?.includes('["tariff"') && localStorage.replies.includes('["limits"'),
+    );
+    await cutOffBackend(page);
+    await page.reload();
+
+    const search = wizard.field(page, 'Tem cobertura?');
+    await search.fill('oculos');
+    await expect(shown(page, `Esgotado: de novo disponível em ${yearOf(scheme.today) + 1}`)).toBeVisible();
+    await search.fill('joelho ecografia');
+    await expect(button(page, /^Simular: /)).toHaveAccessibleName('Simular: Ecografia do joelho');
+    await expect(shown(page, 'Exige receita médica')).toBeVisible();
+  });
 });
 
 test('offline, Limits keeps every member and both years, with their time', async ({

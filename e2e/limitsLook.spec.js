@@ -10,20 +10,23 @@ inLooks(({ inspect }) => {
       await inspect(page, `figures-${name}`);
     }
     const estimate = page.getByRole('group', { name: /estimated|estimado/i });
-    // Tall enough for every category to be pictured at once.
+    // Tall enough for most categories to be pictured at once.
     await page.setViewportSize({ ...page.viewportSize(), height: 1900 });
     await signIn(page, DEMO_FAMILY);
 
     await button(page, /^Limite?s$/).click();
-    await check('limits', button(page, /^Thermal spa: (Not covered|Sem cobertura)/));
-    await button(page, /^Consultations:/).click();
+    await check('limits', button(page, /^(Optical: Used up|Ótica: Esgotado)/));
+    await button(page, /^Consulta\w*s:/).click();
     await check('limit-category', page.getByRole('group', { name: /^Total pend/ }));
     await page.goBack();
 
     await page.getByRole('radio', { name: 'Maria do Céu Exemplo' }).click();
-    await button(page, /^Optical:/).click();
-    await button(page, /^Simula/).click();
-    await page.getByRole('textbox').fill('210');
+    await page.getByRole('textbox').fill('opt');
+    await check('search', button(page, /^Simula/).first());
+    await button(page, /^Simula/)
+      .first()
+      .click();
+    await page.getByRole('textbox').last().fill('210');
     await check('refund-simulator', estimate);
 
     await page.goto('/home-support-simulator');

@@ -26,20 +26,29 @@ test('acceptance 7: at 80% with a cap of 20.00, a price of 30.00 gives 20.00 and
   await picture(page, 'refund-simulator-waiting');
   await field(page, 'Price').pressSequentially('30.00');
   await expect(estimate(page)).toContainText('Estimated refund€20.00Out of pocket€10.00The cap decides');
-  await expect(estimate(page)).not.toContainText('left out');
+  await expect(estimate(page)).not.toContainText('not counted');
 });
 
-test("a visitor's estimate has no member, and says that limits were left out", async ({ page }) => {
+test("a visitor's estimate has no member, and counts the limits as unused", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 480 });
   await visit(page, /^Free-regime simulator/);
   await pick(page, 'Care type', 'Physiotherapy session');
   await field(page, 'Price').pressSequentially('12,85');
   await expect(estimate(page)).toContainText('Estimated refund€9.00Out of pocket€3.85');
-  await expect(estimate(page)).toContainText('Yearly limits were left out');
+  await expect(estimate(page)).toContainText('as for someone who has used nothing');
   await expect(button(page, /^Member/)).toHaveCount(0);
   await expect(shown(page, '€3.85')).toBeInViewport();
   await expect(field(page, 'Price')).toBeInViewport();
   await picture(page, 'refund-simulator-visitor');
+});
+
+test('ten sessions are one tap and two keys', async ({ page }) => {
+  await visit(page, /^Free-regime simulator/);
+  await pick(page, 'Care type', 'Physiotherapy session');
+  await field(page, 'Number of acts').click();
+  await page.keyboard.type('10');
+  await field(page, 'Price').fill('350');
+  await expect(estimate(page)).toContainText('Estimated refund€120.00Out of pocket€230.00');
 });
 
 test('a visitor estimates home support, on both sides of a bracket', async ({ page }) => {

@@ -3,7 +3,6 @@ import { screen, within } from '@testing-library/react-native';
 import { JOAO, makeRefund, today } from '../../testing/fixtures';
 import { launchApp } from '../../testing/launchApp';
 import { failWith, server } from '../../testing/standIn';
-import { pick } from '../../testing/wizard';
 
 const YEAR = yearOf(today());
 const paid = (careTypeCode, amountRefundedCents, fields) =>
@@ -79,7 +78,8 @@ describe('the free-regime simulator', () => {
     await user.press(await screen.findByRole('button', { name: 'Continue without signing in' }));
     await user.press(await screen.findByRole('tab', { name: 'Benefits' }));
     await user.press(await screen.findByRole('button', { name: /^Free-regime simulator/ }));
-    await pick(user, 'Care type', /^Glasses/);
+    await user.press(await screen.findByRole('button', { name: /^Care type, / }));
+    await user.press(await screen.findByRole('radio', { name: /^Glasses/ }));
     await user.paste(screen.getByLabelText('Price'), '500');
     expect(estimate()).toHaveTextContent(`Estimated refund${refund}`, { exact: false });
     expect(screen.getByText(note)).toBeVisible();

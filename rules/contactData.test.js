@@ -13,8 +13,15 @@ import { anyText, holdsFor } from './testing/properties.js';
 const TODAY = '2027-01-06';
 const IBAN = 'PT50000201231234567890154';
 
-const errorOf = (field, text) =>
-  validateContactChanges(contactChanges({}, { [field]: text }), TODAY)[0]?.code;
+const ADDRESS = { addressLine: 'Rua do Exemplo 1', postcode: '3000-002', town: 'Coimbra' };
+const DOCUMENT = { idDocType: 'citizen_card', idDocNumber: '90000001', idDocExpiry: '2031-05-01' };
+const ACCEPTED = { ...ADDRESS, ...DOCUMENT };
+
+const faultsOf = (edited, accepted = ACCEPTED) =>
+  validateContactChanges(contactChanges(accepted, edited), { accepted, today: TODAY }).map(
+    ({ field, code }) => `${field} ${code}`,
+  );
+const errorOf = (field, text) => faultsOf({ [field]: text })[0]?.split(' ')[1];
 
 test('values as people type them are stored clean', () => {
   const typed = {
@@ -34,7 +41,40 @@ test('values as people type them are stored clean', () => {
     town: 'Vila Real',
     idDocNumber: 'X003',
   });
-  assert.deepEqual(validateContactChanges(changes, TODAY), []);
+  assert.deepEqual(faultsOf(typed), []);
+});
+
+test('values as people paste them are stored clean', () => {
+  const pasted = [
+    ['mobile', '+351 912\u2011345\u2011678', '912345678'],
+    ['mobile', 'tel:9\ufe0f12 345\u2212678\u200d', '912345678'],
+    ['iban', 'IBAN PT50 0002 0123 1234 5678 9015 4', IBAN],
+    ['iban', 'iban: PT50\u20130002\u20130123 1234 5678 9015 4', IBAN],
+    ['postcode', '3000\u2011001', '3000-001'],
+    ['email', 'mailto:Ana\u2011Rita@example.org\ufe0f', 'ana-rita@example.org'],
+    ['idDocNumber', 'x\u2011003', 'X-003'],
+  ];
+  for (const [field, text, stored] of pasted) assert.equal(tidyContactField(field, text), stored, text);
+});
+
+test('an address or a document that changes is left whole, or removed whole', () => {
+  assert.deepEqual(faultsOf({ postcode: '', town: ' ' }), [
+    'postcode address_incomplete',
+    'town address_incomplete',
+  ]);
+  assert.deepEqual(faultsOf({ addressLine: 'Rua Nova 2', town: 'Faro' }, {}), [
+    'postcode address_incomplete',
+  ]);
+  assert.deepEqual(faultsOf({ idDocNumber: '' }), ['idDocNumber id_doc_incomplete']);
+  assert.deepEqual(faultsOf({ addressLine: '', postcode: '', town: '' }), []);
+  assert.deepEqual(faultsOf({ email: 'a@example.org' }, { town: 'Faro', idDocNumber: '1' }), []);
+});
+
+test("a new document cannot keep the old one's past expiry", () => {
+  const expired = { ...DOCUMENT, idDocExpiry: '2020-01-01' };
+  const passport = { idDocType: 'passport', idDocNumber: 'X003' };
+  assert.deepEqual(faultsOf(passport, expired), ['idDocExpiry expiry_not_future']);
+  assert.deepEqual(faultsOf({ ...passport, idDocExpiry: '2032-01-01' }, expired), []);
 });
 
 test('each fault has its code', () => {
@@ -48,7 +88,9 @@ test('each fault has its code', () => {
       'email_invalid',
     ]),
     ['mobile', '91000000', 'mobile_invalid'],
+    ['mobile', '000000000', 'mobile_invalid'],
     ['postcode', '3000', 'postcode_invalid'],
+    ['postcode', '0123-456', 'postcode_invalid'],
     ['idDocType', 'licence', 'id_doc_type_invalid'],
     ['idDocExpiry', '2030-02-30', 'date_invalid'],
     ['idDocExpiry', TODAY, 'expiry_not_future'],
@@ -75,7 +117,7 @@ test('an expired ID card does not block a new e-mail', () => {
     mobile: '',
   });
   assert.deepEqual(changes, { email: 'new@example.org' });
-  assert.deepEqual(validateContactChanges(changes, TODAY), []);
+  assert.deepEqual(faultsOf(changes, accepted), []);
 });
 
 test('a field can be emptied', () => {

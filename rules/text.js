@@ -1,11 +1,18 @@
-/** Zero-width and direction marks, which come along unseen when a value is pasted. */
-const INVISIBLE_MARKS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+/** Zero-width and direction marks, joiners and variation selectors, which come along unseen when a value is pasted. */
+const INVISIBLE_MARKS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069]|[\ufe00-\ufe0f]/g;
+const HYPHENS = /[\u2010-\u2015\u2043\u2212\ufe58\ufe63\uff0d]/g;
 
 const visible = (text) => String(text ?? '').replace(INVISIBLE_MARKS, '');
 
 export const withoutSpaces = (text) => visible(text).replace(/\s+/g, '');
 
 export const singleSpaced = (text) => visible(text).replace(/\s+/g, ' ').trim();
+
+/** For numbers and codes, where a no-break hyphen, a dash or a minus sign can only mean a hyphen. */
+export const plainHyphens = (text) => text.replace(HYPHENS, '-');
+
+/** A number or a code, without spaces and with plain hyphens. */
+export const compact = (text) => plainHyphens(withoutSpaces(text));
 
 /** Text as searches compare it: no accents, no letter case, single spaces. */
 export const foldText = (text) =>

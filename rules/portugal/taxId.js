@@ -1,9 +1,12 @@
-import { withoutSpaces } from '../text.js';
+import { compact } from '../text.js';
 
 /** What an invoice carries when the buyer gave no tax number. */
 export const ANONYMOUS_BUYER_TAX_ID = '999999990';
 
-export const tidyTaxId = (text) => withoutSpaces(text).replace(/^pt/i, '').replace(/[.-]/g, '');
+export const tidyTaxId = (text) =>
+  compact(text)
+    .replace(/^((nif|nipc):?)?(pt)?/i, '')
+    .replace(/[.-]/g, '');
 
 export function taxIdCheckDigit(firstEightDigits) {
   const weighted = [...firstEightDigits].reduce((sum, digit, index) => sum + Number(digit) * (9 - index), 0);

@@ -1,7 +1,7 @@
-import { cursor, instant, list, object, oneOf, string, uuid } from '../../shared/schemas.js';
+import { cursor, instant, list, nullable, object, oneOf, string, text, uuid } from '../../shared/schemas.js';
 import { contactFields, contactSchema } from '../households/index.js';
 import { decideChange, listPendingChanges } from './decisions.js';
-import { requestChange } from './requests.js';
+import { markOutcomeSeen, requestChange, withdrawChange } from './requests.js';
 
 const change = object({
   id: uuid,
@@ -11,13 +11,12 @@ const change = object({
   beneficiaryNumber: string,
   fields: { ...object({}, contactFields), description: 'The values asked for. Null empties a field' },
   current: { ...object(contactFields), description: 'The values in force' },
+  reason: nullable(string),
   createdAt: instant,
 });
 
-const DECISIONS = [
-  { verb: 'accept', state: 'accepted', summary: 'Put a pending change into force' },
-  { verb: 'refuse', state: 'refused', summary: 'Drop a pending change' },
-];
+const byId = object({ id: uuid });
+const refusal = object({}, { reason: { ...nullable(text(2000)), description: 'Shown to the holder' } });
 
 export async function changeRoutes(app, context) {
   app.post('/contact-changes', {
@@ -30,6 +29,26 @@ export async function changeRoutes(app, context) {
     handler: ({ holder, body }) => requestChange(context, holder, body),
   });
 
+  app.delete('/contact-changes', {
+    config: { access: 'holder' },
+    schema: {
+      summary: "Withdraw a member's pending change, if there is one",
+      querystring: object({ beneficiaryId: uuid }),
+      response: { 200: contactSchema },
+    },
+    handler: ({ holder, query }) => withdrawChange(context, holder, query.beneficiaryId),
+  });
+
+  app.post('/contact-changes/:id/seen', {
+    config: { access: 'holder' },
+    schema: {
+      summary: "Stop listing a decided change's outcome",
+      params: byId,
+      response: { 200: contactSchema },
+    },
+    handler: ({ holder, params }) => markOutcomeSeen(context, holder, params.id),
+  });
+
   app.get('/operator/changes', {
     config: { access: 'operator' },
     schema: {
@@ -40,11 +59,22 @@ export async function changeRoutes(app, context) {
     handler: ({ query }) => listPendingChanges(context.db, query.cursor),
   });
 
-  for (const { verb, state, summary } of DECISIONS) {
-    app.post(`/operator/changes/:id/${verb}`, {
-      config: { access: 'operator' },
-      schema: { summary, params: object({ id: uuid }), response: { 200: change } },
-      handler: ({ params, operator }) => decideChange(context, { id: params.id, state, operator }),
-    });
-  }
+  app.post('/operator/changes/:id/accept', {
+    config: { access: 'operator' },
+    schema: { summary: 'Put a pending change into force', params: byId, response: { 200: change } },
+    handler: ({ params, operator }) => decideChange(context, { id: params.id, state: 'accepted', operator }),
+  });
+
+  app.post('/operator/changes/:id/refuse', {
+    config: { access: 'operator' },
+    schema: {
+      summary: 'Drop a pending change. The body is optional',
+      params: byId,
+      body: refusal,
+      response: { 200: change },
+    },
+    preValidation: async (request) => void (request.body ??= {}),
+    handler: ({ params, operator, body }) =>
+      decideChange(context, { id: params.id, state: 'refused', operator, reason: body.reason }),
+  });
 }

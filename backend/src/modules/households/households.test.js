@@ -47,6 +47,7 @@ test('the household has its active members, holder first, with their cards and c
       idDocExpiry: '2031-05-01',
       pendingChange: true,
       pending: { email: 'b@example.org', mobile: null },
+      outcomes: [],
     },
   });
   const { cardQrPayload, contact } = members[1];

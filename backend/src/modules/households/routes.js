@@ -11,7 +11,7 @@ export async function householdRoutes(app, { db }) {
     handler: async ({ holder }) => ({
       id: holder.householdId,
       holderId: holder.id,
-      members: await listMembers(db, holder.householdId),
+      members: await listMembers(db, holder),
     }),
   });
 }

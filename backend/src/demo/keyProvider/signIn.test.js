@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import Fastify from 'fastify';
 import { signInSettings } from '../../shared/settings.js';
+import { createValidatorCompiler } from '../../shared/validation.js';
 import { addHousehold, beginSignIn, startTestApp } from '../../testing/index.js';
 import { STAND_IN_CLIENT_ID, standInKeyProvider } from './index.js';
 
@@ -10,6 +11,7 @@ const publicUrl = 'https://refunds.example';
 const mobileKey = { clientId: STAND_IN_CLIENT_ID, pollMs: 10 };
 const server = await startTestApp({ settings: { signIn: signInSettings({ publicUrl, mobileKey }) } });
 const provider = Fastify({ forceCloseConnections: true });
+provider.setValidatorCompiler(createValidatorCompiler());
 provider.register(standInKeyProvider, {
   db: server.db,
   redirectOrigin: () => publicUrl,
@@ -46,6 +48,15 @@ test('a foreign resident is found by tax number, and a national id despite its l
   assert.equal(await holderIdOf(await signInAs({ holder: foreign.holder.id })), foreign.holder.id);
   const elder = await addHousehold(server.db, { holder: { nationalId: '01234567' } });
   assert.equal(await holderIdOf(await signInAs({ nationalId: '1234567' })), elder.holder.id);
+});
+
+test("the provider turns away a foreign resident when the scope lacks their document's attributes", async () => {
+  const foreign = await addHousehold(server.db, { holder: { nationalId: null } });
+  const signIn = await begin();
+  const { searchParams } = signIn.providerPage;
+  searchParams.set('scope', searchParams.get('scope').replace(/ \S+DocType/, ''));
+  assert.equal((await signIn.choose({ holder: foreign.holder.id })).error, 'invalid_request');
+  assert.ok((await signIn.choose(asHolder)).accessToken);
 });
 
 test('a dependant, a stranger, a retired holder, an empty id and a shared tax number are refused', async () => {

@@ -5,6 +5,7 @@ export { openSession } from './liveSessions.js';
 export {
   ATTRIBUTES_PATH,
   AUTHORIZATION_PATH,
+  FOREIGN_DOCUMENT_ATTRIBUTES,
   NATIONAL_ID_ATTRIBUTE,
   TAX_ID_ATTRIBUTE,
 } from './portugal/mobileKey.js';

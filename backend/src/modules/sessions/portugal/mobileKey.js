@@ -3,10 +3,15 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 export const NATIONAL_ID_ATTRIBUTE = 'http://interop.gov.pt/MDC/Cidadao/NIC';
 export const TAX_ID_ATTRIBUTE = 'http://interop.gov.pt/MDC/Cidadao/NIF';
+/** Never read, but the provider lets a foreign resident sign in only if they are in the scope. */
+export const FOREIGN_DOCUMENT_ATTRIBUTES = ['DocNumber', 'DocNationality', 'DocType'].map(
+  (name) => `http://interop.gov.pt/MDC/Cidadao/${name}`,
+);
 export const AUTHORIZATION_PATH = '/oauth/askauthorization';
 export const ATTRIBUTES_PATH = '/oauthresourceserver/api/AttributeManager';
 
 const ATTRIBUTES = [NATIONAL_ID_ATTRIBUTE, TAX_ID_ATTRIBUTE];
+const SCOPE = [...ATTRIBUTES, ...FOREIGN_DOCUMENT_ATTRIBUTES].join(' ');
 const CALL_TIMEOUT_MS = 10_000;
 
 /** The provider failed. The message holds no token and nothing that the provider sent, so it can be logged. */
@@ -15,7 +20,7 @@ export class MobileKeyError extends Error {}
 export function authorizationUrl({ url, clientId }, { redirectUri, state }) {
   const query = { response_type: 'token', client_id: clientId, redirect_uri: redirectUri, state };
   // The manual's examples separate attributes with %20, where URLSearchParams would write a plus.
-  return `${url}${AUTHORIZATION_PATH}?${new URLSearchParams(query)}&scope=${encodeURIComponent(ATTRIBUTES.join(' '))}`;
+  return `${url}${AUTHORIZATION_PATH}?${new URLSearchParams(query)}&scope=${encodeURIComponent(SCOPE)}`;
 }
 
 async function call(url, request) {

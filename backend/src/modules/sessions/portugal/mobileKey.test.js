@@ -8,6 +8,9 @@ import { MobileKeyError, authorizationUrl, identify } from './mobileKey.js';
 // Spelled out, so that these tests hold the adapter to the manual and not to itself.
 const NIC = 'http://interop.gov.pt/MDC/Cidadao/NIC';
 const NIF = 'http://interop.gov.pt/MDC/Cidadao/NIF';
+const FOREIGN_DOCUMENT = ['DocNumber', 'DocNationality', 'DocType'].map(
+  (name) => `http://interop.gov.pt/MDC/Cidadao/${name}`,
+);
 const PATH = '/oauthresourceserver/api/AttributeManager';
 const CONTEXT = { token: 'second-token', authenticationContextId: 'context-1' };
 
@@ -45,7 +48,7 @@ test("the authorization address has the manual's path and parameters", () => {
     client_id: '123456789',
     redirect_uri: 'https://refunds.example/api/auth/callback',
     state: 'abc',
-    scope: `${NIC} ${NIF}`,
+    scope: [NIC, NIF, ...FOREIGN_DOCUMENT].join(' '),
   });
   assert.match(address, /NIC%20http/);
 });

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
-import { placeKey } from './places.js';
+import { placeWords } from './places.js';
 
 const PLACES_FILE = new URL('../../../data/places.csv', import.meta.url);
 
@@ -12,7 +12,8 @@ function readPlaces(csv) {
   const rows = parse(csv, { columns: true });
   const firstPostcode = rows.findIndex(isPostcodeRow);
   return rows.map((row, id) => {
-    const place = { ...row, id, search_key: placeKey(row.name) };
+    const words = placeWords(`${row.name} ${row.municipality} ${row.district}`);
+    const place = { ...row, id, search_key: placeWords(row.name).join(' '), words: ` ${words.join(' ')}` };
     if (isPostcodeRow(row)) return { ...place, kind: 'postcode', name: row.municipality };
     return { ...place, kind: id < firstPostcode ? 'municipality' : 'locality' };
   });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startTestApp } from '../../testing/index.js';
 import { loadPlaces } from './index.js';
+import { findTown } from './places.js';
 
 const server = await startTestApp();
 after(server.close);
@@ -32,10 +33,21 @@ test('a town is found as people type it', async () => {
   const typedByName = {
     Évora: ['evora', ' ÉVORA ', '7000', '7000-001', '7000001', '7000-001 Évora'],
     'Montemor-o-Novo': ['montemor o novo'],
-    Lisboa: ['Lisbon', '1050'],
+    Lisboa: ['Lisbon', '1050', '1050\u2011123 Lisboa', 'Lis'],
+    Coimbra: ['Coim'],
+    Porto: ['Porto, Portugal', 'Oporto'],
+    'Vila Nova de Gaia': ['Gaia', 'V. N. Gaia', 'gaia vila nova'],
+    'Vila Nova de Famalicão': ['Famalicão'],
+    'São João da Madeira': ['S. João da Madeira'],
+    'São Pedro do Sul': ['S. Pedro do Sul'],
+    'Santo Tirso': ['Sto. Tirso'],
+    Alva: ['Alva'],
   };
   for (const [name, texts] of Object.entries(typedByName)) {
-    for (const text of texts) assert.equal((await around(text)).centre?.name, name, text);
+    for (const text of texts) {
+      assert.equal((await around(text)).centre?.name, name, text);
+      assert.equal((await suggested(text))[0].split(', ')[0], name, text);
+    }
   }
   assert.deepEqual((await around('Águeda')).centre, {
     name: 'Águeda',
@@ -58,8 +70,24 @@ test('where towns share a name, the user picks', async () => {
   assert.deepEqual((await suggested('lagoa')).slice(0, 2), ['Lagoa, Açores', 'Lagoa, Faro']);
 });
 
+test('a district tells namesakes apart', async () => {
+  for (const text of ['Lagoa (Açores)', 'lagoa azores'])
+    assert.equal((await around(text)).centre.district, 'Açores', text);
+  assert.equal((await around('Lagoa, Faro')).centre.district, 'Faro');
+});
+
+test('every municipality is found by its name and district', async () => {
+  const all = await server.db.query(
+    `select name, district, lat, lng from places where kind = 'municipality'`,
+  );
+  for (const { name, district, ...point } of all) {
+    const { lat, lng } = await findTown(server.db, `${name}, ${district}`);
+    assert.deepEqual({ lat, lng }, point, name);
+  }
+});
+
 test('an unknown town is refused', async () => {
-  for (const text of ['Atlantis', '0000', 'Coimb', '%', ''])
+  for (const text of ['Atlantis', '0000', 'oimbra', '%', ''])
     assert.equal((await around(text)).code, 'unknown_town', text);
 });
 

@@ -30,7 +30,10 @@ const providerQuery = object(
     town: { ...searchText, description: 'A name or a postcode, in place of lat and lng' },
     radiusKm: { ...number, minimum: 0.001, maximum: SEARCH_RADII_KM.at(-1), default: DEFAULT_RADIUS_KM },
     specialty: searchText,
-    q: { ...searchText, description: 'Plain text found in the name or specialty, ignoring case and accents' },
+    q: {
+      ...searchText,
+      description: 'Beginnings of words of the name, specialty or town, in any order, case or accents',
+    },
     cursor: text(300),
   },
 );
@@ -84,7 +87,7 @@ export async function providerRoutes(app, { db }) {
   app.get('/places', {
     config: { access: 'public' },
     schema: {
-      summary: 'Towns for a name, its beginning or a postcode, the likeliest first',
+      summary: 'Towns for the beginnings of words of a name, or for a postcode, the likeliest first',
       querystring: object({ q: searchText }),
       response: { 200: list(object({ name: string, municipality: string, district: string, ...position })) },
     },

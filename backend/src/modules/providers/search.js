@@ -1,6 +1,7 @@
-import { foldText } from '@beneficiary/rules';
+import { foldText, searchWords } from '@beneficiary/rules';
 import { invalid } from '../../shared/errors.js';
-import { toPage } from '../../shared/paging.js';
+import { singlePage, toPage } from '../../shared/paging.js';
+import { hasWordsBeginning } from './words.js';
 
 const PROVIDERS_PAGE_SIZE = 50;
 /** How many of the nearest are looked through: a few, and if any of those match, many. Past that a text is rare. */
@@ -16,7 +17,7 @@ const pageAmong = (candidates) => `
     round(("mapDistance" / (select map_scale(map_point($1, $2))))::numeric, 3) as "distanceKm"
   from (
     select * from (${candidates}) candidates
-    where ($6 = '' or specialty_folded = $6) and (strpos(name_folded, $7) > 0 or strpos(specialty_folded, $7) > 0)
+    where ($6 = '' or specialty_folded = $6) and ${hasWordsBeginning('$7')}
     order by "mapDistance" fetch first ${PROVIDERS_PAGE_SIZE + 1} rows with ties
   ) nearest
   order by "mapDistance", id limit ${PROVIDERS_PAGE_SIZE + 1}`;
@@ -33,12 +34,12 @@ const PAGE_AMONG_NEARBY = pageAmongNearby('true');
 const PAGE_AMONG_SPECIALTY = pageAmongNearby(`
   specialty_point(specialty_folded) ~= (select specialty_point($6)) and specialty_folded is not distinct from $6`);
 
-/** Starts from the providers that have the search's terms, wherever they are. */
+/** Starts from the providers that have the search's words, wherever they are. */
 const PAGE_AMONG_MATCHING = pageAmong(`
   with matching as materialized (
     select * from providers where active
-      and search_terms(name_folded || ' ' || specialty_folded, specialty_folded, 1) collate "C"
-        @> (select search_terms($7, $6, least(length($7), 3)))
+      and (word_starts(words) || ('is ' || specialty_folded)) collate "C"
+        @> (select array_remove(typed_starts($7) || ('is ' || $6), 'is '))
   )
   select *, ${MAP_DISTANCE} as "mapDistance" from matching where ${IN_CIRCLE} and ${AFTER_CURSOR}`);
 
@@ -54,13 +55,13 @@ function readCursor(cursor) {
   return [Number(distance), id];
 }
 
-async function findNearest(db, circle, position, [specialty, q]) {
-  const values = [...circle, ...position, specialty, q];
+async function findNearest(db, circle, position, [specialty, words]) {
+  const values = [...circle, ...position, specialty, words];
   for (const count of NEARBY_COUNTS) {
     const nearby = await db.query(specialty ? PAGE_AMONG_SPECIALTY : PAGE_AMONG_NEARBY, [...values, count]);
     const mayLackSome =
       nearby.length <= PROVIDERS_PAGE_SIZE &&
-      q !== '' &&
+      words.length > 0 &&
       (await db.query(MORE_THAN_NEARBY, [...circle, count])).length > 0;
     if (!mayLackSome) return nearby;
     if (nearby.length === 0) break;
@@ -70,8 +71,10 @@ async function findNearest(db, circle, position, [specialty, q]) {
 
 /** A page of the active providers within `radiusKm` of a point, nearest first. */
 export async function searchProviders(db, { lat, lng, radiusKm, specialty = '', q = '', cursor }) {
-  const filters = [foldText(specialty), foldText(q)];
-  const rows = await findNearest(db, [lat, lng, radiusKm], readCursor(cursor), filters);
+  const words = searchWords(q);
+  // Marks alone, such as %, are no wildcard.
+  if (words.length === 0 && q.trim() !== '') return singlePage([]);
+  const rows = await findNearest(db, [lat, lng, radiusKm], readCursor(cursor), [foldText(specialty), words]);
   return toPage(rows, PROVIDERS_PAGE_SIZE, cursorAfter);
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { searchWords } from '@beneficiary/rules';
 import fc from 'fast-check';
 import { addProvider, startTestApp } from '../../testing/index.js';
 import { loadPlaces } from './index.js';
@@ -16,6 +17,8 @@ await addProvider(db, {
   id: 'far',
   name: 'Ótica 100% Exemplo',
   specialty: 'Ophthalmology',
+  translations: { pt: { specialty: 'Oftalmologia' } },
+  town: 'Ançã (Condeixa-a-Nova)',
   ...northOfCoimbra(12),
 });
 await addProvider(db, {
@@ -29,6 +32,7 @@ await addProvider(db, {
   id: 'mid',
   name: 'Centro Amostra',
   specialty: 'Clínica geral',
+  town: 'Coimbra',
   ...northOfCoimbra(4),
 });
 await addProvider(db, {
@@ -68,12 +72,23 @@ test('active providers within the radius come nearest first', async () => {
   assert.deepEqual(await idsNear({ radiusKm: 25 }), ['near', 'mid', 'far']);
 });
 
-test('text is found in the name or the specialty, as plain text without case or accents', async () => {
+test('words are found by their beginnings, in any order, in the name, the specialty or the town', async () => {
   const found = (q) => idsNear({ radiusKm: 25, q });
   assert.deepEqual(await found('CLINICA'), ['near', 'mid']);
-  assert.deepEqual(await found(' são  exe'), ['near']);
-  assert.deepEqual(await found('%'), ['far']);
-  for (const q of ['_', '\\', "'", 'exemplo dentistry']) assert.deepEqual(await found(q), [], q);
+  for (const q of [' são  exe', 'exemplo, clín.', 'dentistry exemplo'])
+    assert.deepEqual(await found(q), ['near'], q);
+  for (const q of ['clínica coimbra', 'coim']) assert.deepEqual(await found(q), ['mid'], q);
+  for (const q of ['100%', 'condeixa-a-nova ÂNÇÃ', 'oftalmo']) assert.deepEqual(await found(q), ['far'], q);
+  for (const q of ['%', '_', '\\', "'", 'linica', 'ophthalmologist']) assert.deepEqual(await found(q), [], q);
+});
+
+test('the database splits a Latin text into the words that the rules do', async () => {
+  const character = fc.constantFrom(...' -.,/()\'"%_\\&ºª’–aZ09áÀâÃçÇÉêíÓõÚüÑ\u0301');
+  for (const characters of fc.sample(fc.array(character, { maxLength: 20 }), { seed: 7, numRuns: 200 })) {
+    const text = characters.join('');
+    const [{ words }] = await db.query('select search_words($1) as words', [text]);
+    assert.deepEqual(words.split(' ').filter(Boolean), searchWords(text), text);
+  }
 });
 
 test('a specialty narrows the search, and the specialties are listed', async () => {
@@ -123,7 +138,7 @@ test('in a crowded city, a rare name or specialty is found beyond the nearest th
      select 'porto_' || n, 'Posto', 'posto', 'Dentistry', 'dentistry', $1::float8 + n / 1e5, $2 from generate_series(1, 1100) n`,
     [porto.lat, porto.lng],
   );
-  const rare = { name: 'Casa Zimbro', specialty: 'Nutrição', lng: porto.lng };
+  const rare = { name: 'Casa Zimbro', specialty: 'Nutrição', town: 'Águas Santas', lng: porto.lng };
   const ids = Array.from({ length: 60 }, (_, index) => `zimbro_${index}`);
   for (const [index, id] of ids.entries())
     await addProvider(db, { id, ...rare, lat: 41.1515 + index / 1000 });
@@ -131,7 +146,8 @@ test('in a crowded city, a rare name or specialty is found beyond the nearest th
   await addProvider(db, { id: 'closed', ...rare, lat: 41.2, active: false });
 
   for (const filter of [
-    { q: 'a zimb' },
+    { q: 'zimb casa' },
+    { q: 'aguas nutricao' },
     { q: 'z' },
     { q: 'NUTRI' },
     { specialty: 'nutricao' },
@@ -142,7 +158,7 @@ test('in a crowded city, a rare name or specialty is found beyond the nearest th
       ids,
     );
   }
-  assert.deepEqual(await everyPage({ ...porto, q: 'zimbro nutricao' }), []);
+  assert.deepEqual(await everyPage({ ...porto, q: 'zimbro posto' }), []);
 });
 
 test('a search from anywhere else on Earth finds nothing', async () => {

@@ -10,7 +10,7 @@ export const makeDate = (year, month, day) => `${pad(year, 4)}-${pad(month, 2)}-
 /** `[year, month, day]`, with January as 1. */
 export const dateParts = (date) => date.split('-').map(Number);
 
-export const yearOf = (date) => dateParts(date)[0];
+export const yearOf = (date) => Number(date.slice(0, -'-MM-DD'.length));
 
 const daysInMonth = (year, month) => new Date(Date.UTC(year, month, 0)).getUTCDate();
 

@@ -238,6 +238,15 @@ describe('a category', () => {
     expect(screen.getByText(new RegExp(`care from ${YEAR - 1} to ${YEAR} counts`))).toBeVisible();
   });
 
+  test("says when this year's care leaves less for a late claim", async () => {
+    server.categoryLimits.Dental.periodYears = 2;
+    server.refunds = [paid(29000)];
+    await openDental(YEAR - 1);
+    expect(await screen.findByText('€10.00 left')).toBeVisible();
+    expect(screen.getByText('€0.00 of €300.00 used')).toBeVisible();
+    expect(screen.getByText(/must also fit beside the care used since/)).toBeVisible();
+  });
+
   test("shows the earlier care that a care type's own period still counts", async () => {
     server.refunds = [hearingAids(1)];
     await open('Hearing');

@@ -1,7 +1,6 @@
 export { CareTypeSelect } from './components/CareTypeSelect';
 export { CareTypeTerms } from './components/CareTypeTerms';
 export { QuantityField } from './components/QuantityField';
-export { useCareTypes } from './hooks/useCareTypes';
 export { useCareTypeSearch } from './hooks/useCareTypeSearch';
 export { LIMITS_KEY, usageOf, useLimits } from './hooks/useLimits';
 export { TARIFF_KEY, useTariff } from './hooks/useTariff';

@@ -1,4 +1,4 @@
-import { firstToRunOut, limitStatus } from '@beneficiary/rules';
+import { firstToRunOut, limitStatus, remaining } from '@beneficiary/rules';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useThisYear } from '../../../shared/hooks/useToday';
@@ -76,8 +76,12 @@ export function useCategoryWords({ name, usage, cover }) {
     const hasTwoLimits = usage.limitQty !== null && usage.limitCents !== null;
     return hasTwoLimits && !isPast && `${firstToRunOut(usage) ?? 'neither'}_first`;
   }
+  const isHeldBackByLaterCare =
+    usage.remainingCents !== remaining(usage.limitCents, usage.usedCents) ||
+    usage.remainingQty !== remaining(usage.limitQty, usage.usedQty);
   const outlook = [
     period && t('limits.outlook.period', period),
+    isHeldBackByLaterCare && t('limits.outlook.laterCare', { year }),
     reason() && t(`limits.outlook.${reason()}`, { year, amount: money(mostCents ?? 0) }),
     again && `${again}.`,
     period && !isClosed && moreAvailableIn && t('limits.outlook.moreIn', { year: moreAvailableIn }),

@@ -32,6 +32,7 @@ function member(number, role, fullName, taxId, contact) {
       idDocExpiry: rules.addDays(today(), 900),
       pendingChange: false,
       pending: null,
+      outcomes: [],
       ...contact,
     },
   };

@@ -316,6 +316,7 @@ describe('what was sent', () => {
   // The backend keeps the usual waits until its clock has moved on, so this ends later than any other test, with none.
   test('a request says when it will probably be decided, while there is enough recent history', async () => {
     const [care, history] = [{ careDate: '2030-03-01' }, []];
+    await reset(({ household }) => (household.members[1].cardValidUntil = '2035-12-31'));
     await setTime('2030-03-15T10:00:00.000Z');
     while (history.length < 20) history.push(await send(care));
     await setTime('2030-03-18T10:00:00.000Z');
@@ -377,6 +378,10 @@ test('a contact change waits beside the accepted data, and replaces the one befo
   await change({ town: 'Faro' });
   const { contact } = (await both.getHousehold()).members[0];
   expect(contact).toEqual({ ...INES.contact, pendingChange: true, pending: { town: 'Faro' } });
+
+  await expectReply(change({ postcode: '' }), refusal(422, 'address_incomplete', 'postcode'));
+  expect(await both.withdrawContactChange(INES.id)).toEqual(INES.contact);
+  await expectReply(both.markOutcomeSeen(randomUUID()), refusal(404, 'not_found'));
 });
 
 test.each([

@@ -2,7 +2,7 @@
 // standIn.faults.js checks that it answers as the backend does.
 import {
   contactChanges,
-  foldText,
+  createSearch,
   mainInvoice,
   SESSION_IDLE_SECONDS,
   validateContactChanges,
@@ -53,8 +53,17 @@ export function issueTokens() {
   };
 }
 
+function contactWhere(isWanted) {
+  return server.household.members.map(({ contact }) => contact).find(isWanted) ?? refuse(404, 'not_found');
+}
+const contactOf = (id) => contactWhere(({ beneficiaryId }) => beneficiaryId === id);
+
+const findPlaces = (q) => createSearch(server.places, ({ name, district }) => [name, district])(q);
+const hasWords = (q, provider) =>
+  createSearch([provider], ({ name, specialty, town }) => [name, specialty, town])(q).length > 0;
+
 function placeNamed(town) {
-  const [place, other] = server.places.filter(({ name }) => foldText(name) === foldText(town));
+  const [place, other] = findPlaces(town);
   if (!place || other) refuse(422, place ? 'ambiguous_town' : 'unknown_town', 'town');
   const { municipality: _municipality, ...centre } = place;
   return centre;
@@ -71,12 +80,16 @@ const CALLS = {
 
   getHousehold: () => server.household,
   requestContactChange({ beneficiaryId, ...edited }) {
-    const { contact } =
-      server.household.members.find(({ id }) => id === beneficiaryId) ?? refuse(404, 'not_found');
+    const contact = contactOf(beneficiaryId);
     const pending = contactChanges(contact, edited);
     if (Object.keys(pending).length === 0) refuse(422, 'no_changes');
-    refuseWith(validateContactChanges(pending, today()));
+    refuseWith(validateContactChanges(pending, { accepted: contact, today: today() }));
     return Object.assign(contact, { pendingChange: true, pending });
+  },
+  withdrawContactChange: (id) => Object.assign(contactOf(id), { pendingChange: false, pending: null }),
+  markOutcomeSeen(id) {
+    const contact = contactWhere(({ outcomes }) => outcomes.some((outcome) => outcome.id === id));
+    return Object.assign(contact, { outcomes: contact.outcomes.filter((outcome) => outcome.id !== id) });
   },
 
   ...REFUND_CALLS,
@@ -95,14 +108,14 @@ const CALLS = {
       (provider) =>
         provider.distanceKm <= radiusKm &&
         (!specialty || provider.specialty === specialty) &&
-        [provider.name, provider.specialty].some((text) => foldText(text).includes(foldText(q))),
+        hasWords(q, provider),
     ),
     next: null,
     centre: town ? placeNamed(town) : null,
   }),
   listSpecialties: () =>
     [...new Set(server.providers.map(({ specialty }) => specialty))].map((name) => ({ name })),
-  findPlaces: (q) => server.places.filter(({ name }) => foldText(name).startsWith(foldText(q))),
+  findPlaces,
 
   listFaq: () => server.faq,
   listContacts: () => server.contacts,

@@ -36,6 +36,7 @@ const COMMANDS = {
         id,
         kind: 'municipality',
         searchKey: foldText(place.name),
+        words: ` ${foldText(`${place.name} ${place.district}`)}`,
       });
     for (const table of ['faq', 'contacts', 'news'])
       for (const row of data[table]) await testing.insert(db, table, row);

@@ -8,6 +8,7 @@ const HEALTH_TIMEOUT_MS = 6_000;
 const having = (field) => ({ isExpected: ({ data }) => data?.[field] !== undefined });
 const A_LIST = having('items');
 const A_REFUND = having('timeline');
+const A_CONTACT = having('pendingChange');
 const TOKENS = having('accessToken');
 const NOTHING = { isExpected: ({ status }) => status === 204 };
 const A_FILE = { isExpected: ({ headers }) => DOCUMENT_TYPES.includes(headers['content-type']) };
@@ -50,7 +51,10 @@ export const api = {
     remove('/auth/session', { headers: { Authorization: `Bearer ${accessToken}` } }),
 
   getHousehold: () => get('/household', having('members')),
-  requestContactChange: (change) => post('/contact-changes', change, having('pendingChange')),
+  requestContactChange: (change) => post('/contact-changes', change, A_CONTACT),
+  withdrawContactChange: (beneficiaryId) =>
+    remove('/contact-changes', { ...A_CONTACT, params: { beneficiaryId } }),
+  markOutcomeSeen: (id) => post(`/contact-changes/${id}/seen`, {}, A_CONTACT),
 
   listRefunds: (filters) => pageOf('/refunds', filters),
   getRefund: (id) => get(`/refunds/${id}`, A_REFUND),

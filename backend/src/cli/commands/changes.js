@@ -32,15 +32,19 @@ export function addChangeCommands(program) {
     print: printChanges,
   });
 
-  const decisions = { accept: 'put a pending change into force', refuse: 'drop a pending change' };
-  for (const [decision, description] of Object.entries(decisions)) {
-    operatorAction(
-      changes.command(decision).description(description).argument('<id>', "the change's id", parseId),
-      {
-        run: (client, id) => client.post(`/changes/${id}/${decision}`),
-        print: ({ id, state, beneficiaryName }) =>
-          printLine(`${id}, for ${beneficiaryName}, is now ${state}`),
-      },
-    );
-  }
+  const onChange = (name) => changes.command(name).argument('<id>', "the change's id", parseId);
+  const print = ({ id, state, beneficiaryName }) =>
+    printLine(`${id}, for ${beneficiaryName}, is now ${state}`);
+
+  operatorAction(onChange('accept').description('put a pending change into force'), {
+    run: (client, id) => client.post(`/changes/${id}/accept`),
+    print,
+  });
+
+  operatorAction(
+    onChange('refuse')
+      .description('drop a pending change')
+      .option('--reason <text>', 'why, in words for the holder'),
+    { run: (client, id, { reason }) => client.post(`/changes/${id}/refuse`, { reason }), print },
+  );
 }

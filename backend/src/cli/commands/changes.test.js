@@ -15,7 +15,9 @@ async function ask(holder, fields) {
 
 test('an operator lists changes beside the values in force, and decides each once', async () => {
   assert.equal((await changes('list')).stdout, 'No pending changes.\n');
-  const { holder } = await addHousehold(server.db, { holder: { fullName: 'Inês Exemplo', town: 'Faro' } });
+  const { holder } = await addHousehold(server.db, {
+    holder: { fullName: 'Inês Exemplo', addressLine: 'Rua 1', postcode: '8000-001', town: 'Faro' },
+  });
   await ask(holder, { town: 'Évora', email: 'ines@example.org' });
   const { stdout } = await changes('list');
   assert.match(stdout, /town +Faro +Évora/);
@@ -30,11 +32,19 @@ test('an operator lists changes beside the values in force, and decides each onc
   );
 });
 
+test("a refusal's reason reaches the holder", async () => {
+  const { holder } = await addHousehold(server.db);
+  await ask(holder, { mobile: '910000001' });
+  await changes('refuse', (await listedIds())[0], '--reason', 'Nobody answers this number');
+  const { body } = await (await server.signIn(holder)).get('/household');
+  assert.equal(body.members[0].contact.outcomes[0].reason, 'Nobody answers this number');
+});
+
 test('the list runs past one page, oldest first', async () => {
   const memberIds = [];
   for (let count = 0; count < 31; count += 1) {
     const { holder } = await addHousehold(server.db, { dependants: [] });
-    await ask(holder, { town: 'Faro' });
+    await ask(holder, { mobile: '910000001' });
     memberIds.push(holder.id);
   }
   const listed = JSON.parse((await changes('list', '--json')).stdout);

@@ -16,10 +16,13 @@ import { active, check, checkEach, extra, knownMember, needsEveryRow, NOW, requi
 const MAX_LINES = 200;
 
 const REFUND_KEY = 'beneficiary_number, provider_tax_id, invoice_key, care_date';
+// The offset makes PostgreSQL look by member. By number alone it is slow where old records all have one, such as 0.
 const SAME_INVOICE = `
   join members m using (beneficiary_number)
-  join refunds r on r.member_id = m.id and r.provider_tax_id = s.provider_tax_id and r.invoice_key = s.invoice_key
-    and r.state <> 'draft' and not r.resendable`;
+  join lateral (
+    select * from refunds where member_id = m.id and provider_tax_id = s.provider_tax_id and invoice_key = s.invoice_key
+      and state <> 'draft' and not resendable offset 0
+  ) r on true`;
 
 /** Of two stored lines of one care type, a single row could mean either. */
 const LINES_LEFT_OUT = `
@@ -80,11 +83,11 @@ export const settledRefunds = {
         'This row changes the amount of a line already imported. If it is a second line of that care type, give both.',
     },
     {
-      sql: `select distinct line from staged s ${SAME_INVOICE} and r.care_year = extract(year from s.care_date)
-        where s.active is not false and not exists (
-          select from staged o where (o.beneficiary_number, o.provider_tax_id, o.invoice_key, o.care_date)
-            = (s.beneficiary_number, s.provider_tax_id, s.invoice_key, r.care_date)
-        )`,
+      sql: `select distinct line from (
+          select *, array_agg(care_date) over (partition by beneficiary_number, provider_tax_id, invoice_key) as dates
+          from staged
+        ) s ${SAME_INVOICE} and r.care_year = extract(year from s.care_date)
+        where s.active is not false and r.care_date <> all (dates)`,
       message:
         'This invoice is already there with another care date, and both count. If that one was wrong, import it with active = no.',
     },

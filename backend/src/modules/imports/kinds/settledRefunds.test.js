@@ -162,6 +162,15 @@ test('invoice 118 of two years is two refunds, and retiring one leaves the other
   );
 });
 
+test('a row that changes an amount, or repeats an invoice on another day, is pointed out', async () => {
+  const { child } = await server.family();
+  await importSettled(settledFor(child));
+  const warningsOf = async (fields) => (await importSettled(settledFor(child, fields))).warnings.join();
+  assert.equal(await warningsOf({}), '');
+  assert.match(await warningsOf({ amountClaimed: '50' }), /changes the amount/);
+  assert.match(await warningsOf({ careDate: '2027-01-11' }), /another care date/);
+});
+
 test('a refund stays with the household that it was first imported into', async () => {
   const [{ child, client }, next] = [await server.family(), await server.family()];
   await importSettled(settledFor(child));

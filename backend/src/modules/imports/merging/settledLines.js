@@ -10,25 +10,28 @@ const ROWS = `
   with given as (
     select s.line, m.id as member_id, m.household_id, provider_tax_id, invoice_number, invoice_key, care_date,
       care_type_code, quantity, claimed_cents, refunded_cents, paid_on, s.active is false as is_retired,
+      gen_random_uuid() as spare_id,
       row_number() over (
         partition by m.id, provider_tax_id, invoice_key, care_date, care_type_code order by s.active is false, line
       ) as nth
     from staged s join members m using (beneficiary_number)
-  ), invoices as materialized (
-    select ${REFUND}, coalesce(r.id, gen_random_uuid()) as refund_id, r.id is null as is_new_refund,
-      (select coalesce(max(position), 0) from refund_lines where refund_id = r.id) as last_position
-    from (select distinct ${REFUND} from given) g left join ${IMPORTED} r using (${REFUND})
-  ), stored as (
-    select refund_id, care_type_code, position, quantity,
-      row_number() over (partition by refund_id, care_type_code order by position) as nth
-    from invoices join refund_lines using (refund_id)
   )
-  select line, household_id, ${REFUND}, invoice_number, refund_id, is_new_refund, is_retired, care_type_code,
-    coalesce(position, last_position + row_number() over (partition by refund_id, position order by line)) as position,
-    coalesce(given.quantity, stored.quantity, 1) as quantity,
-    case when refunded_cents > 0 then coalesce(given.quantity, stored.quantity, 1) else 0 end as refunded_quantity,
+  select line, household_id, ${REFUND}, invoice_number, is_retired, care_type_code, r.id is null as is_new_refund,
+    coalesce(r.id, first_value(spare_id) over (partition by ${REFUND} order by line)) as refund_id,
+    coalesce(position, (select coalesce(max(position), 0) from refund_lines where refund_id = r.id)
+      + row_number() over (partition by ${REFUND}, position order by line)) as position,
+    coalesce(g.quantity, stored.quantity, 1) as quantity,
+    case when refunded_cents > 0 then coalesce(g.quantity, stored.quantity, 1) else 0 end as refunded_quantity,
     claimed_cents, refunded_cents, case when not is_retired then paid_on end as paid_on
-  from given join invoices using (${REFUND}) left join stored using (refund_id, care_type_code, nth)
+  from given g
+  left join lateral (
+    select id from ${IMPORTED} r
+    where (${REFUND}) = (g.member_id, g.provider_tax_id, g.invoice_key, g.care_date) limit 1
+  ) r on true
+  left join lateral (
+    select position, quantity from refund_lines where refund_id = r.id and care_type_code = g.care_type_code
+    order by position offset nth - 1 limit 1
+  ) stored on true
   where not is_retired or position is not null`;
 
 // Midday is the same date on every clock in the country. Today's payments must not lie ahead of now.
@@ -72,8 +75,8 @@ const REMOVE_EMPTIED = `
   delete from movements where refund_id in (${EMPTIED});
   delete from refunds where id in (${EMPTIED});
   update refunds set invoice_turn = 0 where invoice_turn > 0 and id in (
-    select distinct on (${INVOICE}) id from changes join ${IMPORTED} r using (${INVOICE})
-    where is_retired order by ${INVOICE}, invoice_turn
+    select distinct on (${INVOICE}) id from ${IMPORTED} r
+    where member_id in (select member_id from changes where is_retired) order by ${INVOICE}, invoice_turn
   )`;
 
 export const settledLines = {

@@ -145,7 +145,9 @@ test('the drawer is closed when the user comes back to it', async ({ page }) => 
   await button(page, 'Benefits menu').click();
   await expect(drawer).toBeVisible();
   await openTab(page, 'Home');
-  await openTab(page, 'Benefits');
+  await expect(heading(page, /^Hello/)).toBeVisible();
+  await expect(page.locator('[role=navigation][aria-label=Benefits]')).toHaveAttribute('inert');
+  await button(page, 'Limits').click();
   await expect(heading(page, 'Limits')).toBeVisible();
   await expect(drawer).toHaveCount(0);
 });

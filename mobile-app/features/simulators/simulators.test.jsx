@@ -1,5 +1,6 @@
 import { yearOf } from '@beneficiary/rules';
 import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { JOAO, makeRefund, today } from '../../testing/fixtures';
 import { launchApp } from '../../testing/launchApp';
 import { failWith, server } from '../../testing/standIn';
@@ -72,6 +73,8 @@ describe('the free-regime simulator', () => {
     [{ limitQty: null, limitCents: 18000 }, '€180.00', /as for someone who has used nothing/],
     [{ limitQty: 0, limitCents: null }, '€0.00', /not covered/],
   ])("a visitor's estimate keeps within %j", async (limits, refund, note) => {
+    // The library's pop-up needs a layout, so the list is opened in place, as for a screen reader.
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
     server.categoryLimits.Optical = limits;
     server.careTypes.find(({ code }) => code === 'OPT').capPerActCents = 50000;
     const user = await launchApp({ signedIn: false });

@@ -1,4 +1,6 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +14,11 @@ export function BenefitsDrawer({ navigation }) {
   const closed = useDrawerStatus() === 'closed';
   const paddingTop = useSafeAreaInsets().top + space.lg;
   const paddingBottom = useBottomClearance() + space.lg;
+
+  const isLeftOpen = !useIsFocused() && !closed;
+  useEffect(() => {
+    if (isLeftOpen) navigation.closeDrawer();
+  }, [isLeftOpen, navigation]);
 
   function open(screen) {
     navigation.closeDrawer();

@@ -75,7 +75,7 @@ describe('the Limits table', () => {
     await button(/^Diagnostics: Not covered; €0.00 left, €1.00 used/);
     await button(new RegExp(`^Hearing: Used up; .* Available again in ${YEAR + 2}.$`));
     await user.press(radio(JOAO.fullName));
-    await button('Hearing: Up to €1,200.00, €0.00 used; 2 acts left, 0 acts used.');
+    await button('Hearing: Up to €1,200.00 left, €0.00 used; 2 acts left, 0 acts used.');
   });
 
   test('puts first what is nearly used up, then what is in use', async () => {

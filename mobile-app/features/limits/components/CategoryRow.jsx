@@ -31,7 +31,7 @@ export function CategoryRow({ category, first, last }) {
           <Icon glyph={ChevronRight} size={18} />
         </View>
         <Measures measures={measures} />
-        {remarks.length > 0 && <Text variant="caption">{remarks.join(' · ')}</Text>}
+        {remarks.length > 0 && <Text variant="caption">{remarks.join('\n')}</Text>}
       </Touchable>
     </View>
   );

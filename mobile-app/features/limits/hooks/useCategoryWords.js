@@ -71,7 +71,7 @@ export function useCategoryWords({ name, usage, cover }) {
     if (usage.remainingCents === 0) return 'money_used_up';
     if (usage.remainingQty === 0) return 'quantity_used_up';
     if (isClosed) return 'care_types_used_up';
-    if (isHeldBackByActs) return 'at_most';
+    if (mostCents !== centsLeft) return 'at_most';
     if (actsLeft !== usage.remainingQty) return 'own_limits';
     const hasTwoLimits = usage.limitQty !== null && usage.limitCents !== null;
     return hasTwoLimits && !isPast && `${firstToRunOut(usage) ?? 'neither'}_first`;

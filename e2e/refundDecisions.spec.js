@@ -114,6 +114,5 @@ test('opening the app again takes one round of calls, and under 20 kB', async ({
   );
   const sizes = await Promise.all(calls.map((call) => call.sizes()));
   const bytes = sizes.flatMap(Object.values).reduce((sum, size) => sum + Math.max(size, 0), 0);
-  console.log('BYTES', bytes);
   expect(bytes).toBeLessThan(20_000);
 });

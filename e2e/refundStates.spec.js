@@ -60,6 +60,7 @@ inLooks(({ inspect }) => {
     await button(page, /^(Next|Seguinte)$/).click();
     await page.route('**/submit', (route) => route.fetch().then(() => route.abort()));
     await page.route('**/api/refunds/*', (route) => route.abort());
+    await page.route('**/attempts/*/close', (route) => route.abort());
     await page.route('**/api/refunds', (route) =>
       route.request().method() === 'GET' ? route.abort() : route.continue(),
     );
@@ -68,6 +69,10 @@ inLooks(({ inspect }) => {
     await closeWizard();
     await expect(rows.first()).toHaveText(/Not confirmed|Por confirmar/);
     await inspect(page, 'refund-unconfirmed-row');
+    await openTab(page, /Home|Início/);
+    await expect(button(page, /^(Sending not confirmed|Envio por confirmar)/)).toBeAttached();
+    await inspect(page, 'refund-unconfirmed-home');
+    await openTab(page, /Refunds|Reembolsos/);
     await button(page, /^(Details|Detalhes)/).click();
     await inspect(page, 'refund-unconfirmed');
     await page.unrouteAll();

@@ -114,6 +114,15 @@ test('a request that does not exist says so', async () => {
 describe('a rejection that may be sent again', () => {
   const resendable = { state: 'rejected', rejectionReason: 'Unreadable.', resendable: true };
 
+  async function sendAgain(user) {
+    await user.press(await button('Send again'));
+    willPick(aPdf());
+    await user.press(await button('Choose a file'));
+    await button('Remove invoice.pdf');
+    await user.press(await button('Next'));
+    await user.press(await button(/^Submit/));
+  }
+
   async function restartAtList(user) {
     await restartApp(() => rememberPlace(null));
     await user.press(await screen.findByRole('tab', { name: 'Refunds' }));
@@ -131,12 +140,7 @@ describe('a rejection that may be sent again', () => {
 
   test('is sent as a new request, which its detail confirms once', async () => {
     const user = await openDetail(resendable);
-    await user.press(await button('Send again'));
-    willPick(aPdf());
-    await user.press(await button('Choose a file'));
-    await button('Remove invoice.pdf');
-    await user.press(await button('Next'));
-    await user.press(await button(/^Submit/));
+    await sendAgain(user);
     expect(await screen.findByText('Request sent')).toBeVisible();
     expect(server.refunds.map(({ state }) => state)).toEqual(['submitted', 'rejected']);
 
@@ -149,12 +153,7 @@ describe('a rejection that may be sent again', () => {
   test('and the request sent in its place link to each other, and it is not offered again', async () => {
     const user = await openDetail(resendable);
     const [rejected] = server.refunds;
-    await user.press(await button('Send again'));
-    willPick(aPdf());
-    await user.press(await button('Choose a file'));
-    await button('Remove invoice.pdf');
-    await user.press(await button('Next'));
-    await user.press(await button(/^Submit/));
+    await sendAgain(user);
     const toRejected = await button(`Replaces a rejected request, ${rejected.reference}, Rejected`);
 
     await setOffline();

@@ -90,7 +90,7 @@ function AsClaimed({ lines }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   return (
-    <Notice icon={PencilLine} title={t('refunds.lines.asClaimed')}>
+    <Notice tone="secondary" icon={PencilLine} title={t('refunds.lines.asClaimed')}>
       {lines.map(({ careTypeName, quantity, claimedCents }, index) => (
         <Text key={index} variant="small">
           {[careTypeName, t('refunds.lines.acts', { count: quantity }), money(claimedCents)].join(' · ')}

@@ -43,7 +43,7 @@ export function useRefundPages({ state, beneficiaryId, category, year } = {}) {
     ...query,
     ...shown,
     // Rows that the phone knew without this list are as old as the unfiltered one.
-    dataUpdatedAt: query.dataUpdatedAt || unfiltered?.dataUpdatedAt || shown.data?.pages[0].items[0].seenAt,
+    dataUpdatedAt: query.dataUpdatedAt || unfiltered?.dataUpdatedAt || shown.data?.pages[0].items[0]?.seenAt,
     isRefetchError: query.isRefetchError || query.isLoadingError,
   };
 }

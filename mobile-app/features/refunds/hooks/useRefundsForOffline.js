@@ -1,8 +1,26 @@
-import { useIsFetching, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useCanSend } from '../../../shared/hooks/useSession';
+import { KNOWN_REFUNDS_KEY } from '../services/knownRefunds';
 import { listKey, listQuery, refundQuery } from '../services/refundQueries';
-import { LATEST_MOVEMENTS, useKnownRefunds, useLatestMovements } from './useRefunds';
+import { LATEST_MOVEMENTS, useLatestMovements } from './useRefunds';
+
+/** The movements that the phone's rows do not reflect yet. An import's is dated by its payment, and tells nothing. */
+function newsIn(client, movements = []) {
+  const known = client.getQueryData(KNOWN_REFUNDS_KEY) ?? {};
+  return movements.filter(({ refundId, at }) => {
+    const row = known[refundId];
+    return !row || (row.source !== 'import' && row.updatedAt < at);
+  });
+}
+
+async function catchUp(client, movements, signal) {
+  // When every movement is news, more may have happened before them.
+  if (!client.getQueryData(listKey({})) || newsIn(client, movements).length === LATEST_MOVEMENTS)
+    await client.prefetchInfiniteQuery({ ...listQuery({}), pages: 1 });
+  if (signal.aborted) return;
+  for (const { refundId } of newsIn(client, movements)) client.prefetchQuery(refundQuery(refundId));
+}
 
 /**
  * Keeps the newest requests on the phone. Every change is a movement, so once the first page is saved, only the
@@ -11,19 +29,10 @@ import { LATEST_MOVEMENTS, useKnownRefunds, useLatestMovements } from './useRefu
 export function useRefundsForOffline() {
   const client = useQueryClient();
   const canLoad = useCanSend();
-  const known = useKnownRefunds();
-  const movements = useLatestMovements().data ?? [];
-  const isLoadingList = useIsFetching({ queryKey: listKey({}), exact: true }) > 0;
-  const isListSaved = Boolean(client.getQueryData(listKey({})));
-
-  const news = movements.filter(({ refundId, at }) => !known[refundId] || known[refundId].updatedAt < at);
-  const needsList = !isListSaved || news.length === LATEST_MOVEMENTS;
+  const { data: movements, dataUpdatedAt } = useLatestMovements();
   useEffect(() => {
-    if (canLoad && needsList) client.prefetchInfiniteQuery({ ...listQuery({}), pages: 1 });
-  }, [client, canLoad, needsList]);
-
-  const changedIds = isListSaved && !isLoadingList ? news.map(({ refundId }) => refundId).join() : '';
-  useEffect(() => {
-    if (canLoad && changedIds) for (const id of changedIds.split(',')) client.prefetchQuery(refundQuery(id));
-  }, [client, canLoad, changedIds]);
+    const controller = new AbortController();
+    if (canLoad) catchUp(client, movements, controller.signal);
+    return () => controller.abort();
+  }, [client, canLoad, movements, dataUpdatedAt]);
 }

@@ -80,7 +80,8 @@ async function attachInAHurry(id, files) {
 async function persevere({ id, files, hasArrived, change }) {
   await attachInAHurry(id, files);
   for (let taps = 0; app.draftOf(id); taps++) {
-    expect(taps).toBeLessThan(MOST_TAPS);
+    if (taps === MOST_TAPS)
+      throw new Error(`Never sent: ${JSON.stringify([app.draftOf(id), app.activityOf(id)])}`);
     [calm, tapping] = [false, true];
     effort.taps += 1;
     sendingId = id;

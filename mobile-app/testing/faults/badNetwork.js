@@ -19,8 +19,12 @@ export const NETWORK_FAULTS = [
   'killed after',
 ];
 
-const GATEWAY_PAGE = { status: 200, type: 'text/html', body: '<html>Accept the terms to go online</html>' };
-const BAD_GATEWAY = { status: 502, type: 'application/json', body: '{}' };
+const GATEWAY_PAGE = {
+  status: 200,
+  headers: { 'content-type': 'text/html' },
+  body: '<html>Accept the terms to go online</html>',
+};
+const BAD_GATEWAY = { status: 502, headers: { 'content-type': 'application/json' }, body: '{}' };
 const STALL_MS = 50;
 
 function kindOf({ url }) {
@@ -39,7 +43,7 @@ export async function startBadNetwork(backendUrl, { faultFor, kill, giveUp }) {
   async function forward({ method, url, headers }, body, ownHeaders) {
     const call = request(backendUrl + url, { method, headers: { ...headers, ...ownHeaders } }).end(body);
     const [reply] = await once(call, 'response');
-    return { status: reply.statusCode, type: reply.headers['content-type'], body: await buffer(reply) };
+    return { status: reply.statusCode, headers: reply.headers, body: await buffer(reply) };
   }
 
   function cutMidBody({ method, url, headers }, body) {
@@ -54,10 +58,10 @@ export async function startBadNetwork(backendUrl, { faultFor, kill, giveUp }) {
     if (!fault) return forward(call, body);
     if (fault === '401') return forward(call, body, { authorization: 'Bearer lapsed' });
     if (fault === 'held up' || fault === 'stalled') heldUp.push(() => forward(call, body));
-    if (fault === 'stalled')
-      await sleep(STALL_MS)
-        .then(giveUp)
-        .then(() => sleep(STALL_MS));
+    if (fault === 'stalled') {
+      giveUp();
+      await sleep(STALL_MS);
+    }
     if (fault === 'cut mid-body') await cutMidBody(call, body);
     if (fault === 'reply lost' || fault.endsWith('after')) await forward(call, body);
     if (fault.startsWith('killed')) kill();
@@ -68,7 +72,7 @@ export async function startBadNetwork(backendUrl, { faultFor, kill, giveUp }) {
   const server = createServer(async (call, response) => {
     const body = await buffer(call);
     const reply = await answer(call, body, faultFor(kindOf(call)));
-    if (reply) response.writeHead(reply.status, { 'content-type': reply.type }).end(reply.body);
+    if (reply) response.writeHead(reply.status, reply.headers).end(reply.body);
     else response.destroy();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -17,6 +17,7 @@ const IDLE = {
   readingFailedFor: [],
   movedFiles: [],
   sending: false,
+  cancel() {},
   progress: {},
   sent: false,
 };

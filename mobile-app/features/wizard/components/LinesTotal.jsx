@@ -1,4 +1,5 @@
 // Several lines against the invoice's amount: what is still to share out, or by how much they are off.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fact } from '../../../shared/components/Fact';
@@ -16,6 +17,8 @@ export function LinesTotal({ step: { request, leftCents, faults, tried, edit, fi
   const { money } = useFormat();
   const [sumCents, restCents] = [centsInLines(request), centsToShare(request)];
   const disagree = faults.some(({ field }) => field === 'lineItems');
+  // Not said halfway through typing an amount, but at once if it is why the user was brought here.
+  const [disagreedOnArrival] = useState(disagree);
   const amounts = { sum: money(sumCents), amount: money(request.amountClaimedCents ?? 0) };
   return (
     <View ref={fieldRef('lineItems')} style={styles.stack}>
@@ -27,7 +30,7 @@ export function LinesTotal({ step: { request, leftCents, faults, tried, edit, fi
         {restCents > 0 && <Fact label={t('wizard.lines.rest')} value={money(restCents)} tone="primary" />}
         {restCents < 0 && <Fact label={t('wizard.lines.over')} value={money(-restCents)} tone="error" />}
       </View>
-      {disagree && tried && (
+      {disagree && (tried || disagreedOnArrival) && (
         <Notice tone="error" text={t('wizard.lines.disagree', amounts)}>
           {(leftCents === null || sumCents <= leftCents) && (
             <NoticeAction

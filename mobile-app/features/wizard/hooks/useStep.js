@@ -5,12 +5,11 @@ import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { useFieldScrolling } from '../../../shared/hooks/useFieldScrolling';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { buzzError } from '../../../shared/services/device/haptics';
-import { amountTextOf, editDraft, markDraft, useDraft } from '../../drafts';
-import { fill } from '../services/readings';
+import { editDraft, markDraft, useDraft } from '../../drafts';
 import { firstStepAtFault, isBefore, stepOf } from '../services/steps';
+import { useAmountOffer } from './useAmountOffer';
 import { useDraftFacts } from './useDraftFacts';
 import { useDraftFiles } from './useDraftFiles';
-import { UNKNOWN } from './useInvoiceCheck';
 
 const UNANSWERED = ['required', 'no_documents'];
 const GONE_STALE = ['unknown_member', 'unknown_care_type', 'care_date_too_old'];
@@ -34,18 +33,12 @@ export function useStep(name, wizard) {
     if (stepToMend && isBefore(stepToMend, name) && !locked) markDraft(id, { step: stepToMend });
   }, [id, name, stepToMend, locked]);
 
-  // A shared invoice's total gives way to what is left of it, unless the user has typed an amount.
-  const { leftCents, check, request } = facts;
-  const isOffered = draft.amountText === draft.filled.amountText && check !== UNKNOWN;
-  const offerCents = isOffered && leftCents !== request.amountClaimedCents && leftCents;
-  useEffect(() => {
-    if (offerCents) editDraft(id, fill(draft, { amountText: amountTextOf(offerCents) }));
-  }, [id, draft, offerCents]);
+  useAmountOffer(draft, facts);
 
   /** An empty field is at fault only once the user has tried to go on. */
   function errorOf(field) {
     const code = facts.faults.find((candidate) => candidate.field === field)?.code;
-    if (!UNANSWERED.includes(code)) return errorText(code, { left: format.money(leftCents ?? 0) });
+    if (!UNANSWERED.includes(code)) return errorText(code, { left: format.money(facts.leftCents ?? 0) });
     return tried ? t(`wizard.required.${field.split('.').at(-1)}`) : undefined;
   }
 

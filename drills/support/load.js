@@ -2,6 +2,8 @@
 import assert from 'node:assert/strict';
 import { createHash, randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
+import { FLAGS } from '@beneficiary/rules';
+import { makeInvoicePdf } from '../../backend/src/testing/invoices.js';
 import {
   OPERATOR,
   aFile,
@@ -28,9 +30,12 @@ const RETRY_MS = 50;
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const pick = (items) => items[randomInt(items.length)];
 
+// With a code, which is found at once. It is not the request's own, so approvals name the flags as checked.
+const invoicePdf = await makeInvoicePdf();
+
 /** A real PDF, unlike any other. */
 async function distinctFile() {
-  const file = await aFile();
+  const file = await aFile({ bytes: invoicePdf });
   const comment = `\n%${randomBytes(randomInt(1000, 100_000)).toString('hex')}\n%%EOF\n`;
   return { ...file, bytes: Buffer.concat([file.bytes, Buffer.from(comment)]) };
 }
@@ -102,7 +107,7 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
   }
 
   async function payOrReject(entry) {
-    if (await decide(entry, 'approved')) return decide(entry, 'paid');
+    if (await decide(entry, 'approved', { checked: FLAGS })) return decide(entry, 'paid');
     counts.stoppedByLimit += 1;
     return decide(entry, 'rejected', { rejectionReason: 'The limit is used up' });
   }

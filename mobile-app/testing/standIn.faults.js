@@ -269,6 +269,19 @@ describe('the tariff', () => {
     });
   });
 
+  test("a past year's limits also list an unused category that a later period holds back", async () => {
+    await reset(({ categoryLimits }) => {
+      categoryLimits.Dental = [
+        categoryLimits.Dental,
+        { year: 2027, limitQty: 6, limitCents: null, periodYears: 2 },
+      ];
+    });
+    await expectReply(
+      both.listLimits(2026),
+      Array(2).fill({ category: 'Dental', limitQty: 12, remainingQty: 6 }),
+    );
+  });
+
   test('limits list only what is in use, over its period', async () => {
     await expectReply(both.listLimits(2027), []);
     await send({ ...withLines(line('HEAR', 100_000, 2)), careDate: '2026-12-01' }, 'paid');

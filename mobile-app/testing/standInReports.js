@@ -1,5 +1,12 @@
 // The stand-in's calls that sum up the household's requests.
-import { limitsInUse, movementKind, PENDING_STATES, sumOf, USED_STATES } from '@beneficiary/rules';
+import {
+  limitsInUse,
+  movementKind,
+  PENDING_STATES,
+  sumOf,
+  USED_STATES,
+  withUnusedCategories,
+} from '@beneficiary/rules';
 import { currentTariff, server, today } from './fixtures';
 import { sentRefunds } from './standInRefunds';
 
@@ -15,6 +22,18 @@ const careOf = (beneficiaryId) =>
   refundsIn([...USED_STATES, ...PENDING_STATES], { beneficiaryId }).flatMap(
     ({ lineItems, state, careDate }) => lineItems.map((line) => ({ ...line, state, careDate })),
   );
+
+/** What is in use, and any unused category that a later period holds back. */
+function limitsOf(beneficiaryId, year) {
+  const whose = { beneficiaryId, year, today: today(), tariff: currentTariff() };
+  const used = limitsInUse(careOf(beneficiaryId), whose);
+  return withUnusedCategories(used, whose)
+    .filter(
+      (row) =>
+        used.includes(row) || row.remainingQty !== row.limitQty || row.remainingCents !== row.limitCents,
+    )
+    .sort((first, second) => first.category.localeCompare(second.category));
+}
 
 function totalsOf(filters) {
   const used = refundsIn(USED_STATES, filters);
@@ -34,10 +53,7 @@ export const REPORT_CALLS = {
       .flatMap((refund) => movementsOf(refund).reverse())
       .sort((first, second) => second.at.localeCompare(first.at))
       .slice(0, limit),
-  listLimits: (year) =>
-    server.household.members.flatMap(({ id: beneficiaryId }) =>
-      limitsInUse(careOf(beneficiaryId), { beneficiaryId, year, today: today(), tariff: currentTariff() }),
-    ),
+  listLimits: (year) => server.household.members.flatMap(({ id }) => limitsOf(id, year)),
   getGlobalPosition: (year) => ({
     householdId: server.household.id,
     year,

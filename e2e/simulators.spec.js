@@ -32,7 +32,9 @@ test('acceptance 7: at 80% with a cap of 20.00, a price of 30.00 gives 20.00 and
 test("a visitor's estimate has no member, and counts the limits as unused", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 480 });
   await visit(page, /^Free-regime simulator/);
-  await pick(page, 'Care type', 'Physiotherapy session');
+  await button(page, /^Care type, /).click();
+  await field(page, 'Search').fill('phy');
+  await page.getByRole('radio', { name: 'Physiotherapy session' }).click();
   await field(page, 'Price').pressSequentially('12,85');
   await expect(estimate(page)).toContainText('Estimated refund€9.00Out of pocket€3.85');
   await expect(estimate(page)).toContainText('as for someone who has used nothing');

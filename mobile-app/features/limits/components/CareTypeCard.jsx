@@ -4,22 +4,25 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
-import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useToday } from '../../../shared/hooks/useToday';
+import { useTextScale } from '../../../shared/services/device/textScale';
 import { CareTypeTerms } from '../../tariff';
+
+// On a narrower screen, the two actions fit on one line only without their icons.
+const ICONS_NEED = 350;
 
 function Actions({ careType: { code, name }, beneficiaryId, year }) {
   const { t } = useTranslation();
   const goTo = useGoTo();
   const isYearOpen = year >= yearOf(earliestCareDate(useToday()));
   const chosen = { beneficiaryId, careTypeCode: code };
-  const hasRoomForIcons = !useLargeText();
+  const hasRoomForIcons = useWindowDimensions().width / useTextScale() >= ICONS_NEED;
   const action = (label, icon) => ({
     label,
     icon: hasRoomForIcons && icon,

@@ -6,26 +6,59 @@ import { space } from '../../../shared/constants/theme';
 import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { themedStyles } from '../../../shared/hooks/useTheme';
 
+function Headline({ measure: { headline, tone }, large }) {
+  return (
+    <Text variant={large ? 'subheading' : 'label'} tone={tone}>
+      {headline}
+    </Text>
+  );
+}
+
+function Bar({ measure: { limit, used, pending, tone } }) {
+  const styles = useStyles();
+  if (!limit) return <View style={styles.noBar} />;
+  return <ProgressBar done={used / limit} expected={pending / limit} tone={tone} />;
+}
+
+function Caption({ measure, large }) {
+  return (
+    <Text variant={large ? 'small' : 'caption'} tone="secondary">
+      {measure.caption}
+    </Text>
+  );
+}
+
+const PARTS = [Headline, Bar, Caption];
+
 /** `large` is for a category's own screen. */
 export function Measures({ measures, large = false }) {
   const styles = useStyles();
   const stacked = useLargeText();
+  const spacing = large ? styles.roomy : styles.tight;
   if (measures.length === 0) return null;
+  if (stacked) {
+    return (
+      <View style={styles.roomy}>
+        {measures.map((measure) => (
+          <View key={measure.kind} style={spacing}>
+            {PARTS.map((Part, index) => (
+              <Part key={index} measure={measure} large={large} />
+            ))}
+          </View>
+        ))}
+      </View>
+    );
+  }
+  // Line by line, so that the two bars stay level when only one headline wraps.
   return (
-    <View style={stacked ? styles.stack : styles.columns}>
-      {measures.map(({ kind, headline, caption, tone, limit, used, pending }) => (
-        <View key={kind} style={[large ? styles.roomy : styles.tight, !stacked && styles[kind]]}>
-          <Text variant={large ? 'subheading' : 'label'} tone={tone}>
-            {headline}
-          </Text>
-          {limit > 0 ? (
-            <ProgressBar done={used / limit} expected={pending / limit} tone={tone} />
-          ) : (
-            <View style={styles.noBar} />
-          )}
-          <Text variant={large ? 'small' : 'caption'} tone="secondary">
-            {caption}
-          </Text>
+    <View style={spacing}>
+      {PARTS.map((Part, index) => (
+        <View key={index} style={styles.columns}>
+          {measures.map((measure) => (
+            <View key={measure.kind} style={styles[measure.kind]}>
+              <Part measure={measure} large={large} />
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -33,7 +66,6 @@ export function Measures({ measures, large = false }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  stack: { gap: space.sm },
   columns: { flexDirection: 'row', gap: space.md },
   money: { flex: 4 },
   quantity: { flex: 3 },

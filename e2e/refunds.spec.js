@@ -138,7 +138,7 @@ test('an answer whose reply is lost arrives once', async ({ page, household, exp
   // Chromium does not hand a form's files to a route, so the request goes out and only its reply is dropped.
   const browser = await page.context().newCDPSession(page);
   await browser.send('Fetch.enable', {
-    patterns: [{ urlPattern: '*/api/*/documents', requestStage: 'Response' }],
+    patterns: [{ urlPattern: '*/api/*/documents*', requestStage: 'Response' }],
   });
   let dropped = 0;
   browser.on('Fetch.requestPaused', ({ requestId }) => {

@@ -122,6 +122,8 @@ try {
   console.log(`${MEMBERS} members, ${Math.round((await stat(first)).size / 2 ** 20)} MB`);
 
   await addTariff(db);
+  // The holder's files count as read, since a decoder's memory is not the import's.
+  await db.exec(`alter table documents alter invoices set default '[]'`);
   const newHolder = () => signInHolder(db, url, env.TOKEN_SECRET);
   await measure(await newHolder(), workerPid, pause(QUIET_MS / 4));
   const phases = {

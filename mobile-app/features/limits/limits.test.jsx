@@ -256,6 +256,7 @@ describe('a category', () => {
 
   test('gives what was used in another household as one sum', async () => {
     server.refunds = [paid(2000), paid(1500)];
+    standIn.listMovements.mockResolvedValue([]);
     const listRefunds = standIn.listRefunds.getMockImplementation();
     standIn.listRefunds.mockImplementation(async (filters) => {
       const { items, next } = await listRefunds(filters);

@@ -40,9 +40,24 @@ alter table providers add words text not null generated always as (
   )
 ) stored;
 
--- The specialty is there whole too. No word has a space, so it cannot be taken for one.
-create index providers_by_words on providers
-  using gin ((word_starts(words) || ('is ' || specialty_folded)) collate "C") with (fastupdate = off) where active;
+-- The map's 20 km squares that a box touches.
+create function map_squares(area box) returns text[] language plpgsql immutable parallel safe as $$
+begin
+  return array(
+    select 'in ' || x || ' ' || y
+    from generate_series(floor((area[1])[0] / 20)::bigint, floor((area[0])[0] / 20)::bigint) x,
+      generate_series(floor((area[1])[1] / 20)::bigint, floor((area[0])[1] / 20)::bigint) y
+  );
+end
+$$;
+
+-- With the square, a word that is common only far away costs nothing. No word has a space, so terms cannot clash.
+create function provider_terms(words text, folded_specialty text, location point) returns text[]
+language sql immutable parallel safe
+return word_starts(words) || array['is ' || folded_specialty] || map_squares(box(location, location));
+
+create index providers_by_terms on providers
+  using gin (provider_terms(words, specialty_folded, location) collate "C") with (fastupdate = off) where active;
 
 -- Filled again at start-up.
 delete from places;

@@ -8,7 +8,8 @@ const PROVIDERS_PAGE_SIZE = 50;
 const NEARBY_COUNTS = [100, 1000];
 
 // Values stand in subqueries so that the planner cannot see them, and keeps to the index meant for each query.
-const IN_CIRCLE = 'location <@ (select circle(map_point($1, $2), $3 * map_scale(map_point($1, $2))))';
+const CIRCLE = 'circle(map_point($1, $2), $3 * map_scale(map_point($1, $2)))';
+const IN_CIRCLE = `location <@ (select ${CIRCLE})`;
 const MAP_DISTANCE = 'location <-> (select map_point($1, $2))';
 const AFTER_CURSOR = `(${MAP_DISTANCE}, id) > ($4, $5)`;
 
@@ -34,12 +35,14 @@ const PAGE_AMONG_NEARBY = pageAmongNearby('true');
 const PAGE_AMONG_SPECIALTY = pageAmongNearby(`
   specialty_point(specialty_folded) ~= (select specialty_point($6)) and specialty_folded is not distinct from $6`);
 
-/** Starts from the providers that have the search's words, wherever they are. */
+const TERMS = 'provider_terms(words, specialty_folded, location) collate "C"';
+
+/** Starts from the providers that have the search's words, in the squares of the map that the circle touches. */
 const PAGE_AMONG_MATCHING = pageAmong(`
   with matching as materialized (
     select * from providers where active
-      and (word_starts(words) || ('is ' || specialty_folded)) collate "C"
-        @> (select array_remove(typed_starts($7) || ('is ' || $6), 'is '))
+      and ${TERMS} @> (select array_remove(typed_starts($7) || ('is ' || $6), 'is '))
+      and ${TERMS} && (select map_squares(box(${CIRCLE})))
   )
   select *, ${MAP_DISTANCE} as "mapDistance" from matching where ${IN_CIRCLE} and ${AFTER_CURSOR}`);
 

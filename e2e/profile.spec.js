@@ -1,4 +1,14 @@
-import { button, expectAccessible, heading, openTab, picture, shown, signIn } from './support/app.js';
+import {
+  button,
+  expectAccessible,
+  heading,
+  openTab,
+  passMobileKey,
+  picture,
+  shown,
+  signIn,
+} from './support/app.js';
+import { inLooks } from './support/looks.js';
 import { expect, test } from './support/test.js';
 
 const DARK_GROUND = 'rgb(15, 7, 26)';
@@ -67,12 +77,74 @@ test('a change is pending until an operator decides, and a second one keeps the 
   await picture(page, 'profile-pending');
   await expectAccessible(page);
   await decide('accept');
+  await button(page, /^OK: Change accepted/).click();
   await expect(shown(page, 'duarte@example.org')).toBeVisible();
   await expect(shown(page, '912 345 678')).toBeVisible();
 
   await ask('Town', 'Évora');
   await decide('refuse');
-  await expect(shown(page, /Évora/)).toBeHidden();
+  await expect(shown(page, 'Change refused')).toBeVisible();
+  await expect(shown(page, /001 Évora/)).toBeHidden();
+});
+
+test('a change whose reply is lost shows as pending, and can be withdrawn', async ({
+  page,
+  scheme,
+  household: { holder },
+  expectedErrors,
+}) => {
+  expectedErrors.push(/ERR_FAILED/);
+  await signIn(page, holder);
+  await editDetails(page, holder);
+  await page.route('**/api/contact-changes', (route) => route.fetch().then(() => route.abort()));
+  await field(page, 'IBAN').fill('IBAN PT50 0002 0123 1234 5678 9015 4');
+  await button(page, 'Save').click();
+  await button(page, /^Withdraw change/).click();
+  await button(page, 'Yes, withdraw').click();
+  await expect(shown(page, 'Pending validation')).toBeHidden();
+  expect(await changesOf(scheme, holder)).toEqual([]);
+});
+
+test('what was typed is there after the session has lapsed', async ({ page, household: { holder } }) => {
+  await signIn(page, holder);
+  await editDetails(page, holder);
+  await field(page, 'Address').fill('Travessa Nova 7');
+  await page.clock.setSystemTime(Date.now() + 16 * 60_000);
+  await page.reload();
+  await passMobileKey(page, holder);
+  await expect(field(page, 'Address')).toHaveValue('Travessa Nova 7');
+});
+
+inLooks(({ inspect, texts: { profile, screens } }) => {
+  test('Home and Profile tell of a refusal until it is seen', async ({ page, scheme }) => {
+    const { holder, call } = await scheme.newHousehold({ holder: { idDocExpiry: '2020-01-31' } });
+    const ask = (fields) => call('POST', '/contact-changes', { beneficiaryId: holder.id, ...fields });
+    await ask({ iban: 'PT50000201231234567890154' });
+    const [{ id }] = await changesOf(scheme, holder);
+    await scheme.operator('POST', `/operator/changes/${id}/refuse`, {
+      reason: 'The account is in another name.',
+    });
+    await ask({ mobile: '912345678' });
+    async function look(at, name) {
+      await at.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+      await inspect(page, name);
+    }
+
+    await signIn(page, holder);
+    await look(shown(page, 'The account is in another name.'), 'home-refusal');
+    await openTab(page, screens.Profile);
+    await look(shown(page, profile.outcomes.refused), 'profile-refusal');
+    await button(page, /^OK/).click();
+    await expect(shown(page, profile.outcomes.refused)).toBeHidden();
+    expect((await call('GET', '/household')).members[0].contact.outcomes).toEqual([]);
+    await look(shown(page, profile.pending), 'profile-withdraw');
+
+    await button(page, `${screens.EditContact}: ${holder.fullName}`).click();
+    await field(page, 'IBAN').fill('');
+    await button(page, profile.save).click();
+    await expect(heading(page, profile.removeIbanTitle)).toBeVisible();
+    await inspect(page, 'remove-iban');
+  });
 });
 
 test("the browser's Back does not lose what was typed", async ({ page, household: { holder } }) => {

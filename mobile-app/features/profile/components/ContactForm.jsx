@@ -8,6 +8,7 @@ import { Screen } from '../../../shared/components/Screen';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { useFieldScrolling } from '../../../shared/hooks/useFieldScrolling';
 import { useCanSend } from '../../../shared/hooks/useSession';
+import { buzzSuccess } from '../../../shared/services/device/haptics';
 import { useContactForm } from '../hooks/useContactForm';
 import { ContactFields } from './ContactFields';
 
@@ -19,13 +20,29 @@ export function ContactForm({ member }) {
   const form = useContactForm(member);
   const { scrollRef, fieldRef, scrollToField } = useFieldScrolling();
   const [wayOut, setWayOut] = useState(null);
+  const [askingAboutIban, askAboutIban] = useState(false);
 
-  usePreventRemove(form.edited && !form.saved, ({ data }) => setWayOut(data.action));
+  usePreventRemove(form.unsent, ({ data }) => setWayOut(data.action));
   useEffect(() => {
-    if (form.saved) navigation.goBack();
+    if (!form.saved) return;
+    buzzSuccess();
+    navigation.goBack();
   }, [form.saved, navigation]);
 
-  const save = () => scrollToField(form.save());
+  function save() {
+    const faultyField = form.checkAll();
+    if (faultyField) scrollToField(faultyField);
+    else if (form.removesHoldersIban) askAboutIban(true);
+    else form.send();
+  }
+  function removeIban() {
+    askAboutIban(false);
+    form.send();
+  }
+  function discard() {
+    form.discard();
+    navigation.dispatch(wayOut);
+  }
   const footer = (
     <>
       {form.failure && <Notice tone="error" text={errorText(form.failure)} />}
@@ -43,13 +60,23 @@ export function ContactForm({ member }) {
     >
       <Notice text={t(member.contact.pending ? 'profile.replacesPending' : 'profile.checkedFirst')} />
       <ContactFields form={form} fieldRef={fieldRef} />
+      {askingAboutIban && (
+        <ConfirmDialog
+          title={t('profile.removeIbanTitle')}
+          text={t('profile.removeIbanText')}
+          confirmLabel={t('profile.removeIban')}
+          cancelLabel={t('profile.keepEditing')}
+          onConfirm={removeIban}
+          onCancel={() => askAboutIban(false)}
+        />
+      )}
       {wayOut && (
         <ConfirmDialog
           title={t('profile.discardTitle')}
           text={t('profile.discardText')}
           confirmLabel={t('profile.discard')}
           cancelLabel={t('profile.keepEditing')}
-          onConfirm={() => navigation.dispatch(wayOut)}
+          onConfirm={discard}
           onCancel={() => setWayOut(null)}
         />
       )}

@@ -1,41 +1,32 @@
-// One member's data in force, and below it any change that awaits the scheme's decision.
-import { CONTACT_FIELDS, formatIban, formatPhone } from '@beneficiary/rules';
-import Clock from 'lucide-react-native/icons/clock';
+// One member's data in force, and below it the changes that were decided or await the scheme's decision.
+import { isCardExpired } from '@beneficiary/rules';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../shared/components/Badge';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
 import { Detail } from '../../../shared/components/Detail';
 import { ListRow } from '../../../shared/components/ListRow';
-import { Notice } from '../../../shared/components/Notice';
 import { space } from '../../../shared/constants/theme';
-import { useFormat } from '../../../shared/hooks/useFormat';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { useCanSend } from '../../../shared/hooks/useSession';
+import { useToday } from '../../../shared/hooks/useToday';
+import { useReadable } from '../hooks/useReadable';
+import { ChangeOutcomes } from './ChangeOutcomes';
+import { PendingChange } from './PendingChange';
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
-
-/** Gives a function that words each of a contact's values to be read. */
-function useReadable() {
-  const { t } = useTranslation();
-  const wording = {
-    mobile: formatPhone,
-    iban: formatIban,
-    idDocType: (type) => t(`profile.documentTypes.${type}`),
-    idDocExpiry: useFormat().date,
-  };
-  return (contact) =>
-    Object.fromEntries(
-      CONTACT_FIELDS.map((field) => [field, contact[field] && (wording[field] ?? String)(contact[field])]),
-    );
-}
 
 function AcceptedDetails({ contact }) {
   const { t } = useTranslation();
   const read = useReadable()(contact);
-  const expiry = read.idDocExpiry && t('profile.validUntil', { date: read.idDocExpiry });
+  const today = useToday();
+  const expired = Boolean(contact.idDocExpiry) && isCardExpired(contact.idDocExpiry, today);
+  const expiry =
+    read.idDocExpiry && t(expired ? 'profile.expiredOn' : 'profile.validUntil', { date: read.idDocExpiry });
   const details = {
     email: read.email,
     mobile: read.mobile,
@@ -43,39 +34,25 @@ function AcceptedDetails({ contact }) {
     iban: read.iban,
     idDocType: joined([joined([read.idDocType, read.idDocNumber], ' '), expiry], '\n'),
   };
-  return Object.entries(details).map(([field, value]) => (
-    <Detail
-      key={field}
-      label={t(`profile.fields.${field}`)}
-      value={value || t('profile.notGiven')}
-      tone={value ? 'text' : 'secondary'}
-    />
-  ));
-}
-
-function PendingChange({ pending }) {
-  const { t } = useTranslation();
-  const read = useReadable()(pending);
   return (
-    <Notice
-      announced
-      tone="warning"
-      icon={Clock}
-      title={t('profile.pending')}
-      text={t('profile.pendingText')}
-    >
-      {CONTACT_FIELDS.filter((field) => field in pending).map((field) => (
+    <>
+      {Object.entries(details).map(([field, value]) => (
         <Detail
           key={field}
           label={t(`profile.fields.${field}`)}
-          value={read[field] ?? t('profile.removed')}
+          value={value || t('profile.notGiven')}
+          tone={value ? 'text' : 'secondary'}
         />
       ))}
-    </Notice>
+      {expired && (
+        <Badge tone="warning" icon={CircleAlert} label={t('profile.documentExpired')} style={styles.mark} />
+      )}
+    </>
   );
 }
 
-export function MemberDetails({ member: { id, fullName, role, beneficiaryNumber, contact } }) {
+export function MemberDetails({ member }) {
+  const { id, fullName, role, beneficiaryNumber, contact } = member;
   const { t } = useTranslation();
   const goTo = useGoTo();
   const canSend = useCanSend();
@@ -88,7 +65,8 @@ export function MemberDetails({ member: { id, fullName, role, beneficiaryNumber,
       />
       <View style={styles.details}>
         <AcceptedDetails contact={contact} />
-        {contact.pending && <PendingChange pending={contact.pending} />}
+        <ChangeOutcomes members={[member]} />
+        {contact.pending && <PendingChange member={member} />}
         <Button
           variant="secondary"
           icon={Pencil}
@@ -102,4 +80,7 @@ export function MemberDetails({ member: { id, fullName, role, beneficiaryNumber,
   );
 }
 
-const styles = StyleSheet.create({ details: { gap: 12, padding: space.md, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  details: { gap: 12, padding: space.md, paddingTop: 0 },
+  mark: { alignSelf: 'flex-start', marginTop: -space.sm },
+});

@@ -1,39 +1,24 @@
 // The edit form's values, errors and sending.
 import { CONTACT_FIELDS, contactChanges, formatIban, validateContactChanges } from '@beneficiary/rules';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useToday } from '../../../shared/hooks/useToday';
 import { api } from '../../../shared/services/apiClient';
-import { buzzError, buzzSuccess } from '../../../shared/services/device/haptics';
-import { HOUSEHOLD_KEY } from '../../household';
+import { isTemporary } from '../../../shared/services/apiError';
+import { buzzError } from '../../../shared/services/device/haptics';
+import { forgetEdits, keepEdits, keptEdits } from '../services/unsentEdits';
+import { useContactMutation } from './useContactMutation';
 
 const isEmpty = (changes) => Object.keys(changes).length === 0;
 
-function useRequestChange(beneficiaryId) {
-  const client = useQueryClient();
-  const withContact = (contact) => (household) =>
-    household && {
-      ...household,
-      members: household.members.map((member) =>
-        member.id === beneficiaryId ? { ...member, contact } : member,
-      ),
-    };
-  return useMutation({
-    mutationFn: (changes) => api.requestContactChange({ beneficiaryId, ...changes }),
-    onSuccess(contact) {
-      buzzSuccess();
-      client.setQueryData(HOUSEHOLD_KEY, withContact(contact));
-    },
-    onError: buzzError,
-    // Also after a failure, since a change whose reply was lost is pending all the same.
-    onSettled: () => void client.invalidateQueries({ queryKey: HOUSEHOLD_KEY }),
-  });
-}
-
-export function useContactForm({ id, contact }) {
+export function useContactForm({ id, role, contact }) {
   const today = useToday();
-  const request = useRequestChange(id);
-  const [edits, setEdits] = useState({});
+  // Typing the details in force back in takes the pending change back.
+  const request = useContactMutation((changes) =>
+    isEmpty(changes)
+      ? api.withdrawContactChange(id)
+      : api.requestContactChange({ beneficiaryId: id, ...changes }),
+  );
+  const [edits, setEdits] = useState(() => keptEdits(id));
   const [checked, setChecked] = useState({});
   const [refusal, setRefusal] = useState(null);
 
@@ -42,17 +27,27 @@ export function useContactForm({ id, contact }) {
   const values = { ...asked, iban: asked.iban && formatIban(asked.iban), ...edits };
   const changes = contactChanges(contact, values);
   const edited = !isEmpty(contactChanges(asked, edits));
-  const faults = validateContactChanges(changes, today);
-  const errors = [...faults.filter(({ field }) => checked[field]), ...(request.error?.errors ?? [])];
-  const refusedField = request.error?.errors?.some(({ field }) => CONTACT_FIELDS.includes(field));
+  // After a failure, the server's own copy shows whether the change arrived.
+  const saved = request.isSuccess || (isTemporary(request.error) && !edited);
+  const unsent = edited && !saved;
+  const faults = validateContactChanges(changes, { accepted: contact, today });
+  const errors = [...faults.filter(({ field }) => checked[field]), ...(request.failure?.errors ?? [])];
+  const refusedField = request.failure?.errors?.some(({ field }) => CONTACT_FIELDS.includes(field));
+
+  useEffect(() => {
+    if (unsent) keepEdits(id, edits);
+    else forgetEdits(id);
+  }, [id, edits, unsent]);
 
   return {
     values,
-    edited,
-    saving: request.isPending,
-    saved: request.isSuccess,
+    unsent,
+    saved,
+    saving: request.busy,
+    /** Whether saving would leave the household's refunds with no account to go to. */
+    removesHoldersIban: role === 'holder' && changes.iban === null && asked.iban !== null,
     /** Why the last Save did nothing, when no field is at fault: a code or an ApiError. */
-    failure: refusal ?? (refusedField ? null : request.error),
+    failure: refusal ?? (refusedField || saved ? null : request.failure),
     errorOf: (field) => errors.find((error) => error.field === field)?.code,
     check: (field) => setChecked((before) => ({ ...before, [field]: true })),
     change(field, value) {
@@ -61,14 +56,13 @@ export function useContactForm({ id, contact }) {
       setRefusal(null);
       if (request.isError) request.reset();
     },
-    /** Sends the change, or returns the first field that stops it. */
-    save() {
+    /** Shows every fault, and returns the first field that has one. */
+    checkAll() {
       setChecked(Object.fromEntries(CONTACT_FIELDS.map((field) => [field, true])));
       if (faults.length > 0) buzzError();
-      else if (!edited) setRefusal('no_changes');
-      else if (isEmpty(changes)) setRefusal('change_not_withdrawn');
-      else request.mutate(changes);
       return faults[0]?.field;
     },
+    send: () => (edited || contact.pending ? request.mutate(changes) : setRefusal('no_changes')),
+    discard: () => forgetEdits(id),
   };
 }

@@ -1,4 +1,16 @@
-import { button, expectAccessible, heading, openTab, passMobileKey, picture, shown } from './support/app.js';
+import {
+  button,
+  cutOffBackend,
+  expectAccessible,
+  heading,
+  NO_CONNECTION,
+  openTab,
+  passMobileKey,
+  picture,
+  shown,
+  signIn,
+} from './support/app.js';
+import { inLooks } from './support/looks.js';
 import { expect, test } from './support/test.js';
 
 const KEY_BUTTON = 'Sign in with digital mobile key';
@@ -51,4 +63,35 @@ test('a visitor is asked to sign in, and then goes on to that place', async ({ p
   await passMobileKey(page, household.holder);
   await expect(page.getByRole('radio', { name: 'Duarte Ensaio' })).toBeVisible();
   await expect(heading(page, 'Limits')).toBeVisible();
+});
+
+inLooks(({ inspect, texts: { auth, common } }) => {
+  test('on the smallest phone, the way in and the saved cards need no scrolling', async ({
+    page,
+    household,
+    expectedErrors,
+  }) => {
+    expectedErrors.push(NO_CONNECTION);
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.goto('/');
+    await expect(button(page, auth.signIn)).toBeInViewport({ ratio: 1 });
+    await inspect(page, 'sign-in-small');
+
+    await signIn(page, household.holder);
+    await page.clock.setSystemTime(Date.now() + 3_600_000);
+    await page.reload();
+    await expect(button(page, auth.signIn)).toBeInViewport({ ratio: 1 });
+    await inspect(page, 'sign-in-lapsed');
+
+    await cutOffBackend(page);
+    await page.reload();
+    await expect(shown(page, common.offline)).toBeVisible();
+    await expect(button(page, auth.savedCards)).toBeInViewport({ ratio: 1 });
+    await inspect(page, 'sign-in-lapsed-offline');
+
+    await button(page, auth.continueAsVisitor).click();
+    await expect(shown(page, auth.promptTitle)).toBeAttached();
+    await expect(button(page, auth.savedCards)).toBeInViewport({ ratio: 1 });
+    await inspect(page, 'visitor-lapsed-offline');
+  });
 });

@@ -159,6 +159,37 @@ describe('a session', () => {
   });
 });
 
+describe('what a lapsed holder saved', () => {
+  async function lapse() {
+    await launchApp();
+    await home();
+    const user = await restartApp(() => phone.keychain.clear());
+    await button('Saved cards');
+    return user;
+  }
+  async function expectItGone() {
+    await waitFor(async () => expect(await everythingStored()).not.toContain('Exemplo'));
+    expect(screen.queryAllByText(/^(Saved cards|Remove saved data)$/)).toHaveLength(0);
+  }
+
+  test('goes when the server says that the key is no holder’s', async () => {
+    const user = await lapse();
+    openAuthSessionAsync.mockResolvedValue({ type: 'success', url: CODE_LINK });
+    standIn.createSession.mockRejectedValueOnce(new ApiError(403, { code: 'not_a_holder' }));
+    await user.press(await signInButton());
+    expect(await screen.findByText(/the saved cards were removed/)).toBeVisible();
+    await expectItGone();
+  });
+
+  test('can be removed from Sign-in, which asks first', async () => {
+    const user = await lapse();
+    await user.press(await button('Remove saved data'));
+    expect(await everythingStored()).toContain('Exemplo');
+    await user.press(await button('Yes, remove'));
+    await expectItGone();
+  });
+});
+
 test("a visitor is asked to sign in, and sees nothing of a lapsed holder's data", async () => {
   await launchApp();
   await home();

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { lapseSession } from '../../shared/services/session/sessionStore';
 import { today } from '../../testing/fixtures';
-import { launchApp, restartApp } from '../../testing/launchApp';
+import { launchApp, restartApp, setOffline } from '../../testing/launchApp';
 import { phone } from '../../testing/phone';
 import { failWith, server } from '../../testing/standIn';
 
@@ -47,6 +47,43 @@ test.each([
   await brightnessBecomes(1);
   await leave(user);
   await brightnessBecomes(USERS_LEVEL);
+});
+
+describe("a dependant's card, open for 15 minutes", () => {
+  const code = () => screen.findByLabelText('QR code of João Exemplo');
+
+  async function showUntilLapse({ offline }) {
+    const user = await launchApp();
+    await user.press(await button(/^Card of Inês/));
+    await user.press(await screen.findByRole('radio', { name: 'João Exemplo' }));
+    await setOffline(offline);
+    jest.useFakeTimers({ now: Date.now() + HOUR / 4, advanceTimers: true });
+    act(() => phone.setAppState('active'));
+    return user;
+  }
+
+  test('stays while offline, and Back leads to Sign-in', async () => {
+    const user = await showUntilLapse({ offline: true });
+    expect(await code()).toBeVisible();
+    await brightnessBecomes(1);
+    await user.press(await button('Back'));
+    expect(await screen.findByText(/Your session ended/)).toBeVisible();
+    await brightnessBecomes(USERS_LEVEL);
+  });
+
+  test('gives way to Sign-in while online, where Saved cards opens it again', async () => {
+    const user = await showUntilLapse({ offline: false });
+    await user.press(await button('Saved cards'));
+    expect(await code()).toBeVisible();
+  });
+});
+
+test('offline after a lapse, the saved cards are one tap away from a visitor too', async () => {
+  const user = await coldStartOffline(25);
+  await user.press(await button('Continue without signing in'));
+  await screen.findByText('Sign in to see this');
+  await user.press(await button('Saved cards'));
+  expect(await screen.findByLabelText('QR code of Inês Conceição Exemplo')).toBeVisible();
 });
 
 test('an expired card says so', async () => {

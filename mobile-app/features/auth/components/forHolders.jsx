@@ -2,16 +2,19 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { Screen } from '../../../shared/components/Screen';
+import { useLargeText } from '../../../shared/hooks/useLargeText';
 import { useHolderId } from '../../../shared/hooks/useSession';
-import { rememberPlace } from '../../../shared/services/session/sessionStore';
-import { SignInButton } from './SignInButton';
+import { WaysIn } from './WaysIn';
 
 function SignInPrompt({ route: { name, params }, back, Extra }) {
   const { t } = useTranslation();
+  const largeText = useLargeText();
+  const why = <EmptyState icon={Lock} title={t('auth.promptTitle')} text={t('auth.promptText')} />;
   return (
     <Screen title={t(`screens.${name}`)} back={back}>
-      <EmptyState icon={Lock} title={t('auth.promptTitle')} text={t('auth.promptText')} />
-      <SignInButton beforeSignIn={() => rememberPlace({ name, params })} />
+      {!largeText && why}
+      <WaysIn returnTo={{ name, params }} />
+      {largeText && why}
       {Extra && <Extra />}
     </Screen>
   );

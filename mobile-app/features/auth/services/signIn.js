@@ -5,7 +5,7 @@ import { api } from '../../../shared/services/apiClient';
 import { isTemporary } from '../../../shared/services/apiError';
 import { BACKEND_URL, isBackendUrlUsable } from '../../../shared/services/backendUrl';
 import { deleteSecret, readSecret, writeSecret } from '../../../shared/services/device/secureStore';
-import { beginSession } from '../../../shared/services/session/lifecycle';
+import { beginSession, signOut } from '../../../shared/services/session/lifecycle';
 import { showSignIn, useSessionStore } from '../../../shared/services/session/sessionStore';
 import { openKeyPages } from './keyBrowser';
 import { makeProofKey } from './pkce';
@@ -15,9 +15,12 @@ const returnLink = () => createURL('sign-in');
 
 export const useSignInProgress = create(() => ({ inBrowser: false, redeeming: false }));
 
-function failureNotice(error) {
-  if (error.code === 'not_a_holder') return 'not_a_holder';
-  return isTemporary(error) ? 'unavailable' : 'failed';
+async function showFailure(error) {
+  if (error.code !== 'not_a_holder') return showSignIn(isTemporary(error) ? 'unavailable' : 'failed');
+  if (!useSessionStore.getState().holderId) return showSignIn('not_a_holder');
+  // Someone who has left the scheme must not keep showing its cards.
+  await signOut();
+  return showSignIn('no_longer_a_holder');
 }
 
 async function redeem(query) {
@@ -35,7 +38,7 @@ async function followLink(url) {
   // Android reports the same link twice, to the browser session and to the app.
   if (address !== returnLink() || !query || useSignInProgress.getState().redeeming) return;
   useSignInProgress.setState({ redeeming: true });
-  await redeem(new URLSearchParams(query)).catch((error) => showSignIn(failureNotice(error)));
+  await redeem(new URLSearchParams(query)).catch(showFailure);
   useSignInProgress.setState({ redeeming: false });
 }
 

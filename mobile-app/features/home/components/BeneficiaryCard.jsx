@@ -1,4 +1,4 @@
-// One member's card. With `codeSize`, its code stands in the middle, large enough to scan.
+// One member's card. With `codeSize`, its code is large enough to scan, and comes first so that no name can push it down.
 import { isCardExpired } from '@beneficiary/rules';
 import { LinearGradient } from 'expo-linear-gradient';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -46,6 +46,11 @@ export function BeneficiaryCard({ card, codeSize }) {
       style={pickStyles(styles, 'card', { filling: !codeSize })}
     >
       <View style={styles.halo} />
+      {codeSize && (
+        <View style={styles.largeCode}>
+          <CardCode card={card} size={codeSize} />
+        </View>
+      )}
       <View style={styles.head}>
         <Icon glyph={HeartPulse} tone="onCard" size={20} />
         <Text variant="label" tone="onCardSecondary" style={styles.role}>
@@ -56,11 +61,6 @@ export function BeneficiaryCard({ card, codeSize }) {
       <Text variant="heading" tone="onCard">
         {card.fullName}
       </Text>
-      {codeSize && (
-        <View style={styles.largeCode}>
-          <CardCode card={card} size={codeSize} />
-        </View>
-      )}
       <View style={pickStyles(styles, 'foot', { stacked })}>
         <View style={pickStyles(styles, 'facts', { spread: codeSize })}>
           <CardFact label={t('cards.number')} value={card.beneficiaryNumber} />
@@ -87,7 +87,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   role: { flexGrow: 1 },
-  largeCode: { alignItems: 'center', marginVertical: space.sm },
+  largeCode: { alignItems: 'center', marginBottom: space.sm },
   foot: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, marginTop: 'auto' },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   facts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', gap: space.sm },

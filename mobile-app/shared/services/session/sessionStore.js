@@ -7,6 +7,7 @@ import { forgetTokens } from './tokenVault';
  * - `holderId`: whose data the phone holds. It outlives a lapsed session, but not a sign-out.
  * - `place`: the screen, as `{ name, params }`, to come back to after a sign-in or a restart.
  * - `unlockedUntil`: in the `saved` mode, when the saved data locks again unless the user is active.
+ * - `lastCard`: the card last shown full screen, as `{ id, isOpen }`. It outlives a lapsed session.
  * - `notice`: why Sign-in is showing.
  */
 export const useSessionStore = createSavedStore(
@@ -15,6 +16,7 @@ export const useSessionStore = createSavedStore(
     mode: 'signedOut',
     holderId: null,
     place: null,
+    lastCard: null,
     notice: null,
     tokens: null,
     unlockedUntil: null,
@@ -39,3 +41,4 @@ export const openSavedData = () =>
     unlockedUntil: Date.now() + SESSION_IDLE_SECONDS * 1000,
   });
 export const rememberPlace = (place) => useSessionStore.setState({ place });
+export const rememberCard = (lastCard) => useSessionStore.setState({ lastCard });

@@ -53,13 +53,30 @@ test('an unknown town is refused, a shared name is chosen from, and a postcode n
   await expect(shown(page, /No town or postcode matches/)).toBeVisible();
 
   await enterTown(page, 'lagoa');
-  await expect(shown(page, /Several places have this name/)).toBeVisible();
+  await expect(shown(page, /Several places match/)).toBeVisible();
   await expect(button(page, 'Lagoa Faro')).toBeVisible();
   await picture(page, 'providers-shared-name');
   await button(page, 'Lagoa Faro').click();
   await button(page, /From the centre of Lagoa, Faro/).click();
   await enterTown(page, '1050-123');
   await expect(shown(page, 'From the centre of Lisboa')).toBeVisible();
+});
+
+test('towns and providers are found as people type them', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await openProviders(page);
+  await townField(page).fill('Gaia');
+  await button(page, /^Vila Nova de Gaia/)
+    .first()
+    .click();
+  await button(page, /From the centre of Vila Nova de Gaia/).click();
+  await enterTown(page, 'Coim');
+  await expect(shown(page, 'From the centre of Coimbra')).toBeVisible();
+
+  await page.getByLabel('Search providers').fill('nowhere');
+  await expect(rows(page)).toHaveCount(0);
+  await page.getByLabel('Search providers').fill('clínica coimbra');
+  await expect(rows(page).first()).toContainText('Clínica');
 });
 
 test.describe('with a position', () => {

@@ -48,6 +48,20 @@ test('a visitor uses both simulators', async ({ page }) => {
   }
 });
 
+test('a visitor signs in from an estimate, and comes back to it', async ({ page, household }) => {
+  await openBenefit(page, 'Free-regime simulator');
+  await button(page, /^Care type/).click();
+  await page.getByRole('radio').filter({ visible: true, hasText: /%/ }).first().click();
+  await page.getByLabel('Price').fill('30');
+  await expect(shown(page, /Sign in to count/)).toBeVisible();
+  await button(page, /mobile key/).scrollIntoViewIfNeeded();
+  await picture(page, 'simulator-visitor');
+  await passMobileKey(page, household.holder);
+  await expect(button(page, /^Member, Rita/)).toBeVisible();
+  await expect(page.getByLabel('Price')).toHaveValue('30');
+  await expect(shown(page, 'Estimated refund')).toBeVisible();
+});
+
 test("a household's screens ask a visitor to sign in, and then open", async ({
   page,
   household: { holder },
@@ -64,4 +78,20 @@ test("a household's screens ask a visitor to sign in, and then open", async ({
   await picture(page, 'profile-visitor');
   await passMobileKey(page, holder);
   await expect(button(page, `Edit details: ${holder.fullName}`)).toBeVisible();
+});
+
+test('nothing that scrolls shows in the gap under the tab bar', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openBenefit(page, 'FAQ');
+  await expect(page.getByLabel('Search the questions')).toBeVisible();
+  const gap = () => page.screenshot({ clip: { x: 0, y: 657, width: 375, height: 10 } });
+  const before = await gap();
+  for (const top of [25, 50, 75]) {
+    await heading(page, 'FAQ').evaluate(
+      (title, top) => title.closest('[tabindex="0"]').scrollTo({ top }),
+      top,
+    );
+    expect((await gap()).equals(before)).toBe(true);
+  }
+  await picture(page, 'tab-bar-gap');
 });

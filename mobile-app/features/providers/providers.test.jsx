@@ -84,7 +84,8 @@ describe('with location denied', () => {
     server.places = [lagoa('Açores', 37.7), lagoa('Faro', 37.1)];
     const user = await open();
     await user.type(await townField(), 'Lagoa', { submitEditing: true });
-    await screen.findByText('Several places have this name. Choose one.');
+    await screen.findByText('Several places match. Choose one.');
+    expect((await townField()).props['aria-invalid']).toBe(false);
     await user.press(await button(/Faro/));
     await screen.findByText('From the centre of Lagoa, Faro');
     expect(lastSearch().lat).toBe(37.1);

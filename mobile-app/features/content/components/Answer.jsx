@@ -6,13 +6,28 @@ import { useOpenLink } from '../../../shared/hooks/useOpenLink';
 import { themedStyles } from '../../../shared/hooks/useTheme';
 
 const parser = MarkdownIt();
-parser.validateLink = (url) => /^(https:\/\/|mailto:|tel:)/i.test(url);
+// A link that the parser refused would show as raw Markdown, so `link` judges them instead.
+parser.validateLink = () => true;
 
-const link = (node, children, _parents, styles, open) => (
-  <NativeText key={node.key} role="link" style={styles.link} onPress={() => open(node.attributes.href)}>
-    {children}
-  </NativeText>
-);
+const MAY_OPEN = /^(https:\/\/|mailto:|tel:)/i;
+
+function link({ key, markup, attributes: { href } }, children, _parents, styles, open) {
+  if (MAY_OPEN.test(href)) {
+    return (
+      <NativeText key={key} role="link" style={styles.link} onPress={() => open(href)}>
+        {children}
+      </NativeText>
+    );
+  }
+  // An insecure page's address is still there to be read.
+  const showsAddress = /^http:\/\//i.test(href) && markup !== 'autolink';
+  return (
+    <NativeText key={key}>
+      {children}
+      {showsAddress && ` (${href})`}
+    </NativeText>
+  );
+}
 
 const RULES = {
   link,

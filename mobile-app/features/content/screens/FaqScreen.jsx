@@ -1,5 +1,5 @@
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DrawerButton } from '../../../shared/components/DrawerButton';
 import { EmptyState } from '../../../shared/components/EmptyState';
@@ -11,13 +11,14 @@ import { SearchField } from '../../../shared/components/TextField';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { Question } from '../components/Question';
 import { useFaq } from '../hooks/useContent';
-import { findByTopic } from '../services/faqSearch';
+import { createFaqSearch } from '../services/faqSearch';
 
 function Questions({ faq }) {
   const { t } = useTranslation();
   const goTo = useGoTo();
   const [typed, setTyped] = useState('');
-  const topics = findByTopic(faq, typed);
+  const search = useMemo(() => createFaqSearch(faq), [faq]);
+  const topics = search(typed);
   return (
     <>
       {faq.length > 0 && <SearchField label={t('content.searchFaq')} value={typed} onChangeText={setTyped} />}

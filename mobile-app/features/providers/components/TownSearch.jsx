@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup } from '../../../shared/components/ListRow';
 import { Text } from '../../../shared/components/Text';
 import { SearchField } from '../../../shared/components/TextField';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useDebouncedValue } from '../../../shared/hooks/useDebouncedValue';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { findTown, usePlaces } from '../hooks/useProviders';
@@ -23,14 +24,18 @@ export function TownSearch({ onChoose }) {
   const places = usePlaces(debounced);
   const lookUp = useMutation({ mutationFn: findTown, onSuccess: onChoose, gcTime: 0 });
   const nothingMatches = debounced === text && !places.isFetching && places.data?.length === 0;
+  // Not a mistake: the places to choose from stand below.
+  const mustChoose = lookUp.error?.code === 'ambiguous_town';
+  const failure = (!mustChoose && lookUp.error) || places.error || (nothingMatches && 'unknown_town');
+  useAnnouncement(mustChoose && errorText(lookUp.error));
 
   return (
     <>
       <SearchField
         icon={MapPin}
         label={t('providers.town')}
-        hint={t('providers.townHint')}
-        error={errorText(lookUp.error ?? places.error ?? (nothingMatches && 'unknown_town'))}
+        hint={mustChoose ? errorText(lookUp.error) : t('providers.townHint')}
+        error={errorText(failure)}
         value={typed}
         onChangeText={(next) => {
           lookUp.reset();

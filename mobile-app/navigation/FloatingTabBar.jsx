@@ -33,6 +33,7 @@ export function FloatingTabBar({ state, navigation, insets }) {
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, 12) }]}
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
     >
+      <View style={styles.ground} />
       <View style={styles.pill}>
         <View style={styles.glass}>
           <BlurView intensity={70} tint={dark ? 'dark' : 'light'} style={StyleSheet.absoluteFill} />
@@ -84,6 +85,8 @@ const useStyles = themedStyles(({ colors, tints, liftedShadow }) => ({
     paddingHorizontal: space.sm,
     pointerEvents: 'box-none',
   },
+  // From the pill's middle down, so that nothing scrolls through the gap below it.
+  ground: { position: 'absolute', inset: 0, top: size.tabBar / 2, backgroundColor: colors.background },
   pill: { width: '100%', maxWidth: 440, borderRadius: radius.xl, boxShadow: liftedShadow },
   glass: {
     position: 'absolute',

@@ -6,6 +6,7 @@ import { QueryPlaceholder } from '../../../shared/components/QueryView';
 import { Screen } from '../../../shared/components/Screen';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { useHousehold, useSavedCards } from '../../household';
+import { ChangeOutcomes } from '../../profile';
 import { LatestMovements, NeedsAttention } from '../../refunds';
 import { CardCarousel } from '../components/CardCarousel';
 import { Shortcuts } from '../components/Shortcuts';
@@ -27,12 +28,14 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const client = useQueryClient();
   useSavedForOffline();
+  const members = useHousehold().data?.members;
   const holder = useSavedCards().cards.find(({ role }) => role === 'holder');
   const title = holder ? t('home.greeting', { name: holder.fullName.split(' ')[0] }) : t('screens.Home');
 
   return (
     <Screen title={title} onRefresh={() => client.refetchQueries({ type: 'active' })}>
       <Cards />
+      <ChangeOutcomes members={members} />
       <NeedsAttention />
       <Shortcuts />
       <LatestMovements />

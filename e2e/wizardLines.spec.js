@@ -24,7 +24,10 @@ test('ten sessions with a prescription take 9 taps and 2 characters, and are pai
   scheme,
   household,
 }) => {
-  const invoice = await invoiceFor(household.dependant, scheme.today, { totalCents: 35_000 });
+  const invoice = await invoiceFor(household.dependant, scheme.today, {
+    invoiceNumber: 'FR 5/1',
+    totalCents: 35_000,
+  });
   const prescription = { ...(await wizard.plainInvoice()), name: 'prescription.pdf' };
   await signIn(page, household.holder);
   const effort = await countEffort(page);
@@ -54,7 +57,10 @@ test('a scaling, a filling and a consultation on one invoice are paid 67.50', as
   household,
 }) => {
   await signIn(page, household.holder);
-  await startFromInvoice(page, await invoiceFor(household.dependant, scheme.today, { totalCents: 15_000 }));
+  await startFromInvoice(
+    page,
+    await invoiceFor(household.dependant, scheme.today, { invoiceNumber: 'FR 5/2', totalCents: 15_000 }),
+  );
   await pick(page, 'Care type', 'Dental scaling');
   for (const [number, careType] of [
     [2, 'Dental filling'],

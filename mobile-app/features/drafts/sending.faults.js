@@ -7,10 +7,10 @@ import { NETWORK_FAULTS, startBadNetwork } from '../../testing/faults/badNetwork
 import { startApp } from '../../testing/faults/mortalApp';
 import { disk, resetDisk, willPick } from '../../testing/phoneFiles';
 
-const SENDINGS = process.env.LONG_TESTS === '1' ? 500 : 40;
+const SENDINGS = process.env.LONG_TESTS === '1' ? 500 : 50;
 const ANSWER_EVERY = 5;
 const MOST_TAPS = 60;
-const FAULT_PERCENT = { write: 4, stage: 20, upload: 20, submit: 45, close: 30 };
+const FAULT_PERCENT = { write: 4, stage: 25, upload: 25, submit: 45, close: 55 };
 const STORAGE_FAULTS = ['killed before', 'killed after'];
 
 const dice = fc.sample(fc.noBias(fc.nat(9999)), { seed: 20270106, numRuns: 200_000 });

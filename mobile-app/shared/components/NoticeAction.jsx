@@ -5,5 +5,11 @@ import { Button } from './Button';
 export const NoticeAction = (props) => <Button variant="plain" style={styles.action} {...props} />;
 
 const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', maxWidth: '100%', marginBottom: -8, paddingHorizontal: 0 },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'flex-start',
+    maxWidth: '100%',
+    marginBottom: -8,
+    paddingHorizontal: 0,
+  },
 });

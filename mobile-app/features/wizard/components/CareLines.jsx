@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
+import { QueryView } from '../../../shared/components/QueryView';
 import { Text } from '../../../shared/components/Text';
 import { AmountField } from '../../../shared/components/TextField';
 import { space } from '../../../shared/constants/theme';
@@ -112,7 +113,8 @@ function CareLine({ step, index }) {
   );
 }
 
-export function CareLines({ step }) {
+/** `children` follow the lines. After an only line they come before the way to add another, which few need. */
+export function CareLines({ step, children }) {
   const { t } = useTranslation();
   const { lines } = step.draft;
   function add() {
@@ -121,13 +123,15 @@ export function CareLines({ step }) {
   }
   return (
     <>
-      {lines.map(({ key }, index) => (
-        <CareLine key={key} step={step} index={index} />
-      ))}
+      <QueryView query={step.tariff} skeleton={{ count: 1 }}>
+        {() => lines.map(({ key }, index) => <CareLine key={key} step={step} index={index} />)}
+      </QueryView>
+      {lines.length === 1 && children}
       {lines.length < MAX_LINE_ITEMS && (
         <Button variant="secondary" icon={Plus} label={t('wizard.lines.add')} onPress={add} />
       )}
       {lines.length > 1 && <LinesTotal step={step} />}
+      {lines.length > 1 && children}
     </>
   );
 }

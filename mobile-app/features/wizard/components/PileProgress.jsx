@@ -69,6 +69,7 @@ const useStyles = themedStyles(({ colors }) => ({
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: size.target,

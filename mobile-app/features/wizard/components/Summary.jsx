@@ -16,12 +16,16 @@ export function Summary({ step: { id, draft, request, member, careTypeOf, locked
   const invoice = { number: singleSpaced(draft.invoiceNumber), taxId: tidyTaxId(draft.providerTaxId) };
   const care = request.lineItems.map((line) => {
     const name = careTypeOf(line)?.name ?? line.careTypeCode;
-    const acts = line.quantity > 1 ? `${line.quantity} × ${name}` : name;
-    return draft.lines.length > 1 ? `${acts} · ${format.money(line.claimedCents ?? 0)}` : acts;
+    return line.quantity > 1 ? `${line.quantity} × ${name}` : name;
   });
+  const amounts = request.lineItems.map(({ claimedCents }) => format.money(claimedCents ?? 0));
+  const careFacts = [
+    amounts.length > 1 && amounts.join(' + '),
+    draft.careDate && format.date(draft.careDate),
+  ];
   const rows = {
     member: [UserRound, member?.fullName, member && t(`common.roles.${member.role}`)],
-    care: [Stethoscope, care.join('\n'), draft.careDate && format.date(draft.careDate)],
+    care: [Stethoscope, care.join('\n'), careFacts.filter(Boolean).join('\n')],
     invoice: [
       ReceiptText,
       t('wizard.review.paid', { amount: format.money(request.amountClaimedCents ?? 0) }),

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../../shared/components/Chips';
 import { DateField } from '../../../shared/components/DateField';
 import { Notice } from '../../../shared/components/Notice';
-import { QueryView } from '../../../shared/components/QueryView';
 import { space } from '../../../shared/constants/theme';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { amountTextOf, editDraft } from '../../drafts';
@@ -55,7 +54,7 @@ export function CareStep({ wizard }) {
   const { t } = useTranslation();
   const format = useFormat();
   const step = useStep('care', wizard);
-  const { draft, request, tariff } = step;
+  const { draft, request } = step;
   const invoice = invoiceOf(draft);
   const { duplicate } = step.check;
   useProposal(step);
@@ -80,12 +79,11 @@ export function CareStep({ wizard }) {
       <SharedInvoiceNote step={step} />
       <MemberField step={step} />
       <DisagreementNotes step={step} only="beneficiaryId" />
-      <QueryView query={tariff} skeleton={{ count: 1 }}>
-        {() => <CareLines step={step} />}
-      </QueryView>
-      <View ref={step.fieldRef('careDate')} style={styles.date}>
-        <CareDateField step={step} invoice={invoice} />
-      </View>
+      <CareLines step={step}>
+        <View ref={step.fieldRef('careDate')} style={styles.date}>
+          <CareDateField step={step} invoice={invoice} />
+        </View>
+      </CareLines>
       <DeadlineNote step={step} />
     </StepFrame>
   );

@@ -1,4 +1,4 @@
-// One member's data in force, and below it the changes that were decided or await the scheme's decision.
+// One member's data in force, and below it the changes that are pending or were just decided.
 import { isCardExpired } from '@beneficiary/rules';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -65,8 +65,8 @@ export function MemberDetails({ member }) {
       />
       <View style={styles.details}>
         <AcceptedDetails contact={contact} />
-        <ChangeOutcomes members={[member]} />
         {contact.pending && <PendingChange member={member} />}
+        <ChangeOutcomes members={[member]} />
         <Button
           variant="secondary"
           icon={Pencil}

@@ -24,6 +24,8 @@ import { useRefreshOnChange } from '../hooks/useRefreshOnChange';
 import { useWhoseFigures } from '../hooks/useWhoseFigures';
 import { categoriesOf } from '../services/categories';
 
+// A key draws only as many results as fit above the keyboard. The rest follow as their end comes near.
+const RESULTS_AT_ONCE = 3;
 const SKELETON = { count: 5, height: 88 };
 
 function categoryList(categories, year, t) {
@@ -53,7 +55,7 @@ export function LimitsScreen() {
   const household = useHousehold();
   const [chosenYear, setYear] = useState(null);
   const [chosenId, setMemberId] = useState(null);
-  const [typed, setTyped] = useState('');
+  const [{ typed, shown }, setSearch] = useState({ typed: '', shown: RESULTS_AT_ONCE });
 
   const members = household.data?.members ?? [];
   const member = members.find(({ id }) => id === chosenId) ?? members[0];
@@ -77,7 +79,8 @@ export function LimitsScreen() {
       return { data: [], ListEmptyComponent: <QueryPlaceholder query={waitingFor} skeleton={SKELETON} /> };
     if (!found) return categoryList(categories, year, t);
     return {
-      ...careTypeList(found, { beneficiaryId: member.id, facts }),
+      ...careTypeList(found.slice(0, shown), { beneficiaryId: member.id, facts }),
+      onEndReached: () => shown < found.length && setSearch({ typed, shown: found.length }),
       ListEmptyComponent: (
         <EmptyState
           icon={SearchX}
@@ -101,7 +104,10 @@ export function LimitsScreen() {
           <MemberChips oneLine members={members} value={member.id} onChange={setMemberId} />
         )}
         <View style={styles.searchAndYear}>
-          <CoverSearchField value={typed} onChange={setTyped} />
+          <CoverSearchField
+            value={typed}
+            onChange={(text) => setSearch({ typed: text, shown: RESULTS_AT_ONCE })}
+          />
           <YearChips value={year} onChange={setYear} />
         </View>
         <Staleness query={limits} />

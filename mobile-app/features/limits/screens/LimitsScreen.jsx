@@ -1,7 +1,7 @@
 import { dayShownFor } from '@beneficiary/rules';
 import Gauge from 'lucide-react-native/icons/gauge';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DrawerButton } from '../../../shared/components/DrawerButton';
@@ -24,7 +24,7 @@ import { useRefreshOnChange } from '../hooks/useRefreshOnChange';
 import { useWhoseFigures } from '../hooks/useWhoseFigures';
 import { categoriesOf } from '../services/categories';
 
-// A key draws only as many results as fit above the keyboard. The rest follow as their end comes near.
+// A key first draws only the results that fit above the keyboard. The rest follow when there is time.
 const RESULTS_AT_ONCE = 3;
 const SKELETON = { count: 5, height: 88 };
 
@@ -55,7 +55,8 @@ export function LimitsScreen() {
   const household = useHousehold();
   const [chosenYear, setYear] = useState(null);
   const [chosenId, setMemberId] = useState(null);
-  const [{ typed, shown }, setSearch] = useState({ typed: '', shown: RESULTS_AT_ONCE });
+  const [typed, setTyped] = useState('');
+  const isTyping = useDeferredValue(typed) !== typed;
 
   const members = household.data?.members ?? [];
   const member = members.find(({ id }) => id === chosenId) ?? members[0];
@@ -79,8 +80,10 @@ export function LimitsScreen() {
       return { data: [], ListEmptyComponent: <QueryPlaceholder query={waitingFor} skeleton={SKELETON} /> };
     if (!found) return categoryList(categories, year, t);
     return {
-      ...careTypeList(found.slice(0, shown), { beneficiaryId: member.id, facts }),
-      onEndReached: () => shown < found.length && setSearch({ typed, shown: found.length }),
+      ...careTypeList(isTyping ? found.slice(0, RESULTS_AT_ONCE) : found, {
+        beneficiaryId: member.id,
+        facts,
+      }),
       ListEmptyComponent: (
         <EmptyState
           icon={SearchX}
@@ -104,10 +107,7 @@ export function LimitsScreen() {
           <MemberChips oneLine members={members} value={member.id} onChange={setMemberId} />
         )}
         <View style={styles.searchAndYear}>
-          <CoverSearchField
-            value={typed}
-            onChange={(text) => setSearch({ typed: text, shown: RESULTS_AT_ONCE })}
-          />
+          <CoverSearchField value={typed} onChange={setTyped} />
           <YearChips value={year} onChange={setYear} />
         </View>
         <Staleness query={limits} />

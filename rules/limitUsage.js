@@ -109,13 +109,19 @@ function categoryUsage(category, lines, careTypes, whose) {
   };
 }
 
+/** Whether a later period's lower limit holds a late claim back. The year's own tariff does not show that. */
+const isHeldBack = ([own, ...later]) =>
+  later.some((period) =>
+    [ACTS, MONEY].some(({ limit }) => tightest(own[limit], period[limit]) !== own[limit]),
+  );
+
 const distinct = (items, field) => [...new Set(items.map((item) => item[field]))].sort();
 const having = (items, field, value) => items.filter((item) => item[field] === value);
 
 /**
- * A LimitUsage for each category in which the member has care that bears on the year. `care` is the lines of their
- * used and pending requests, of any year, each with its request's `state` and `careDate`. `whose` is
- * `{ beneficiaryId, year, today, tariff }`.
+ * A LimitUsage for each category that the year's tariff alone does not give: the member has care in it, or a later
+ * period holds it back. `care` is the lines of their used and pending requests, of any year, each with its request's
+ * `state` and `careDate`. `whose` is `{ beneficiaryId, year, today, tariff }`.
  */
 export function limitsInUse(care, whose) {
   const lines = care.map((line) => ({
@@ -127,12 +133,15 @@ export function limitsInUse(care, whose) {
   const careTypes = distinct(lines, 'careTypeCode')
     .map((code) => careTypeUsage(code, having(lines, 'careTypeCode', code), whose))
     .filter(Boolean);
-  return distinct([...lines, ...careTypes], 'category')
+  const { tariff, year, today } = whose;
+  const offered = year < yearOf(today) ? tariff.categoriesOn(dayShownFor(year, today)) : [];
+  const heldBack = offered.filter((category) => isHeldBack(categoryPeriods(category, whose)));
+  return [...new Set([...distinct([...lines, ...careTypes], 'category'), ...heldBack])]
     .map((category) => {
       const [itsLines, itsTypes] = [lines, careTypes].map((items) => having(items, 'category', category));
       const periods = categoryPeriods(category, whose);
-      const isInUse = itsTypes.length > 0 || itsLines.some((line) => fallsIn(periods, line));
-      return isInUse && categoryUsage(category, itsLines, itsTypes, whose);
+      const hasCare = itsTypes.length > 0 || itsLines.some((line) => fallsIn(periods, line));
+      return (hasCare || heldBack.includes(category)) && categoryUsage(category, itsLines, itsTypes, whose);
     })
     .filter(Boolean);
 }

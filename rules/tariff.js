@@ -7,6 +7,7 @@ export const MAX_PERIOD_YEARS = 10;
 /** The documents that a care type can require. */
 export const EVIDENCE_KINDS = ['prescription', 'report'];
 
+const MAX_LISTED_DAYS = 8;
 const NO_LIMITS = { limitQty: null, limitCents: null, periodYears: 1 };
 
 /** The day whose tariff stands for a year: today, or the day of that year nearest to it. */
@@ -31,20 +32,21 @@ function latestFirstBy(rows, key, start) {
 export function createTariff({ careTypes, categoryLimits }) {
   const rowsByCode = latestFirstBy(careTypes, 'code', 'from');
   const limitsByCategory = latestFirstBy(categoryLimits, 'category', 'year');
-  let lastListed = {};
+  const listsByDay = new Map();
 
   /** The row in force on a date, even if it retires the care type. */
   const careTypeOn = (code, date) => rowsByCode.get(code)?.find(({ from }) => from <= date);
 
-  // Kept, since nearly every caller asks for the same day.
+  // Kept, since nearly every caller asks for today or the end of last year.
   function listOn(date) {
-    if (lastListed.date !== date) {
+    if (!listsByDay.has(date)) {
+      if (listsByDay.size >= MAX_LISTED_DAYS) listsByDay.clear();
       const active = [...rowsByCode.keys()]
         .map((code) => careTypeOn(code, date))
         .filter((row) => row?.active);
-      lastListed = { date, active, categories: [...new Set(active.map(({ category }) => category))] };
+      listsByDay.set(date, { active, categories: [...new Set(active.map(({ category }) => category))] });
     }
-    return lastListed;
+    return listsByDay.get(date);
   }
 
   return {

@@ -1,12 +1,5 @@
 // The stand-in's calls that sum up the household's requests.
-import {
-  limitsInUse,
-  movementKind,
-  PENDING_STATES,
-  sumOf,
-  USED_STATES,
-  withUnusedCategories,
-} from '@beneficiary/rules';
+import { limitsInUse, movementKind, PENDING_STATES, sumOf, USED_STATES } from '@beneficiary/rules';
 import { currentTariff, server, today } from './fixtures';
 import { sentRefunds } from './standInRefunds';
 
@@ -23,17 +16,10 @@ const careOf = (beneficiaryId) =>
     ({ lineItems, state, careDate }) => lineItems.map((line) => ({ ...line, state, careDate })),
   );
 
-/** What is in use, and any unused category that a later period holds back. */
-function limitsOf(beneficiaryId, year) {
-  const whose = { beneficiaryId, year, today: today(), tariff: currentTariff() };
-  const used = limitsInUse(careOf(beneficiaryId), whose);
-  return withUnusedCategories(used, whose)
-    .filter(
-      (row) =>
-        used.includes(row) || row.remainingQty !== row.limitQty || row.remainingCents !== row.limitCents,
-    )
-    .sort((first, second) => first.category.localeCompare(second.category));
-}
+const limitsOf = (beneficiaryId, year) =>
+  limitsInUse(careOf(beneficiaryId), { beneficiaryId, year, today: today(), tariff: currentTariff() }).sort(
+    (first, second) => first.category.localeCompare(second.category),
+  );
 
 function totalsOf(filters) {
   const used = refundsIn(USED_STATES, filters);

@@ -28,17 +28,6 @@ const OF_MEMBER_BUT_ONE = `select c.* from members m, lateral (${CARE} and r.id 
 
 const earliestYearInPeriods = (year) => year - MAX_PERIOD_YEARS + 1;
 
-// A later period with a lower limit holds a late claim back, which a past year's tariff does not show.
-const isHeldBack = (usage) =>
-  usage.remainingQty !== usage.limitQty || usage.remainingCents !== usage.limitCents;
-
-function categoriesToList(used, whose, inUse) {
-  if (inUse && whose.year >= yearOf(whose.today)) return used;
-  return withUnusedCategories(used, whose).filter(
-    (usage) => !inUse || used.includes(usage) || isHeldBack(usage),
-  );
-}
-
 /** A LimitUsage for each category of each active member, or of one. `inUse` leaves out those that the tariff implies. */
 export async function listLimitUsage({ db, clock }, householdId, { year, beneficiaryId = null, inUse }) {
   // The tariff is read second, so that it knows every care type that the lines name.
@@ -48,7 +37,8 @@ export async function listLimitUsage({ db, clock }, householdId, { year, benefic
 
   return members.flatMap(({ id, care }) => {
     const whose = { beneficiaryId: id, year, today: clock.today(), tariff };
-    const listed = categoriesToList(limitsInUse(care, whose), whose, inUse);
+    const used = limitsInUse(care, whose);
+    const listed = inUse ? used : withUnusedCategories(used, whose);
     return listed.sort((first, second) => compareNames(first.category, second.category));
   });
 }

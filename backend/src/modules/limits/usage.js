@@ -8,7 +8,7 @@ import {
 } from '@beneficiary/rules';
 import { notFound } from '../../shared/errors.js';
 import { compareNames } from '../../shared/ordering.js';
-import { currentTariff } from '../tariff/index.js';
+import { TARIFF_VERSION, currentTariff } from '../tariff/index.js';
 
 const COUNTED_STATES = [...USED_STATES, ...PENDING_STATES].map((state) => `'${state}'`);
 
@@ -20,7 +20,7 @@ const CARE = `
   where r.member_id = m.id and r.care_year >= $2 and r.state in (${COUNTED_STATES})`;
 
 const OF_HOUSEHOLD = `
-  select m.id, (select coalesce(json_agg(c), '[]') from (${CARE}) c) as care
+  select m.id, ${TARIFF_VERSION}, (select coalesce(json_agg(c), '[]') from (${CARE}) c) as care
   from members m where m.household_id = $1 and m.active and ($3::uuid is null or m.id = $3)
   order by m.role desc, m.beneficiary_number`;
 
@@ -30,10 +30,9 @@ const earliestYearInPeriods = (year) => year - MAX_PERIOD_YEARS + 1;
 
 /** A LimitUsage for each category of each active member, or of one. `inUse` leaves out those that the tariff implies. */
 export async function listLimitUsage({ db, clock }, householdId, { year, beneficiaryId = null, inUse }) {
-  // The tariff is read second, so that it knows every care type that the lines name.
   const members = await db.read(OF_HOUSEHOLD, [householdId, earliestYearInPeriods(year), beneficiaryId]);
   if (members.length === 0) throw notFound();
-  const tariff = await currentTariff(db);
+  const tariff = await currentTariff(db, members[0]);
 
   return members.flatMap(({ id, care }) => {
     const whose = { beneficiaryId: id, year, today: clock.today(), tariff };

@@ -1,5 +1,6 @@
 import { movementKind } from '@beneficiary/rules';
 import { AFTER_ALL, creationCursor, readCreationCursor, toPage } from '../../shared/paging.js';
+import { TARIFF_VERSION } from '../tariff/index.js';
 import { LINE_ITEMS, completeRows } from './rows.js';
 
 /** The amount that movement `v` of request `r` was about. */
@@ -12,7 +13,7 @@ export const MOVEMENT_CENTS = `
 const OF_HOUSEHOLD = `
   select v.id::text, v.refund_id as "refundId", v.member_id as "beneficiaryId", v.state, v.event, v.at, r.seq,
     (select full_name from members where id = v.member_id) as "beneficiaryName", r.care_date as "careDate",
-    ${LINE_ITEMS} as "lineItems", ${MOVEMENT_CENTS} as "amountCents"
+    ${LINE_ITEMS} as "lineItems", ${MOVEMENT_CENTS} as "amountCents", ${TARIFF_VERSION}
   from (
     select * from movements where household_id = $1 and (at, id) < ($2, $3) order by at desc, id desc limit $4
   ) v

@@ -1,6 +1,6 @@
 // How a request is read. Its care types are named as the tariff had them on the care date.
 import { referenceOf, sumOf } from '@beneficiary/rules';
-import { currentTariff } from '../tariff/index.js';
+import { TARIFF_VERSION, currentTariff } from '../tariff/index.js';
 
 /** The lines of `refunds r`, as JSON. */
 export const LINE_ITEMS = `(
@@ -19,7 +19,8 @@ export const CLAIM_COLUMNS = `
 export const REFUND_COLUMNS = `
   ${CLAIM_COLUMNS}, r.seq, r.source, (select full_name from members where id = r.member_id) as "beneficiaryName",
   r.amount_refunded_cents as "amountRefundedCents", r.rejection_reason as "rejectionReason",
-  r.created_at as "createdAt", r.updated_at as "updatedAt", ${LINE_ITEMS} as "lineItems"`;
+  r.created_at as "createdAt", r.updated_at as "updatedAt",
+  ${LINE_ITEMS} as "lineItems", ${TARIFF_VERSION}`;
 
 /** Whose requests a query may touch: a household's own, or for the back office all that were sent. */
 export const BACK_OFFICE = null;
@@ -36,13 +37,14 @@ function nameLines(lines, careDate, tariff, language) {
   }
 }
 
-/** Gives rows with `lineItems`, `careDate` and `seq` what follows from those. The spec's care type is the first line's. */
+/** Gives rows with `lineItems`, `careDate`, `seq` and TARIFF_VERSION what follows from those. */
 export async function completeRows(db, rows, language) {
   if (rows.length === 0) return rows;
-  const tariff = await currentTariff(db);
+  const tariff = await currentTariff(db, rows[0]);
   for (const row of rows) {
     nameLines(row.lineItems, row.careDate, tariff, language);
     nameLines(row.claimedLineItems ?? [], row.careDate, tariff, language);
+    // The spec's care type is the first line's.
     const [{ careTypeCode, careTypeName, category }] = row.lineItems;
     row.careTypeCode = careTypeCode;
     row.careTypeName = careTypeName;

@@ -28,9 +28,12 @@ let kept;
 // By connection: a transaction must not wait for a load that is itself waiting for a connection.
 const loads = new WeakMap();
 
-/** The rules' tariff, with its rows, its `version` and its translations. */
-export async function currentTariff(db) {
-  const [{ version }] = await db.read('select version from tariff_version');
+/** A column that a query can add, to save `currentTariff` a round trip. */
+export const TARIFF_VERSION = '(select version from tariff_version) as "tariffVersion"';
+
+/** The rules' tariff, with its rows, its `version` and its translations. `row` may hold a TARIFF_VERSION just read. */
+export async function currentTariff(db, row) {
+  const { tariffVersion: version } = row ?? (await db.read(`select ${TARIFF_VERSION}`))[0];
   if (kept?.version === version) return kept;
   if (loads.get(db)?.version !== version) loads.set(db, { version, tariff: load(db) });
   try {

@@ -1,2 +1,2 @@
-export { currentTariff } from './currentTariff.js';
+export { TARIFF_VERSION, currentTariff } from './currentTariff.js';
 export { careTypeSchema, tariffRoutes } from './routes.js';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { makeLockedPdf, makePrintRestrictedPdf } from '../backend/src/testing/invoices.js';
-import { button, chooseFiles, NO_CONNECTION, shown, signIn } from './support/app.js';
+import { button, chooseFiles, DEMO_FAMILY, NO_CONNECTION, shown, signIn } from './support/app.js';
 import { expect, test } from './support/test.js';
 import * as wizard from './support/wizard.js';
 
@@ -69,13 +69,11 @@ test('a long screenshot keeps its width', async ({ page, household }) => {
 
 test('PDFs with bytes before their header, a large scan and an invoice with its receipt attach and are read', async ({
   page,
-  household,
 }) => {
-  await signIn(page, household.holder);
+  await signIn(page, DEMO_FAMILY);
   for (const name of ['pdf-after-blank-line', 'pdf-after-text', 'colour-scan-12mp', 'invoice-and-receipt']) {
     await button(page, 'New refund').click();
     const bytes = await readFile(new URL(`../backend/src/testing/cases/${name}.pdf`, import.meta.url));
-    await wizard.pick(page, 'Member', household.holder.fullName);
     await chooseFiles(page, button(page, 'Choose files'), asFile(`${name}.pdf`, bytes));
     await expect(shown(page, /^F\w .* · €15\.77$/)).toBeVisible();
     await button(page, 'Close and keep the draft').click();

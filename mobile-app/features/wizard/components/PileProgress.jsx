@@ -60,6 +60,7 @@ export function PileProgress({ step: { draft, attachments, justSent, locked, ski
 const useStyles = themedStyles(({ colors }) => ({
   pile: {
     paddingHorizontal: space.md,
+    paddingTop: 2,
     paddingBottom: 14,
     borderRadius: radius.md,
     borderWidth: 1,

@@ -28,7 +28,8 @@ const BY_WORDS = `
     end
   )
   from (
-    select *, string_to_array(search_key collate "default", ' ') <@ $1::text[] as is_whole_name, string_to_array(words, ' ') @> $1 as has_whole_words,
+    select *, string_to_array(search_key collate "default", ' ') <@ $1::text[] as is_whole_name,
+      string_to_array(words, ' ') @> $1 as has_whole_words,
       (select count(*) from unnest($1::text[]) word where strpos(' ' || search_key, ' ' || word) = 0) as words_beyond_name
     from places
     where kind <> 'postcode' and word_starts(words) collate "C" @> (select typed_starts($1)) and ${hasWordsBeginning('$1')}

@@ -78,6 +78,7 @@ test('a change is pending until an operator decides, and a second one keeps the 
   await expectAccessible(page);
   await decide('accept');
   await button(page, /^OK.*Change accepted/).click();
+  await expect(shown(page, 'Change accepted')).toBeHidden();
   await expect(shown(page, 'duarte@example.org')).toBeVisible();
   await expect(shown(page, '912 345 678')).toBeVisible();
 

@@ -87,10 +87,10 @@ test('nothing that scrolls shows in the gap under the tab bar', async ({ page })
   const gap = () => page.screenshot({ clip: { x: 0, y: 657, width: 375, height: 10 } });
   const before = await gap();
   for (const top of [25, 50, 75]) {
-    await heading(page, 'FAQ').evaluate(
-      (title, top) => title.closest('[tabindex="0"]').scrollTo({ top }),
-      top,
-    );
+    const scroller = page.locator('[tabindex="0"]').filter({ has: heading(page, 'FAQ') });
+    expect(
+      await scroller.evaluate((view, top) => Object.assign(view, { scrollTop: top }).scrollTop, top),
+    ).toBe(top);
     expect((await gap()).equals(before)).toBe(true);
   }
   await picture(page, 'tab-bar-gap');

@@ -58,7 +58,7 @@ test('a change is pending until an operator decides, and a second one keeps the 
     await button(page, 'Save').click();
     await expect(shown(page, 'Pending validation')).toBeVisible();
   }
-  async function decide(verb) {
+  async function decide(verb, outcome) {
     const [{ id }] = await changesOf(scheme, dependant);
     await scheme.operator('POST', `/operator/changes/${id}/${verb}`);
     await page.reload();
@@ -67,8 +67,11 @@ test('a change is pending until an operator decides, and a second one keeps the 
     await expect(async () => {
       await openTab(page, 'Home');
       await openTab(page, 'Profile');
-      await expect(shown(page, 'Pending validation')).toBeHidden({ timeout: 1000 });
+      await expect(shown(page, outcome)).toBeVisible({ timeout: 1000 });
     }).toPass();
+    await expect(shown(page, 'Pending validation')).toBeHidden();
+    await button(page, /^OK/).click();
+    await expect(shown(page, outcome)).toBeHidden();
   }
   await signIn(page, holder);
   await ask('E-mail', ' Duarte@Example.org');
@@ -76,16 +79,13 @@ test('a change is pending until an operator decides, and a second one keeps the 
   await shown(page, 'Pending validation').scrollIntoViewIfNeeded();
   await picture(page, 'profile-pending');
   await expectAccessible(page);
-  await decide('accept');
-  await button(page, /^OK.*Change accepted/).click();
-  await expect(shown(page, 'Change accepted')).toBeHidden();
+  await decide('accept', 'Change accepted');
   await expect(shown(page, 'duarte@example.org')).toBeVisible();
   await expect(shown(page, '912 345 678')).toBeVisible();
 
   await ask('Town', 'Évora');
-  await decide('refuse');
-  await expect(shown(page, 'Change refused')).toBeVisible();
-  await expect(shown(page, /001 Évora/)).toBeHidden();
+  await decide('refuse', 'Change refused');
+  await expect(shown(page, /Évora/)).toBeHidden();
 });
 
 test('a change whose reply is lost shows as pending, and can be withdrawn', async ({

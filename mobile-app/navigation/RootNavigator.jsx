@@ -12,6 +12,7 @@ import { CardScreen } from '../features/home';
 import { withCrashBoundary } from '../shared/components/CrashBoundary';
 import { rootRouteTo } from '../shared/constants/routes';
 import { useTheme } from '../shared/hooks/useTheme';
+import { useConnectionStore } from '../shared/services/connectionStore';
 import { rememberPlace, useSessionStore } from '../shared/services/session/sessionStore';
 import { BenefitsNavigator } from './BenefitsNavigator';
 import { STACK_SCREENS } from './screens';
@@ -48,6 +49,17 @@ function Navigator({ screens, ...container }) {
   );
 }
 
+/** Offline nobody can sign in, so a card that is being shown stays when the session lapses. */
+function stateAtOpenCard() {
+  const staysOpen = useSessionStore.getState().lastCard?.isOpen && !useConnectionStore.getState().online;
+  return staysOpen ? { routes: [{ name: 'SignIn' }, { name: 'Card' }] } : undefined;
+}
+
+function SignInNavigator() {
+  const [initialState] = useState(stateAtOpenCard);
+  return <Navigator screens={SIGN_IN_SCREENS} linking={SIGN_IN_LINKS} initialState={initialState} />;
+}
+
 function stateAtRememberedPlace() {
   const { place } = useSessionStore.getState();
   if (!place) return undefined;
@@ -78,7 +90,7 @@ function HolderNavigator() {
 /** Each mode gets a navigator of its own, so that no screen outlives the session that opened it. */
 export function RootNavigator() {
   const mode = useSessionStore((state) => state.mode);
-  if (mode === 'signedOut') return <Navigator key={mode} screens={SIGN_IN_SCREENS} linking={SIGN_IN_LINKS} />;
+  if (mode === 'signedOut') return <SignInNavigator />;
   if (mode === 'visitor') return <Navigator key={mode} screens={APP_SCREENS} linking={APP_LINKS} />;
   return <HolderNavigator key={mode} />;
 }

@@ -48,7 +48,7 @@ export const STACK_SCREENS = {
   RefundDetail: { path: 'refund/:id', component: forHolders(RefundDetailScreen) },
   AddDocuments: { path: 'refund/:id/documents', component: forHolders(AddDocumentsScreen), resumes: true },
   ProviderDetail: { path: 'provider', component: ProviderDetailScreen },
-  EditContact: { path: 'edit-details', component: forHolders(EditContactScreen) },
+  EditContact: { path: 'edit-details', component: forHolders(EditContactScreen), resumes: true },
   NewsArticle: { path: 'article', component: NewsArticleScreen },
   LimitCategory: { path: 'limit-category', component: forHolders(LimitCategoryScreen) },
   RefundSimulator: { path: 'refund-simulator', component: RefundSimulatorScreen },

@@ -14,6 +14,7 @@ import { AmountField } from '../../../shared/components/TextField';
 import { YearChips } from '../../../shared/components/YearChips';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useToday } from '../../../shared/hooks/useToday';
+import { SignInButton } from '../../auth';
 import { MemberSelect, useHousehold } from '../../household';
 import { EstimateCard, useEstimate } from '../../limits';
 import { CareTypeSelect, QuantityField, useTariff } from '../../tariff';
@@ -30,8 +31,11 @@ export function RefundSimulatorScreen({ route: { params = {} } }) {
   const [year, setYear] = useState(askedForLastYear ? Number(params.year) : yearOf(today));
   const [chosenId, setMemberId] = useState(params.beneficiaryId);
   const [careTypeCode, setCareTypeCode] = useState(params.careTypeCode);
-  const [{ quantity }, { onChangeText, ...quantityField }] = useTypedNumber(parseQuantity, '1');
-  const [price, priceField] = useTypedNumber(parseClaimedAmount);
+  const [{ quantity }, { onChangeText, ...quantityField }] = useTypedNumber(
+    parseQuantity,
+    params.quantity ?? '1',
+  );
+  const [price, priceField] = useTypedNumber(parseClaimedAmount, params.price);
 
   const members = useHousehold().data?.members;
   const member = members?.find(({ id }) => id === chosenId) ?? members?.[0];
@@ -42,6 +46,7 @@ export function RefundSimulatorScreen({ route: { params = {} } }) {
     ...care,
     lineItems: [{ careTypeCode, quantity, claimedCents: price.cents }],
   });
+  const typed = { year, careTypeCode, quantity: quantityField.value, price: priceField.value };
   const spoken =
     estimate &&
     t('simulators.refund.spoken', {
@@ -81,6 +86,9 @@ export function RefundSimulatorScreen({ route: { params = {} } }) {
             prompt={t('simulators.refund.prompt')}
           >
             <EstimateCard estimate={estimate} />
+            {estimate?.usageLeftOut === 'visitor' && (
+              <SignInButton returnTo={{ name: 'RefundSimulator', params: typed }} />
+            )}
           </LiveResult>
         </>
       )}

@@ -91,6 +91,8 @@ export const ROUTE_TABLE = {
   'POST /contact-changes': itsHolder(({ holder }) => ({
     body: { beneficiaryId: holder.id, mobile: '910000009' },
   })),
+  'DELETE /contact-changes': itsHolder(({ holder }) => ({ query: { beneficiaryId: holder.id } })),
+  'POST /contact-changes/:id/seen': itsHolder(({ change }) => ({ params: { id: change.id } })),
   'POST /refunds': itsHolder(({ newRequest }) => ({ body: newRequest })),
   'GET /refunds/:id': itsHolder(theRequest),
   'GET /refunds/:id/documents/:documentId': itsHolder(itsDocument),

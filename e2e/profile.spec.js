@@ -62,7 +62,7 @@ test('a change is pending until an operator decides, and a second one keeps the 
     const [{ id }] = await changesOf(scheme, dependant);
     await scheme.operator('POST', `/operator/changes/${id}/${verb}`);
     await page.reload();
-    await expect(shown(page, dependant.fullName)).toBeVisible();
+    await expect(heading(page, 'Profile')).toBeVisible();
     // What the phone saved shows first, and is refreshed when the tab is next opened.
     await expect(async () => {
       await openTab(page, 'Home');

@@ -49,7 +49,7 @@ test('a demo survives kill -9, during its first loading and after a sending', as
     [id],
   );
 
-  const listed = await runCli(['refunds', 'list', '--state', 'submitted'], env);
+  const listed = await runCli(['refunds', 'list', '--state', 'submitted', '--json'], env);
   assert.match(listed.stdout, new RegExp(id));
   assert.equal(await third.stop(), 0);
 });

@@ -299,7 +299,7 @@ function assertPaidOnceAndRightly({ requests, transfers }, stored) {
 }
 
 /** Leaves nothing waiting, so that the next round starts clean. */
-async function settle(world) {
+async function finishOpenWork(world) {
   while ((await bodyOf(operator.get('/operator/refunds?state=submitted'))).items.length > 0)
     await STEPS.decide(world, [1]);
   // The first run may hold requests back, whose accounts are then confirmed for the second.
@@ -332,7 +332,7 @@ test(`${ROUNDS * STEPS_A_ROUND} mixed steps make no wrong payment, and show no h
       unbiased: true,
     }))
       await STEPS[name](world, dice);
-    await settle(world);
+    await finishOpenWork(world);
 
     await assertEachSeesItsOwn(world);
     const stored = (

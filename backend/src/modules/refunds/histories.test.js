@@ -170,7 +170,7 @@ async function file(tally, holder, member, { careDate, lineItems, goal, approval
 }
 
 /** Notes a refund that the scheme paid outside the app → its rows for the import. */
-function settle(member, { careDate: recently, yearsAgo, lineItems: claimed }) {
+function settledRows(member, { careDate: recently, yearsAgo, lineItems: claimed }) {
   const careDate = `${recently.slice(0, 4) - yearsAgo}${recently.slice(4)}`;
   const { providerTaxId, invoiceNumber } = refundFields(member);
   const lineItems = claimed.map((line) => ({
@@ -205,7 +205,7 @@ async function live(tally, members, { wishes, correction }) {
   }
   return wishes
     .filter(({ goal }) => goal === 'imported')
-    .flatMap((wish) => settle(members[wish.member], wish));
+    .flatMap((wish) => settledRows(members[wish.member], wish));
 }
 
 async function assertLimits(tally, members) {

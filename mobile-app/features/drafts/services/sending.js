@@ -44,7 +44,7 @@ async function fail(draft, { code, field, errors = [] }) {
 export const noteInterruption = (draft) => draft.attemptId && !draft.unconfirmed && fail(draft, INTERRUPTED);
 
 /** Closes an unconfirmed attempt. Resolves to the request if it had arrived. With no answer it stays unconfirmed. */
-async function settle(draft, cause = INTERRUPTED) {
+async function closeAttempt(draft, cause = INTERRUPTED) {
   let refund;
   try {
     refund = await api.closeAttempt(refundIdOf(draft), draft.attemptId);
@@ -60,7 +60,7 @@ async function settle(draft, cause = INTERRUPTED) {
 
 /** Finds out what became of a draft that reads "Not confirmed". It sends nothing. */
 export const checkArrival = async (id) =>
-  draftOf(id)?.unconfirmed && !activityOf(id).sending ? settle(draftOf(id)) : null;
+  draftOf(id)?.unconfirmed && !activityOf(id).sending ? closeAttempt(draftOf(id)) : null;
 
 /** `unconfirmed` is saved before the call, so that after a crash we ask the server before allowing edits. */
 async function commit(draft, call) {
@@ -101,7 +101,7 @@ async function makeAttempt(id, signal) {
     if (error.status === 401) return fail(draft, INTERRUPTED);
     if (error.status >= 400 && !isTemporary(error)) return fail(draft, error);
     const cause = { code: isTemporary(error) ? 'unavailable' : (error.code ?? 'unexpected') };
-    return draftOf(id)?.unconfirmed ? settle(draft, cause) : fail(draft, cause);
+    return draftOf(id)?.unconfirmed ? closeAttempt(draft, cause) : fail(draft, cause);
   }
 }
 
@@ -114,7 +114,7 @@ export async function sendDraft(id) {
   const controller = new AbortController();
   setActivity(id, { sending: true, cancel: () => controller.abort() });
   try {
-    const earlier = draftOf(id).unconfirmed && (await settle(draftOf(id)));
+    const earlier = draftOf(id).unconfirmed && (await closeAttempt(draftOf(id)));
     if (earlier) return earlier;
     return draftOf(id)?.unconfirmed === false ? await makeAttempt(id, controller.signal) : null;
   } finally {

@@ -157,8 +157,8 @@ test('invoice 118 of two years is two refunds, and retiring one leaves the other
   assert.deepEqual(await refundsOf(client), [[6000, 2250, '1 DEN-FI 2250']]);
   assert.equal((await itemsAt(client, '/movements')).length, 1);
   assert.deepEqual(
-    await server.db.query('select invoice_turn from refunds where member_id = $1', [child.id]),
-    [{ invoice_turn: 0 }],
+    await server.db.query('select invoice_index from refunds where member_id = $1', [child.id]),
+    [{ invoice_index: 0 }],
   );
 });
 

@@ -38,11 +38,11 @@ const ROWS = `
 const PAID_AT = `least((max(paid_on) + time '12:00')::timestamptz, ${NOW})`;
 
 const ADD_REFUNDS = `
-  insert into refunds (id, household_id, ${REFUND}, invoice_number, invoice_turn, state, source,
+  insert into refunds (id, household_id, ${REFUND}, invoice_number, invoice_index, state, source,
     amount_claimed_cents, amount_refunded_cents, created_at, updated_at)
   select refund_id, household_id, ${REFUND}, min(invoice_number),
     row_number() over (partition by ${INVOICE} order by care_date) + (
-      select coalesce(max(invoice_turn), -1) from ${IMPORTED} r
+      select coalesce(max(invoice_index), -1) from ${IMPORTED} r
       where (${INVOICE}) = (c.member_id, c.provider_tax_id, c.invoice_key)
     ),
     'paid', 'import', sum(claimed_cents), sum(refunded_cents), ${PAID_AT}, ${PAID_AT}
@@ -70,13 +70,13 @@ const ADD_UP_CHANGED = `
 const EMPTIED = `
   select refund_id from changes c where is_retired and not exists (select from refund_lines where refund_id = c.refund_id)`;
 
-/** One refund of each invoice must keep turn 0, which is what holds off a request from the app. */
+/** One refund of each invoice must keep index 0, which is what blocks a request from the app. */
 const REMOVE_EMPTIED = `
   delete from movements where refund_id in (${EMPTIED});
   delete from refunds where id in (${EMPTIED});
-  update refunds set invoice_turn = 0 where invoice_turn > 0 and id in (
+  update refunds set invoice_index = 0 where invoice_index > 0 and id in (
     select distinct on (${INVOICE}) id from ${IMPORTED} r
-    where member_id in (select member_id from changes where is_retired) order by ${INVOICE}, invoice_turn
+    where member_id in (select member_id from changes where is_retired) order by ${INVOICE}, invoice_index
   )`;
 
 export const settledLines = {

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { MAX_DOCUMENT_BYTES } from '@beneficiary/rules';
 import sharp from 'sharp';
 import { makeLockedPdf, makePrintRestrictedPdf } from '../backend/src/testing/invoices.js';
 import { button, chooseFiles, DEMO_FAMILY, NO_CONNECTION, shown, signIn } from './support/app.js';
@@ -58,6 +59,20 @@ for (const format of ['png', 'webp']) {
     ]);
   });
 }
+
+test('a clear image that is over 10 MB as a PNG is made smaller, and stays clear', async ({
+  page,
+  household,
+}) => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 80 };
+  const create = { width: 1200, height: 4000, channels: 4, background: '#00000000', noise };
+  const scan = await sharp({ create }).png().toBuffer();
+  expect(scan.length).toBeGreaterThan(MAX_DOCUMENT_BYTES);
+  await signIn(page, household.holder);
+  await reachReview(page, household.dependant, { file: asFile('scan.png', scan, 'image/png') });
+  await submit(page);
+  expect(await (await sentFile(household)).metadata()).toMatchObject({ format: 'png', hasAlpha: true });
+});
 
 test('a long screenshot keeps its width', async ({ page, household }) => {
   const screenshot = await canvas(1080, 7200, 'white').png().toBuffer();

@@ -10,18 +10,21 @@ const QUALITY = 0.8;
 
 function scaleFor(width, height) {
   const legible = Math.max(LONG_SIDE / Math.max(width, height), SHORT_SIDE / Math.min(width, height));
-  return Math.min(legible, Math.sqrt(MAX_PIXELS / (width * height)));
+  return Math.min(1, legible, Math.sqrt(MAX_PIXELS / (width * height)));
 }
 
-/** `format` is `jpeg` or `png`. Resolves to the new copy's URI, and rejects if the source is no image. */
-export async function encodePhoto(uri, format) {
+/**
+ * `format` is `jpeg` or `png`, and a `shrink` below 1 makes it smaller than usual. Resolves to the new copy's URI, and
+ * rejects if the source is no image.
+ */
+export async function encodePhoto(uri, format, shrink) {
   const context = ImageManipulator.manipulate(uri);
   const images = [];
   try {
     // Its size is taken once it is upright: a picker may report the sides swapped.
     images.push(await context.renderAsync());
     const { width, height } = images[0];
-    const scale = scaleFor(width, height);
+    const scale = scaleFor(width, height) * shrink;
     if (scale < 1) images.push(await context.resize({ width: Math.round(width * scale) }).renderAsync());
     return (await images.at(-1).saveAsync({ format, compress: QUALITY })).uri;
   } finally {

@@ -5,19 +5,21 @@ import { digestOf, discardCopy, peek, saveDraftFile } from './draftFiles';
 import { encodePhoto } from './encodePhoto';
 import { mayBeTransparent, nameFor, PDF } from './fileTypes';
 
+const SHRINK_STEP = 0.8;
+
 async function describe(uri) {
   const { head, sizeBytes } = await peek(uri, FILE_HEAD_BYTES);
   return { uri, head, sizeBytes, mimeType: fileTypeOf(head) };
 }
 
 async function compress({ uri, head }, copies) {
-  async function encode(format) {
-    copies.push(await encodePhoto(uri, format));
-    return describe(copies.at(-1));
-  }
   // JPEG paints a clear background black, which would hide black print.
-  const lossless = mayBeTransparent(head) && (await encode('png'));
-  return lossless && lossless.sizeBytes <= MAX_DOCUMENT_BYTES ? lossless : encode('jpeg');
+  const format = mayBeTransparent(head) ? 'png' : 'jpeg';
+  for (let shrink = 1; ; shrink *= SHRINK_STEP) {
+    copies.push(await encodePhoto(uri, format, shrink));
+    const copy = await describe(copies.at(-1));
+    if (copy.sizeBytes <= MAX_DOCUMENT_BYTES) return copy;
+  }
 }
 
 async function keep({ uri, name }, attached, copies) {

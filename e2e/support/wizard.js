@@ -70,19 +70,25 @@ export async function countEffort(page) {
   return () => page.evaluate(() => window.effort);
 }
 
-/** Two taps on the spot where a control is now. Each carries its own time, so a busy machine cannot part them. */
-export async function doubleTap(page, control, apartMs) {
-  await control.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await control.boundingBox();
+/** Each tap carries its own time, so a busy machine cannot part them. */
+export async function tapTwice(page, spots, apartMs) {
   const browser = await page.context().newCDPSession(page);
   const start = Date.now();
-  for (const at of [start, start + apartMs]) {
+  for (const [index, spot] of spots.entries()) {
+    const at = start + index * apartMs;
     await sleep(Math.max(0, at - Date.now()));
-    const tap = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1, timestamp: at / 1000 };
+    const tap = { ...spot, button: 'left', clickCount: 1, timestamp: at / 1000 };
     for (const type of ['mousePressed', 'mouseReleased'])
       await browser.send('Input.dispatchMouseEvent', { type, ...tap });
   }
   await browser.detach();
+}
+
+export async function doubleTap(page, control, apartMs) {
+  await control.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await control.boundingBox();
+  const centre = { x: x + width / 2, y: y + height / 2 };
+  await tapTwice(page, [centre, centre], apartMs);
 }
 
 /** Longer than any double tap. */

@@ -4,17 +4,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/Button';
 import { FieldFrame, useInputBox } from '../../../shared/components/FieldFrame';
+import { Input } from '../../../shared/components/Input';
 import { size, type } from '../../../shared/constants/theme';
-import { useTheme } from '../../../shared/hooks/useTheme';
 import { announce } from '../../../shared/services/device/announce';
-import { noteActivity } from '../../../shared/services/session/lifecycle';
 
 export function QuantityField({ label, hint, error, value, onChange, onBlur }) {
   const { t } = useTranslation();
-  const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useInputBox({ error, active: focused });
   const name = label ?? t('tariff.quantity.label');
@@ -36,20 +34,17 @@ export function QuantityField({ label, hint, error, value, onChange, onBlur }) {
     <FieldFrame label={name} hint={hint} error={error}>
       <View style={[box, styles.box]}>
         {stepper(Minus, t('tariff.quantity.fewer'), quantity - 1)}
-        <TextInput
+        <Input
           aria-label={name}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
           inputMode="numeric"
-          keyboardAppearance={dark ? 'dark' : 'light'}
           maxLength={String(MAX_QUANTITY).length}
           selectTextOnFocus
-          style={[styles.input, { color: colors.text }]}
+          style={styles.input}
+          textStyle={styles.number}
           value={value}
-          onChangeText={(text) => {
-            noteActivity();
-            onChange(text);
-          }}
+          onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);
@@ -65,13 +60,6 @@ export function QuantityField({ label, hint, error, value, onChange, onBlur }) {
 const { fontSize, fontWeight } = type.strong;
 const styles = StyleSheet.create({
   box: { alignSelf: 'flex-start', gap: 0, paddingHorizontal: 2 },
-  input: {
-    width: fontSize * 4,
-    minHeight: size.target,
-    fontSize,
-    fontWeight,
-    textAlign: 'center',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { width: fontSize * 4, minHeight: size.target },
+  number: { fontSize, fontWeight, textAlign: 'center' },
 });

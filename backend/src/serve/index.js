@@ -12,7 +12,7 @@ import { readServeSettings } from '../shared/settings.js';
 const REPLACE_AFTER_MS = 1000;
 
 async function prepareDatabase({ databaseUrl }) {
-  const db = await openDatabase({ url: databaseUrl, poolSize: 2 });
+  const db = await openDatabase({ url: databaseUrl, poolSize: 2, unhurried: true });
   try {
     await claimDatabase(db, 'real');
     await migrate(db);

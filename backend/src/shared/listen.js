@@ -1,4 +1,7 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 const DRAIN_MS = 20_000;
+const CLOSE_MS = 3000;
 const IDLE_CHECK_MS = 100;
 
 /** Serves `app` → `{ port, stop }`. Stopping lets the requests under way finish, then closes `db`. */
@@ -11,7 +14,8 @@ export async function listen(app, db, { host, port }) {
     await app.close();
     clearInterval(closingIdle);
     clearTimeout(givingUp);
-    await db.close();
+    // Work that has outlasted its caller, such as an import, is rolled back when the process ends.
+    await Promise.race([db.close(), pause(CLOSE_MS, null, { ref: false })]);
   }
 
   await app.listen({ host, port }).catch(async (error) => {

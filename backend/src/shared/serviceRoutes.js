@@ -1,6 +1,10 @@
+import { createHealthCheck } from './health.js';
 import { boolean, instant, integer, object, oneOf } from './schemas.js';
 
-export async function serviceRoutes(app, { db, clock, settings }) {
+export async function serviceRoutes(app, context) {
+  const { clock, settings } = context;
+  const assertHealthy = createHealthCheck(context);
+
   app.get('/health', {
     config: { access: 'public' },
     schema: {
@@ -10,7 +14,7 @@ export async function serviceRoutes(app, { db, clock, settings }) {
       },
     },
     async handler() {
-      await db.query('select 1');
+      await assertHealthy();
       const demo = Boolean(settings.demo);
       return { status: 'ok', now: clock.instant(), utcOffsetMinutes: clock.utcOffsetMinutes(), demo };
     },

@@ -34,7 +34,7 @@ async function openEmbeddedMigrated() {
 
 async function openOnServer() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const server = await openDatabase({ url: SERVER_URL, poolSize: 1 });
+  const server = await openDatabase({ url: SERVER_URL, poolSize: 1, unhurried: true });
   await server.exec(`create database ${name} template template0 encoding 'UTF8'`);
   const url = Object.assign(new URL(SERVER_URL), { pathname: `/${name}` }).href;
   const db = await openDatabase({ url });

@@ -25,9 +25,11 @@ export function recordAuditedRoutes(app, { db, clock }) {
   async function recordOutcome(request, reply) {
     if (request.auditEntryId === null) return;
     // The action has been taken by now, so its reply must go out even if this fails.
-    await db
+    const recording = db
       .query('update audit_entries set status = $2 where id = $1', [request.auditEntryId, reply.statusCode])
       .catch(() => request.log.error({ auditEntryId: request.auditEntryId }, 'outcome not recorded'));
+    // A database that has just failed the call would hold up its refusal as long again.
+    if (reply.statusCode !== 503) await recording;
   }
 
   app.decorateRequest('auditEntryId', null);

@@ -1,3 +1,4 @@
+import { allowLongStatements } from '../../shared/database/index.js';
 import { invalid, Problem } from '../../shared/errors.js';
 import { lockAllUsage } from '../limits/index.js';
 import { fault, MAX_FAULTS } from './faults.js';
@@ -19,10 +20,11 @@ function refusal(faults) {
 
 /** Waits for any other import, on any node. The settings, such as the scheme's time zone, last until the commit. */
 async function beginImport(tx, clock, actor) {
+  await allowLongStatements(tx);
   await tx.exec(`
     set local work_mem = '64MB';
     set local max_parallel_workers_per_gather = 0;
-    set local statement_timeout = '30min';
+    set local lock_timeout = 0;
     set local idle_in_transaction_session_timeout = '5min';
     select pg_advisory_xact_lock(hashtext('imports'))`);
   await tx.query(

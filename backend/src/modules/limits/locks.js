@@ -1,14 +1,8 @@
 // Whatever adds to what a member has used takes one of these locks first, and keeps it until its transaction ends.
 
-// Approvals that waited out a long import would take every connection. They are answered "busy" instead.
-const MAX_WAIT_FOR_IMPORT = '3s';
-
 /** For an approval. It must read the limits only after this, or two approvals could both take the last act. */
 export async function lockMemberUsage(tx, memberId) {
-  await tx.exec(`
-    set local lock_timeout = '${MAX_WAIT_FOR_IMPORT}';
-    select pg_advisory_xact_lock_shared(hashtext('usage'));
-    set local lock_timeout to default`);
+  await tx.exec(`select pg_advisory_xact_lock_shared(hashtext('usage'))`);
   await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [memberId]);
 }
 

@@ -1,3 +1,4 @@
+import { allowLongStatements } from '../../shared/database/index.js';
 import { Problem } from '../../shared/errors.js';
 import { PAGE_SIZE, toPage } from '../../shared/paging.js';
 
@@ -25,7 +26,10 @@ export async function listRuns(db, { cursor = null }) {
 }
 
 /** Starting and finishing each lock many requests, so they take turns and cannot deadlock. */
-export const lockRuns = (tx) => tx.exec(`select pg_advisory_xact_lock(hashtext('payment runs'))`);
+export async function lockRuns(tx) {
+  await allowLongStatements(tx);
+  await tx.exec(`select pg_advisory_xact_lock(hashtext('payment runs'))`);
+}
 
 const BATCH_SIZE = 2000;
 

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
 import { after, test } from 'node:test';
 import { onPostgres, openTestDatabase } from '../../testing/index.js';
+import { startRelay } from '../../testing/relay.js';
 import { migrate, openDatabase } from './index.js';
 
 const db = await openTestDatabase();
@@ -52,35 +51,14 @@ test('reads made together each get their own rows, or their own fault', async ()
   );
 });
 
-/** A loopback relay to the test's server, which can drop its connections and refuse new ones. */
-async function startRelay(t) {
-  const { hostname, port } = new URL(db.url);
-  const sockets = [];
-  const relay = {
-    up: true,
-    cut() {
-      relay.up = false;
-      for (const socket of sockets) socket.destroy();
-    },
-  };
-  const listener = createServer((near) => {
-    if (!relay.up) return near.destroy();
-    const far = connect(port || 5432, hostname);
-    sockets.push(
-      near.on('error', () => {}),
-      far.on('error', () => {}),
-    );
-    near.pipe(far).pipe(near);
-  }).listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  t.after(() => listener.close());
-  return Object.assign(relay, {
-    url: Object.assign(new URL(db.url), { host: `127.0.0.1:${listener.address().port}` }).href,
-  });
+async function relayFor(t) {
+  const relay = await startRelay(db.url);
+  t.after(relay.close);
+  return relay;
 }
 
 test('a lost database gives 503, and the pool recovers when it returns', needsServer, async (t) => {
-  const relay = await startRelay(t);
+  const relay = await relayFor(t);
   const node = await openDatabase({ url: relay.url });
   await Promise.all([node.query('select 1'), node.query('select 1')]);
 
@@ -92,7 +70,7 @@ test('a lost database gives 503, and the pool recovers when it returns', needsSe
   await assert.rejects(node.query('select 1'), { status: 503 });
   await Promise.all([1, 2].map(() => assert.rejects(node.read('select 1'), { status: 503 })));
 
-  relay.up = true;
+  relay.restore();
   assert.deepEqual(await node.query('select id from households'), []);
   await node.close();
 });
@@ -101,18 +79,52 @@ test(
   'every read of a batch fails when its connection is lost, and later ones succeed',
   needsServer,
   async (t) => {
-    const relay = await startRelay(t);
+    const relay = await relayFor(t);
     const node = await openDatabase({ url: relay.url });
     await node.read('select 1');
     const reads = [1, 2, 3].map(() => node.read('select pg_sleep(1)'));
     setImmediate(relay.cut);
     await Promise.all(reads.map((read) => assert.rejects(read, { status: 503 })));
 
-    relay.up = true;
+    relay.restore();
     assert.deepEqual(await node.read('select 1 as n'), [{ n: 1 }]);
     await node.close();
   },
 );
+
+test('silent connections give 503, let go of their locks, and are replaced', needsServer, async (t) => {
+  const relay = await relayFor(t);
+  const node = await openDatabase({ url: relay.url });
+  await Promise.all([1, 2, 3, 4, 5].map(() => node.query('select pg_sleep(0.1)')));
+  const addHousehold = `insert into households (number) values ('silent')`;
+
+  const silenced = node.transaction(async (tx) => {
+    await tx.query(addHousehold);
+    relay.silence();
+    relay.restore();
+    await Promise.all([1, 2].map(() => assert.rejects(node.read('select 1'), { status: 503 })));
+  });
+  await assert.rejects(silenced, { status: 503 });
+  await node.query(addHousehold);
+  await node.query('delete from households');
+
+  relay.silence();
+  await assert.rejects(node.query('select 1'), { status: 503 });
+  await node.close();
+});
+
+test('a slow statement is not taken for silence, but a wait for a lock ends', needsServer, async () => {
+  await db.transaction(async (tx) => {
+    await tx.exec('lock table households');
+    await Promise.all([
+      tx.query('select pg_sleep(6)'),
+      assert.rejects(
+        db.read('select from households'),
+        ({ status, cause }) => status === 503 && cause.code === '55P03',
+      ),
+    ]);
+  });
+});
 
 test('nodes that start together migrate once', needsServer, async () => {
   const applied = () => db.query('select version from schemaversion order by version');

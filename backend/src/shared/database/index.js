@@ -12,8 +12,13 @@ const DEFAULT_POOL_SIZE = 10;
  * - `exec(script)`: statements without values, not prepared.
  * - `transaction(work)`: `work` gets its own `{ query, read, exec }`, and must use nothing else until it ends.
  * - `close()`.
+ *
+ * On PostgreSQL, a long wait for a lock or a statement ends in a 503, unless the database is opened `unhurried`.
  */
-export async function openDatabase({ url, poolSize = DEFAULT_POOL_SIZE, dataDir, snapshot } = {}) {
-  if (url) return (await import('./postgres.js')).connectPostgres(url, poolSize);
+export async function openDatabase({ url, poolSize = DEFAULT_POOL_SIZE, unhurried, dataDir, snapshot } = {}) {
+  if (url) return (await import('./postgres.js')).connectPostgres(url, { poolSize, unhurried });
   return (await import('./embedded.js')).startEmbedded({ dataDir, snapshot });
 }
+
+/** For a transaction whose statements grow with the scheme, such as an import or a payment run. */
+export const allowLongStatements = (tx) => tx.exec(`set local statement_timeout = '30min'`);

@@ -6,6 +6,7 @@ export const MIGRATIONS_DIR = fileURLToPath(new URL('../../../migrations/', impo
 /** One transaction under one lock: nodes that start together wait for each other, and a failure changes nothing. */
 export const migrate = (db) =>
   db.transaction(async (tx) => {
+    await tx.exec('set local statement_timeout = 0; set local lock_timeout = 0');
     await tx.query(`select pg_advisory_xact_lock(hashtext('migrations'))`);
     await new Postgrator({
       driver: 'pg',

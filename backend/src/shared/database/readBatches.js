@@ -16,7 +16,7 @@ export function batchReads(pool) {
     stream.uncork();
     batch.forEach(({ resolve }, index) => resolve(results[index]));
     const outcomes = await Promise.allSettled(results);
-    // As the pool does after a query of its own, drop a connection on which anything failed.
+    // Drop a connection on which anything failed.
     client.release(outcomes.some(({ status }) => status === 'rejected'));
   }
 

@@ -3,7 +3,13 @@ import { createSessionTokens } from '../../backend/src/modules/sessions/index.js
 import { createClock } from '../../backend/src/shared/clock.js';
 import { openDatabase } from '../../backend/src/shared/database/index.js';
 import { createHttpClient } from '../../backend/src/testing/httpClient.js';
-import { OPERATOR, TOKEN_SECRET, addTariff, launch, serveEnv } from '../../backend/src/testing/index.js';
+import {
+  OPERATOR,
+  TOKEN_SECRET,
+  addTariff as addSmallTariff,
+  launch,
+  serveEnv,
+} from '../../backend/src/testing/index.js';
 import { freePort, startPostgres } from '../../scripts/postgres.js';
 
 // An access token lasts 15 minutes, and the drills never renew one.
@@ -11,7 +17,7 @@ const TIME_LIMIT_MS = 14 * 60_000;
 const NO_RATE_LIMIT = { RATE_LIMIT_PER_HOLDER: '1000000', RATE_LIMIT_PER_ADDRESS: '1000000' };
 
 /** A node that comes back on the same port. */
-export async function startNode(databaseUrl, env) {
+export async function startNode(databaseUrl, env, executable) {
   const PORT = String(await freePort());
   const node = {
     client: (token) => createHttpClient(`http://127.0.0.1:${PORT}/api`, token),
@@ -19,6 +25,7 @@ export async function startNode(databaseUrl, env) {
       node.process = launch(
         ['serve'],
         serveEnv(databaseUrl, { PORT, LOG_LEVEL: 'warn', ...NO_RATE_LIMIT, ...env }),
+        executable,
       );
       await node.process.ready();
     },
@@ -28,7 +35,7 @@ export async function startNode(databaseUrl, env) {
 }
 
 /** Runs `drill(scheme)`, prints the facts that it resolves to, and exits: non-zero if it failed or ran too long. */
-export async function runDrill({ nodeCount, env }, drill) {
+export async function runDrill({ nodeCount, env, executable, addTariff = addSmallTariff }, drill) {
   setTimeout(() => {
     throw new Error('The drill ran out of time');
   }, TIME_LIMIT_MS);
@@ -37,7 +44,9 @@ export async function runDrill({ nodeCount, env }, drill) {
 
   const cluster = await startPostgres();
   const databaseUrl = await cluster.createDatabase('scheme');
-  const nodes = await Promise.all(Array.from({ length: nodeCount }, () => startNode(databaseUrl, env)));
+  const nodes = await Promise.all(
+    Array.from({ length: nodeCount }, () => startNode(databaseUrl, env, executable)),
+  );
   const db = await openDatabase({ url: databaseUrl });
   await addTariff(db);
   const clock = createClock();

@@ -1,5 +1,6 @@
 export { claimDatabase } from './claim.js';
-export { MIGRATIONS_DIR, migrate } from './migrate.js';
+export { migrate } from './migrate.js';
+export { MIGRATIONS_DIR, SCHEMA_VERSION } from './schemaVersion.js';
 
 const DEFAULT_POOL_SIZE = 10;
 

@@ -1,9 +1,12 @@
 // How both engines read values, so that the same query gives the same rows on each.
+import { SCHEMA_VERSION } from './schemaVersion.js';
 
 export const TYPE_IDS = { bytea: 17, int8: 20, date: 1082, timestamptz: 1184, numeric: 1700 };
 
-/** Every connection starts with this: the parsers below rely on it. */
-export const CONNECTION_SETUP = `set time zone 'UTC'; set datestyle = 'ISO'; set bytea_output = 'hex'; set jit = off`;
+/** Every connection starts with this: the parsers below rely on it, and the schema refuses writes without it. */
+export const CONNECTION_SETUP = `
+  set time zone 'UTC'; set datestyle = 'ISO'; set bytea_output = 'hex'; set jit = off;
+  set beneficiary.schema = ${SCHEMA_VERSION}`;
 
 /** `2027-01-06 06:03:44.1+00` → `2027-01-06T06:03:44.100Z`, without the cost of a Date. */
 function toIsoInstant(text) {

@@ -39,7 +39,8 @@ const SUITES = {
   long() {
     const env = { LONG_TESTS: '1' };
     // The embedded database never interleaves requests, so races show only on PostgreSQL.
-    runNode(['scripts/postgres.js', process.execPath, 'scripts/test.js', 'backend'], { env });
+    const withServers = ['scripts/postgres.js', process.execPath, 'scripts/seaweed.js', process.execPath];
+    runNode([...withServers, 'scripts/test.js', 'backend'], { env });
     runJest(['--selectProjects', 'android', 'faults'], env);
     runPlaywright(['--grep', '@long'], env);
   },

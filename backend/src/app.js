@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import { auditRoutes, recordAuditedRoutes } from './modules/audit/index.js';
 import { changeRoutes } from './modules/changes/index.js';
 import { contentRoutes } from './modules/content/index.js';
+import { documentRoutes } from './modules/documents/index.js';
 import { globalPositionRoutes } from './modules/global-position/index.js';
 import { homeSupportRoutes } from './modules/home-support/index.js';
 import { householdRoutes } from './modules/households/index.js';
@@ -17,6 +18,7 @@ import { guardRoutes, sessionRoutes } from './modules/sessions/index.js';
 import { tariffRoutes } from './modules/tariff/index.js';
 import { notFound, sendProblem } from './shared/errors.js';
 import { loggingOptions } from './shared/log.js';
+import { openObjectStore } from './shared/objectStore.js';
 import { collectOpenApi } from './shared/openapi.js';
 import { addSafetyHeaders } from './shared/safetyHeaders.js';
 import { serviceRoutes } from './shared/serviceRoutes.js';
@@ -44,6 +46,7 @@ const MODULE_ROUTES = [
   tariffRoutes,
   limitRoutes,
   refundRoutes,
+  documentRoutes,
   paymentRoutes,
   sessionRoutes,
   auditRoutes,
@@ -57,8 +60,8 @@ const MODULE_ROUTES = [
 ];
 
 /**
- * `settings` has `tokenSecret`, `operators` (`[{ name, token }]`), `signIn`, `rateLimits`, `trustProxy` and `demo`.
- * `extraRoutes` are mounted like the modules'. The caller closes `db`.
+ * `settings` has `tokenSecret`, `operators` (`[{ name, token }]`), `signIn`, `rateLimits`, `trustProxy` and `demo`,
+ * and may have `objectStore`. `extraRoutes` are mounted like the modules'. The caller closes `db`.
  */
 export async function buildApp({ db, clock, settings, log, extraRoutes = [] }) {
   const app = Fastify({
@@ -72,7 +75,15 @@ export async function buildApp({ db, clock, settings, log, extraRoutes = [] }) {
     frameworkErrors: sendProblem,
     schemaErrorFormatter: toSchemaProblem,
   });
-  const context = { db, clock, settings, uploads: createUploads(), fileReader: createFileReader() };
+  const objectStore = settings.objectStore && (await openObjectStore(settings.objectStore));
+  const context = {
+    db,
+    objectStore,
+    clock,
+    settings,
+    uploads: createUploads(),
+    fileReader: createFileReader(),
+  };
   app.addHook('onClose', context.fileReader.close);
 
   app.setValidatorCompiler(createValidatorCompiler());

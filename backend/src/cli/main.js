@@ -5,6 +5,7 @@ import { Command } from 'commander';
 import { addAuditCommand } from './commands/audit.js';
 import { addChangeCommands } from './commands/changes.js';
 import { addDemoCommand } from './commands/demo.js';
+import { addDocumentCommands } from './commands/documents.js';
 import { addImportCommand } from './commands/import.js';
 import { addPaymentCommands } from './commands/payments.js';
 import { addRefundCommands } from './commands/refunds.js';
@@ -18,6 +19,7 @@ const COMMANDS = [
   addPaymentCommands,
   addChangeCommands,
   addImportCommand,
+  addDocumentCommands,
   addAuditCommand,
 ];
 

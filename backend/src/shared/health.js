@@ -6,6 +6,7 @@ const FRESH_MS = 2000;
 
 // Changes nothing, but is refused wherever a real change would be.
 const TRY_WRITING = 'delete from sessions where false';
+const TRIAL_KEY = 'health';
 
 async function tryTempFolder() {
   const file = await tempFileOnDisk();
@@ -13,10 +14,12 @@ async function tryTempFolder() {
 }
 
 /** → `assertHealthy()`, which throws a 503 unless a request could be stored now. */
-export function createHealthCheck({ db }) {
+export function createHealthCheck({ db, objectStore }) {
   let lastTry;
   function tryUploading() {
-    lastTry ??= tryTempFolder().finally(() => setTimeout(() => (lastTry = null), FRESH_MS).unref());
+    lastTry ??= Promise.all([tryTempFolder(), objectStore?.put(TRIAL_KEY, Buffer.from('ok'))]).finally(() =>
+      setTimeout(() => (lastTry = null), FRESH_MS).unref(),
+    );
     return lastTry;
   }
   return () =>

@@ -41,6 +41,14 @@ export function secureOrigin(text) {
   return url.origin;
 }
 
+export function bucketName(text) {
+  demand(
+    /^[a-z0-9][a-z0-9.-]{1,61}[a-z0-9]$/.test(text),
+    'must be 3 to 63 small letters, digits, dots or hyphens',
+  );
+  return text;
+}
+
 export function secret(text, whose = '') {
   demand(
     text.length >= MIN_SECRET_LENGTH && new Set(text).size >= MIN_DISTINCT_CHARACTERS,

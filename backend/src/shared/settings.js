@@ -33,6 +33,15 @@ export const SERVE_VARIABLES = {
   ...COMMON_VARIABLES,
 };
 
+/** Read once any of them is set. Without them, files are kept in the database. */
+export const OBJECT_STORE_VARIABLES = {
+  S3_URL: [read.secureOrigin],
+  S3_BUCKET: [read.bucketName],
+  S3_ACCESS_KEY: [String],
+  S3_SECRET_KEY: [String],
+  S3_REGION: [String, 'us-east-1'],
+};
+
 // Scripts and browser tests drive the demo far faster than a person could.
 const DEMO_VARIABLES = {
   OPERATOR_TOKENS: [read.operators, []],
@@ -67,6 +76,14 @@ const commonSettings = (values) => ({
   rateLimits: { perHolder: values.RATE_LIMIT_PER_HOLDER, perAddress: values.RATE_LIMIT_PER_ADDRESS },
 });
 
+const objectStoreSettings = (values) => ({
+  url: values.S3_URL,
+  bucket: values.S3_BUCKET,
+  region: values.S3_REGION,
+  accessKey: values.S3_ACCESS_KEY,
+  secretKey: values.S3_SECRET_KEY,
+});
+
 /** Where a sign-in goes, where the provider sends it back, and where it may end. */
 export const signInSettings = ({ publicUrl, mobileKey }) => ({
   mobileKey,
@@ -75,11 +92,13 @@ export const signInSettings = ({ publicUrl, mobileKey }) => ({
 });
 
 export function readServeSettings(env) {
-  const values = readVariables(SERVE_VARIABLES, env);
+  const hasStore = Object.keys(OBJECT_STORE_VARIABLES).some((name) => env[name]?.trim());
+  const values = readVariables({ ...SERVE_VARIABLES, ...(hasStore && OBJECT_STORE_VARIABLES) }, env);
   return {
     ...commonSettings(values),
     demo: false,
     databaseUrl: values.DATABASE_URL,
+    objectStore: hasStore ? objectStoreSettings(values) : undefined,
     tokenSecret: values.TOKEN_SECRET,
     host: values.HOST,
     port: values.PORT,

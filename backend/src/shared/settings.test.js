@@ -65,3 +65,11 @@ test('settings are taken as people type them', () => {
 test('only the demo takes a short operator token', () => {
   assert.deepEqual(readDemoSettings({ OPERATOR_TOKENS: 'ana:a' }).operators, [{ name: 'ana', token: 'a' }]);
 });
+
+test('an object store needs its address, bucket and keys together', () => {
+  const partial = serveEnv('postgres://db.example/refunds', { S3_BUCKET: 'My files' });
+  assert.throws(
+    () => readServeSettings(partial),
+    /S3_URL is not set\s+S3_BUCKET must be[^]*S3_SECRET_KEY is not set/,
+  );
+});

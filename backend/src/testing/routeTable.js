@@ -55,7 +55,7 @@ const theChange = ({ change }) => ({ params: { id: change.id }, body: {} });
 const anyone = (call = none, status = 200) => ({ access: 'public', call, status });
 const anyHolder = (call = none, status = 200) => ({ access: 'holder', call, status });
 const itsHolder = (call, status = 200) => ({ access: 'holder', call, status, namesHousehold: true });
-const operator = (call = none) => ({ access: 'operator', call, status: 200 });
+const operator = (call = none, status = 200) => ({ access: 'operator', call, status });
 
 export const ROUTE_TABLE = {
   'GET /health': anyone(),
@@ -131,6 +131,8 @@ export const ROUTE_TABLE = {
   'GET /operator/payments/:id': operator(theRun),
   'GET /operator/payments/:id/file': operator(theRun),
   'POST /operator/payments/:id/done': operator((scene) => ({ ...theRun(scene), body: { returned: [] } })),
+  'GET /operator/documents': operator(),
+  'POST /operator/documents/move': operator(() => ({ body: { cursor: randomUUID() } }), 409),
   'GET /operator/changes': operator(),
   'POST /operator/changes/:id/accept': operator(theChange),
   'POST /operator/changes/:id/refuse': operator(theChange),

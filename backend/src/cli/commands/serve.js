@@ -1,4 +1,4 @@
-import { SERVE_VARIABLES } from '../../shared/settings.js';
+import { OBJECT_STORE_VARIABLES, SERVE_VARIABLES } from '../../shared/settings.js';
 
 const describe = ([name, [, fallback]]) => `  ${name.padEnd(24)}${fallback ?? '(required)'}`;
 
@@ -11,6 +11,8 @@ export function addServeCommand(program) {
       [
         '\nEnvironment variables, with their defaults:',
         ...Object.entries(SERVE_VARIABLES).map(describe),
+        '\nTo keep files in an S3-compatible store, and not in the database:',
+        ...Object.entries(OBJECT_STORE_VARIABLES).map(describe),
       ].join('\n'),
     )
     .action(async () => (await import('../../serve/index.js')).serve());

@@ -3,15 +3,12 @@ import { invalid } from '../../shared/errors.js';
 import { tidyFileName } from '../../shared/fileNames.js';
 import { fileProblem } from '../../shared/uploads.js';
 import { isUuid } from '../../shared/uuid.js';
+import { storingDocuments } from '../documents/index.js';
 import { assertAttemptOpen } from './attempts.js';
 import { assertTransition, recordStep, lockRefund } from './states.js';
 
 /** Files swapped between attempts stay staged until submit; past this many, the oldest make room. */
 export const MAX_STAGED_FILES = 15;
-
-const INSERT = `
-  insert into documents (refund_id, id, file_name, mime_type, size_bytes, uploaded_at, content)
-  values ($1, $2, $3, $4, $5, $6, $7)`;
 
 const DROP_OLDEST = `
   delete from documents where refund_id = $1 and id in (
@@ -36,30 +33,21 @@ async function inspectAll(fileReader, files, caller) {
  * Adds files to a draft, or answers Awaiting documents: all of them or none. Each is read once to be judged and
  * again to be stored, so that only one is in memory at a time.
  */
-export async function attachDocuments(
-  { db, clock, fileReader },
-  holder,
-  refundId,
-  files,
-  { attemptId, caller } = {},
-) {
-  const documents = await inspectAll(fileReader, files, caller);
-  await db.transaction(async (tx) => {
+export async function attachDocuments(context, holder, refundId, files, { attemptId, caller } = {}) {
+  const documents = await inspectAll(context.fileReader, files, caller);
+  await storingDocuments(context, documents, async (tx, insert) => {
     const refund = await lockRefund(tx, holder.householdId, refundId);
     const stored = await tx.query('select id from documents where refund_id = $1', [refundId]);
     const added = documents.filter((document) => !stored.some(({ id }) => id === document.id));
     if (added.length === 0) return;
 
     assertAttemptOpen(refund, attemptId);
-    const at = clock.instant();
+    const at = context.clock.instant();
     if (refund.state !== 'draft') {
       assertTransition(refund, 'under_review', 'holder');
       await recordStep(tx, [refundId], { state: 'under_review', at, actor: holderActor(holder) });
     }
-    for (const { id, fileName, mimeType, read } of added) {
-      const content = await read();
-      await tx.query(INSERT, [refundId, id, fileName, mimeType, content.length, at, content]);
-    }
+    for (const document of added) await insert(refundId, document, at);
     if (refund.state === 'draft' && stored.length + added.length > MAX_STAGED_FILES) {
       await tx.query(DROP_OLDEST, [refundId]);
     }

@@ -3,9 +3,8 @@ import PQueue from 'p-queue';
 import { buffer } from 'node:stream/consumers';
 import { operatorActor } from '../../shared/actors.js';
 import { BACKGROUND } from '../../shared/fairQueue.js';
-import { openDocument } from './downloads.js';
+import { openDocument } from '../documents/index.js';
 import { BEARS_ON_INVOICE } from './flags.js';
-import { BACK_OFFICE } from './rows.js';
 
 // Past this, a request's files wait until the back office opens it.
 const MAX_WAITING = 1000;
@@ -22,9 +21,10 @@ const STORE = 'update documents set invoices = $3 where refund_id = $1 and id = 
 const withoutNul = (key, value) => (typeof value === 'string' ? value.replaceAll('\0', '') : value);
 
 /** Reads the unread files, and stores each reading that `isFinal`. The decoders are shared fairly between `owner`s. */
-async function readUnread({ db, fileReader }, id, { isFinal, owner, signal }) {
+async function readUnread(context, id, { isFinal, owner, signal }) {
+  const { db, fileReader } = context;
   for (const document of await db.query(UNREAD, [id])) {
-    const { content } = await openDocument(db, BACK_OFFICE, document.refundId, document.id);
+    const { content } = await openDocument(context, document.refundId, document.id);
     const reading = await fileReader.readInvoices(await buffer(content), { owner, signal });
     if (!isFinal(reading)) continue;
     await db.query(STORE, [

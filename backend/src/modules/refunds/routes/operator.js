@@ -1,13 +1,14 @@
 import { cursor, list, object, text } from '../../../shared/schemas.js';
 import { isUuid } from '../../../shared/uuid.js';
 import { setAuditSubject } from '../../audit/index.js';
+import { downloadRoute } from '../../documents/index.js';
 import { correctRefund } from '../corrections.js';
 import { decideRefund, resumeRefund } from '../deciding.js';
 import { readRefund } from '../queries.js';
 import { idOfReference, listSentRefunds, takeNextRefund } from '../queue.js';
 import { readForDecision } from '../review.js';
 import { BACK_OFFICE } from '../rows.js';
-import { downloadRoute } from './download.js';
+import { findRefund } from '../states.js';
 import {
   correction,
   decidedRefund,
@@ -85,7 +86,7 @@ export async function operatorRoutes(app, context) {
 
   app.get(
     '/operator/refunds/:id/documents/:documentId',
-    downloadRoute(db, 'operator', () => BACK_OFFICE),
+    downloadRoute(context, 'operator', ({ params: { id } }) => findRefund(db, BACK_OFFICE, id)),
   );
 
   for (const [path, { take, body, summary }] of Object.entries(STEPS)) {

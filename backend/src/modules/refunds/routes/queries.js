@@ -12,15 +12,18 @@ import {
   uuid,
   year,
 } from '../../../shared/schemas.js';
+import { downloadRoute } from '../../documents/index.js';
 import { checkInvoice } from '../invoiceChecks.js';
 import { listMovements } from '../movements.js';
 import { listHouseholdRefunds } from '../queries.js';
-import { downloadRoute } from './download.js';
+import { findRefund } from '../states.js';
 import { holdersRefund, idParams, listedRefund, movement, sentState } from './schemas.js';
 
 const config = { access: 'holder' };
 
-export async function queryRoutes(app, { db, showRefund }) {
+export async function queryRoutes(app, context) {
+  const { db, showRefund } = context;
+
   app.get('/refunds', {
     config,
     schema: {
@@ -40,7 +43,7 @@ export async function queryRoutes(app, { db, showRefund }) {
 
   app.get(
     '/refunds/:id/documents/:documentId',
-    downloadRoute(db, 'holder', ({ holder }) => holder.householdId),
+    downloadRoute(context, 'holder', ({ holder, params }) => findRefund(db, holder.householdId, params.id)),
   );
 
   app.get('/movements', {

@@ -1,12 +1,13 @@
 import { DOCUMENT_TYPES } from '@beneficiary/rules';
-import { attachmentHeader } from '../../../shared/fileNames.js';
-import { object, uuid } from '../../../shared/schemas.js';
-import { openDocument } from '../downloads.js';
+import { notFound } from '../../shared/errors.js';
+import { attachmentHeader } from '../../shared/fileNames.js';
+import { object, uuid } from '../../shared/schemas.js';
+import { openDocument } from './contents.js';
 
 const bytes = { schema: { type: 'string', format: 'binary' } };
 
-/** The options of a route that sends a document from the scope that `scopeOf(request)` gives. */
-export const downloadRoute = (db, access, scopeOf) => ({
+/** The options of a route that sends a file of request `id`, if `mayRead(request)` resolves to something. */
+export const downloadRoute = (context, access, mayRead) => ({
   config: { access, audited: true },
   schema: {
     summary: "A request's file, as an attachment",
@@ -19,7 +20,8 @@ export const downloadRoute = (db, access, scopeOf) => ({
     },
   },
   async handler(request, reply) {
-    const document = await openDocument(db, scopeOf(request), request.params.id, request.params.documentId);
+    if (!(await mayRead(request))) throw notFound();
+    const document = await openDocument(context, request.params.id, request.params.documentId);
     reply.type(document.mimeType).headers({
       'content-length': document.sizeBytes,
       'content-disposition': attachmentHeader(document),

@@ -1,0 +1,59 @@
+// A key is noted as loose before its object is written, and stays so until a document names it in a commit. So a
+// crash at any point leaves nothing that the sweep does not know of, and the bucket is never listed.
+import { createHash, randomUUID } from 'node:crypto';
+import { busy } from '../../shared/errors.js';
+
+const SWEEP_BATCH = 20;
+
+// Long enough for a write that was given up to have landed.
+const NOTE = `insert into loose_objects (key, sweep_at) values ($1, now() + interval '1 hour')`;
+
+const TAKE_DUE = `
+  update loose_objects set doomed = true, sweep_at = now() + interval '5 minutes' where key in (
+    select key from loose_objects where sweep_at <= now() limit ${SWEEP_BATCH} for update skip locked
+  ) returning key`;
+
+/** Writes a loose object → `{ key, sha256, sizeBytes }`. Call it outside any transaction. */
+export async function putObject({ db, objectStore }, bytes) {
+  const key = randomUUID();
+  await db.query(NOTE, [key]);
+  await objectStore.put(key, bytes);
+  return { key, sha256: createHash('sha256').update(bytes).digest(), sizeBytes: bytes.length };
+}
+
+/** In the transaction that makes a document name the object. */
+export async function claimObject(tx, { key }) {
+  const claimed = await tx.query('delete from loose_objects where key = $1 and not doomed returning key', [
+    key,
+  ]);
+  if (claimed.length === 0) throw busy();
+}
+
+/** Hands those of `objects` that are still loose to the next sweep. */
+export const abandonObjects = (db, objects) =>
+  db.query('update loose_objects set sweep_at = now() where key = any ($1::uuid[])', [
+    objects.map(({ key }) => key),
+  ]);
+
+/** Gives each chunk to `take`, and then throws unless they were the bytes that were written. */
+export async function readObject({ objectStore }, { key, sha256 }, take) {
+  if (!objectStore) throw busy(Object.assign(new Error(), { code: 'OBJECT_STORE_NOT_SET' }));
+  const hash = createHash('sha256');
+  await objectStore.get(key, async (chunks) => {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      await take(chunk);
+    }
+  });
+  if (!hash.digest().equals(sha256)) throw Object.assign(new Error(), { code: 'OBJECT_DAMAGED' });
+}
+
+/** The only place that deletes objects. Nodes may run it together. */
+export async function sweepObjects({ db, objectStore }) {
+  if (!objectStore) return;
+  for (let due = await db.query(TAKE_DUE); due.length > 0; due = await db.query(TAKE_DUE)) {
+    const keys = due.map(({ key }) => key);
+    await Promise.all(keys.map(objectStore.remove));
+    await db.query('delete from loose_objects where key = any ($1::uuid[])', [keys]);
+  }
+}

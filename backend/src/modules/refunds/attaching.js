@@ -5,6 +5,7 @@ import { fileProblem } from '../../shared/uploads.js';
 import { isUuid } from '../../shared/uuid.js';
 import { storingDocuments } from '../documents/index.js';
 import { assertAttemptOpen } from './attempts.js';
+import { assertWithinQuota } from './quota.js';
 import { assertTransition, recordStep, lockRefund } from './states.js';
 
 /** Files swapped between attempts stay staged until submit; past this many, the oldest make room. */
@@ -51,5 +52,6 @@ export async function attachDocuments(context, holder, refundId, files, { attemp
     if (refund.state === 'draft' && stored.length + added.length > MAX_STAGED_FILES) {
       await tx.query(DROP_OLDEST, [refundId]);
     }
+    await assertWithinQuota(tx, context.clock, holder.householdId);
   });
 }

@@ -12,6 +12,7 @@ import { freePort } from './postgres.js';
 import { ROOT } from './run.js';
 
 const INSTALL_FOLDER = join(ROOT, '.cache/seaweedfs');
+const FROM_CONDA_FORGE = ['--override-channels', '-c', 'conda-forge', 'seaweedfs'];
 const START_PATIENCE_MS = 120_000;
 const SERVICES = ['master', 'volume', 'filer', 's3'];
 
@@ -23,17 +24,7 @@ function weedProgram() {
   const found = candidates.find(existsSync);
   if (found) return found;
   try {
-    const install = [
-      'create',
-      '-y',
-      '-q',
-      '-p',
-      INSTALL_FOLDER,
-      '--override-channels',
-      '-c',
-      'conda-forge',
-      'seaweedfs',
-    ];
+    const install = ['create', '-y', '-q', '-p', INSTALL_FOLDER, ...FROM_CONDA_FORGE];
     execFileSync('micromamba', install, { stdio: ['ignore', 2, 2] });
   } catch (cause) {
     throw new Error('SeaweedFS is needed. Put its `weed` on the PATH, or micromamba to install it.', {
@@ -75,37 +66,36 @@ export async function startSeaweed() {
   const url = `http://127.0.0.1:${flags['s3.port']}`;
   let server;
 
-  async function tryWriting() {
-    const { client, settings } = await createTestBucket(url);
-    await client.putObject(settings.bucket, 'ready', Buffer.alloc(100_000));
-  }
+  const args = [
+    '-logtostderr',
+    'server',
+    ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`),
+  ];
+  // It would otherwise make seven volumes for each bucket.
+  const env = { HOME: folder, WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' };
 
   async function start() {
     const output = openSync(log, 'a');
-    const args = [
-      '-logtostderr',
-      'server',
-      ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`),
-    ];
-    server = spawn(program, args, { cwd: folder, env: { HOME: folder }, stdio: ['ignore', output, output] });
-    for (
-      const deadline = Date.now() + START_PATIENCE_MS;
-      Date.now() < deadline && server.exitCode === null;
-      await pause(250)
-    ) {
+    server = spawn(program, args, { cwd: folder, env, stdio: ['ignore', output, output] });
+    const deadline = Date.now() + START_PATIENCE_MS;
+    while (Date.now() < deadline && server.exitCode === null) {
+      // For its first 15 seconds, it makes a volume for only one bucket.
       if (
-        await tryWriting().then(
-          () => true,
-          () => false,
-        )
+        await createTestBucket(url)
+          .then(() => createTestBucket(url))
+          .catch(() => null)
       )
         return;
+      await pause(250);
     }
     throw new Error(`SeaweedFS did not start:\n${readFileSync(log, 'utf8').slice(-2000)}`);
   }
 
   process.once('exit', () => {
     server.kill('SIGKILL');
+    for (const service of SERVICES) {
+      rmSync(`/tmp/seaweedfs-${service}-grpc-${flags[`${service}.port.grpc`]}.sock`, { force: true });
+    }
     rmSync(folder, { recursive: true, force: true, maxRetries: 10 });
   });
   await start();

@@ -10,6 +10,8 @@ export async function createTestBucket(url) {
   const { bucket, accessKey, secretKey } = settings;
   const client = await createS3Client(settings);
   await client.makeBucket(bucket);
+  // The first write makes the bucket's volume, which takes a while.
+  await client.putObject(bucket, 'health', Buffer.alloc(100_000));
   return {
     settings,
     client,

@@ -53,6 +53,6 @@ export async function moveBatch(context, cursor) {
   const queue = new PQueue({ concurrency: AT_ONCE });
   await queue
     .addAll(batch.map((document) => () => moveDocument(context, document).catch(unlessDeleted)))
-    .finally(() => queue.clear());
+    .finally(() => (queue.clear(), queue.onIdle()));
   return { moved: batch.length, next: batch.at(-1)?.refundId ?? null };
 }

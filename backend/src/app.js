@@ -12,6 +12,7 @@ import { importRoutes } from './modules/imports/index.js';
 import { createFileReader, invoiceRoutes } from './modules/invoices/index.js';
 import { limitRoutes } from './modules/limits/index.js';
 import { paymentRoutes } from './modules/payments/index.js';
+import { personalDataRoutes } from './modules/personal-data/index.js';
 import { providerRoutes } from './modules/providers/index.js';
 import { refundRoutes } from './modules/refunds/index.js';
 import { guardRoutes, sessionRoutes } from './modules/sessions/index.js';
@@ -47,6 +48,7 @@ const MODULE_ROUTES = [
   limitRoutes,
   refundRoutes,
   documentRoutes,
+  personalDataRoutes,
   paymentRoutes,
   sessionRoutes,
   auditRoutes,

@@ -7,6 +7,7 @@ import { addChangeCommands } from './commands/changes.js';
 import { addDemoCommand } from './commands/demo.js';
 import { addDocumentCommands } from './commands/documents.js';
 import { addImportCommand } from './commands/import.js';
+import { addMemberCommands } from './commands/members.js';
 import { addPaymentCommands } from './commands/payments.js';
 import { addRefundCommands } from './commands/refunds.js';
 import { addServeCommand } from './commands/serve.js';
@@ -19,6 +20,7 @@ const COMMANDS = [
   addPaymentCommands,
   addChangeCommands,
   addImportCommand,
+  addMemberCommands,
   addDocumentCommands,
   addAuditCommand,
 ];

@@ -13,9 +13,9 @@ import {
   stageWithFile,
 } from './sendings.js';
 
-/** A signed-in household with requests in several states, a payment run, a staged draft and a pending change. It needs the small tariff. */
+/** A signed-in household with requests in several states, a payment run, a staged draft, a pending change and a retired member. It needs the small tariff. */
 export async function setScene({ db, clock, signIn, operator }) {
-  const { holder } = await addHousehold(db);
+  const { holder, dependants } = await addHousehold(db, { dependants: [{}, { active: false }] });
   const client = await signIn(holder);
   const newRequest = refundFields(holder, { careDate: clock.today() });
   const requestIn = async (state) =>
@@ -32,6 +32,7 @@ export async function setScene({ db, clock, signIn, operator }) {
   const [change] = await db.query('select id from contact_changes where member_id = $1', [holder.id]);
   return {
     holder,
+    retired: dependants[1],
     client,
     newRequest,
     sent,
@@ -48,6 +49,7 @@ export async function setScene({ db, clock, signIn, operator }) {
 const none = () => ({});
 const theRequest = ({ sent }) => ({ params: { id: sent.id } });
 const itsDocument = ({ sent }) => ({ params: { id: sent.id, documentId: sent.documents[0].id } });
+const theHolder = ({ holder }) => ({ params: { memberId: holder.beneficiaryNumber } });
 const theRun = ({ run }) => ({ params: { id: run.id } });
 const theChange = ({ change }) => ({ params: { id: change.id }, body: {} });
 
@@ -131,6 +133,12 @@ export const ROUTE_TABLE = {
   'GET /operator/payments/:id': operator(theRun),
   'GET /operator/payments/:id/file': operator(theRun),
   'POST /operator/payments/:id/done': operator((scene) => ({ ...theRun(scene), body: { returned: [] } })),
+  'GET /operator/members/:memberId': operator(theHolder),
+  'GET /operator/members/:memberId/export': operator(theHolder),
+  'GET /operator/members/:memberId/refunds/:id/documents/:documentId': operator((scene) => ({
+    params: { ...theHolder(scene).params, ...itsDocument(scene).params },
+  })),
+  'POST /operator/members/:memberId/erase': operator(({ retired }) => ({ params: { memberId: retired.id } })),
   'GET /operator/documents': operator(),
   'POST /operator/documents/move': operator(() => ({ body: { cursor: randomUUID() } }), 409),
   'GET /operator/changes': operator(),

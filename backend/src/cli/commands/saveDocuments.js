@@ -11,13 +11,13 @@ function safeName(refundId, { fileName, mimeType }, index) {
   return `${refundId}-${index + 1}-${words.join('-').slice(0, MAX_STEM_LENGTH)}.${FILE_EXTENSIONS[mimeType]}`;
 }
 
-/** Writes a request's files into `dir`, and returns its documents with `savedAs`. */
-export async function saveDocuments(client, refund, dir) {
+/** Writes a request's files into `dir`, and returns its documents with `savedAs`. They are fetched `under` a path. */
+export async function saveDocuments(client, refund, dir, under = '') {
   await mkdir(dir, { recursive: true, mode: 0o700 });
   const saved = [];
   for (const [index, document] of refund.documents.entries()) {
     const savedAs = join(dir, safeName(refund.id, document, index));
-    const content = await client.download(`/refunds/${refund.id}/documents/${document.id}`);
+    const content = await client.download(`${under}/refunds/${refund.id}/documents/${document.id}`);
     await writeFile(savedAs, content, { mode: 0o600 });
     saved.push({ ...document, savedAs });
   }

@@ -15,7 +15,7 @@ export function recordAuditedRoutes(app, { db, clock }) {
         clock.instant(),
         request.operator ? operatorActor(request.operator) : holderActor(request.holder),
         `${request.method} ${request.routeOptions.url.replace(/^\/api/, '')}`,
-        (id ?? kind)?.toString().toLowerCase() ?? null,
+        (id ?? kind ?? otherParams.memberId)?.toString().toLowerCase() ?? null,
         JSON.stringify({ ...request.query, ...(isJson(request) && request.body), ...otherParams }),
       ],
     );

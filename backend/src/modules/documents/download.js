@@ -7,11 +7,11 @@ import { openDocument } from './contents.js';
 const bytes = { schema: { type: 'string', format: 'binary' } };
 
 /** The options of a route that sends a file of request `id`, if `mayRead(request)` resolves to something. */
-export const downloadRoute = (context, access, mayRead) => ({
+export const downloadRoute = (context, access, mayRead, otherParams) => ({
   config: { access, audited: true },
   schema: {
     summary: "A request's file, as an attachment",
-    params: object({ id: uuid, documentId: uuid }),
+    params: object({ ...otherParams, id: uuid, documentId: uuid }),
     response: {
       200: {
         description: 'The file',

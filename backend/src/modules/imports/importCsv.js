@@ -3,6 +3,7 @@ import { invalid, Problem } from '../../shared/errors.js';
 import { lockAllUsage } from '../limits/index.js';
 import { fault, MAX_FAULTS } from './faults.js';
 import { KINDS } from './kinds/index.js';
+import { lockImports } from './locks.js';
 import { planChanges, writeChanges } from './merging/merge.js';
 import { crossCheck, findWarnings, stageRows } from './merging/stage.js';
 import { withSpooledRows } from './parsing/spool.js';
@@ -18,15 +19,15 @@ function refusal(faults) {
   );
 }
 
-/** Waits for any other import, on any node. The settings, such as the scheme's time zone, last until the commit. */
+/** The settings, such as the scheme's time zone, last until the commit. */
 async function beginImport(tx, clock, actor) {
   await allowLongStatements(tx);
   await tx.exec(`
     set local work_mem = '64MB';
     set local max_parallel_workers_per_gather = 0;
     set local lock_timeout = 0;
-    set local idle_in_transaction_session_timeout = '5min';
-    select pg_advisory_xact_lock(hashtext('imports'))`);
+    set local idle_in_transaction_session_timeout = '5min'`);
+  await lockImports(tx);
   await tx.query(
     `select set_config('TimeZone', $1, true), set_config('import.now', $2, true),
        set_config('import.actor', $3, true)`,

@@ -1,4 +1,4 @@
-import { USED_STATES, flagsOf, invoiceTotal, requiredEvidence, sumOf } from '@beneficiary/rules';
+import { USED_STATES, flagsOf, invoiceTotal, requiredEvidence, sumOf, tightest } from '@beneficiary/rules';
 import { currentTariff } from '../tariff/index.js';
 import { CLAIM_COLUMNS, LINE_ITEMS } from './rows.js';
 
@@ -11,11 +11,11 @@ export const PAYEE_RETIRED = `exists (
  * own household, but not to another, which a false code could otherwise block for good.
  */
 export const BEARS_ON_INVOICE = `
-  r.invoice_key = asked.invoice_key and r.provider_tax_id = asked.provider_tax_id and r.state <> 'draft'
-  and (r.state <> 'rejected' or r.household_id = asked.household_id)`;
+  r.invoice_key in (asked.invoice_key, erased(asked.invoice_key)) and r.provider_tax_id = asked.provider_tax_id
+  and r.state <> 'draft' and (r.state <> 'rejected' or r.household_id = asked.household_id)`;
 
 const INVOICE_FACTS = `
-  ${CLAIM_COLUMNS}, ${LINE_ITEMS} as "lineItems",
+  ${CLAIM_COLUMNS}, ${LINE_ITEMS} as "lineItems", r.erased_invoice_total_cents as "erasedTotalCents",
   (select coalesce(json_agg(invoices), '[]') from documents where refund_id = r.id) as readings`;
 
 const FACTS = `
@@ -38,7 +38,10 @@ function findingsOf(facts, tariff) {
   const request = { ...withInvoices(facts), missingEvidence };
   const others = facts.others.map(withInvoices);
   const rivals = others.filter(({ state }) => state !== 'rejected');
-  const invoiceTotalCents = invoiceTotal(request, others);
+  const invoiceTotalCents = tightest(
+    invoiceTotal(request, others),
+    ...others.map((other) => other.erasedTotalCents),
+  );
   const approvedLines = rivals
     .filter(({ state }) => USED_STATES.includes(state))
     .flatMap((rival) => rival.lineItems);

@@ -2,6 +2,7 @@ import { foldText } from '@beneficiary/rules';
 import { beneficiaryNumber, degrees, euros, identifier, line, phone } from '../parsing/cells.js';
 import { date } from '../parsing/dateCells.js';
 import { active, checkEach, knownMember, noRepeats, optional, required, zerosDropped } from './columns.js';
+import { leaveOut, leftOutWarning, ROWS_OF_ERASED } from './erasedMembers.js';
 import { plainKind } from './plainKind.js';
 
 const folded = (heading) => ({
@@ -26,6 +27,8 @@ export const providers = plainKind('providers', {
   derived: [folded('name'), folded('specialty')],
 });
 
+const ERASED_CARE = `select line from staged s join network_care t on t.id like 'erased-%' and t.id = erased(s.id)`;
+
 export const networkCare = {
   columns: [
     required('id', 'text', identifier),
@@ -35,6 +38,8 @@ export const networkCare = {
     required('amountPaid', 'integer', euros, 'amount_paid_cents'),
     required('discount', 'integer', euros, 'discount_cents'),
   ],
+  prepare: (tx) => leaveOut(tx, `${ROWS_OF_ERASED} union ${ERASED_CARE}`),
+  warnings: [leftOutWarning()],
   checks: [
     noRepeats('duplicate_key', 'id', ['id']),
     zerosDropped('network_care'),

@@ -9,11 +9,11 @@ const FIELDS = Object.entries(CONTACT_COLUMNS);
 export const contactOf = (row) =>
   `jsonb_strip_nulls(jsonb_build_object(${FIELDS.map(([field, column]) => `'${field}', ${row}.${column}`)}))`;
 
-const digest = (field, value) => `md5(${field} || ':' || coalesce(${value}, ''))::uuid`;
+export const contactValueDigest = (field, value) => `md5(${field} || ':' || coalesce(${value}, ''))::uuid`;
 
 /** Digests of every contact value that imports have given member `row`: enough to know an old export. */
 export const everImported = (row) => `
-  array(select unnest(${row}.earlier_contact) union select ${digest('field', `${row}.imported_contact ->> field`)}
+  array(select unnest(${row}.earlier_contact) union select ${contactValueDigest('field', `${row}.imported_contact ->> field`)}
     from unnest('{${FIELDS.map(([field]) => field)}}'::text[]) field)`;
 
 /** The changes of the members of the file's households, and whether someone else will hold the household. */
@@ -45,8 +45,9 @@ const DECISIONS = `
     select member_id, line, field, current, imported, bool_or(not is_former) as has_own_change,
       (array_agg(chosen order by seq desc) filter (where not is_former))[1] as last_chosen,
       bool_or(not is_former and replaced ? field and replaced ->> field is not distinct from imported) as was_replaced,
-      bool_or(chosen is not distinct from imported or ${digest('field', 'imported')} = any (ever_imported)) as is_known,
-      bool_or(field = 'iban' and is_former and chosen = imported) as is_former_choice,
+      bool_or(chosen is not distinct from imported or chosen = erased(imported)
+        or ${contactValueDigest('field', 'imported')} = any (ever_imported)) as is_known,
+      bool_or(field = 'iban' and is_former and chosen in (imported, erased(imported))) as is_former_choice,
       bool_or(is_former and not lapsed) as lapses
     from compared group by member_id, line, field, current, imported
   )

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setTimeout as pause } from 'node:timers/promises';
 import { claimOfLine } from '@beneficiary/rules';
 import { bodyOf } from '../../backend/src/testing/index.js';
 import { sha256 } from './load.js';
@@ -49,5 +50,24 @@ export async function assertMatchesLedger({ db, node }, ledger) {
   });
   assert.deepEqual(await db.query(LIMITS_EXCEEDED), []);
   assert.deepEqual(await db.query(TOTALS_THAT_DIFFER), []);
+  const [{ inRuns, paid }] = await db.query(`
+    select (select sum(total_cents)::bigint from payment_runs) as "inRuns",
+      (select sum(amount_refunded_cents) from refunds where state = 'paid') as paid`);
+  assert.equal(inRuns, paid);
   return counts;
+}
+
+export const namedKeys = async (db) =>
+  (await db.query('select object_key from documents where object_key is not null order by 1')).map(
+    (row) => row.object_key,
+  );
+
+/** Once the nodes' own sweep has run, the bucket holds just the objects that documents name → how many it took. */
+export async function assertNoOrphan(db, bucket) {
+  const before = await bucket.keys();
+  await db.query('update loose_objects set sweep_at = now()');
+  while ((await db.query('select key from loose_objects limit 1')).length > 0) await pause(500);
+  const after = await bucket.keys();
+  assert.deepEqual(after, await namedKeys(db));
+  return before.length - after.length;
 }

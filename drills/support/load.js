@@ -1,8 +1,9 @@
-// Holders who send requests and operators who decide them, with a ledger of all that the server acknowledged.
+// Holders who send requests and operators who decide and pay them, with a ledger of all that the server acknowledged.
 import assert from 'node:assert/strict';
 import { createHash, randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import { FLAGS } from '@beneficiary/rules';
+import { FLAGS, formatPlainAmount } from '@beneficiary/rules';
+import { parse } from 'csv-parse/sync';
 import { makeInvoicePdf } from '../../backend/src/testing/invoices.js';
 import {
   OPERATOR,
@@ -26,6 +27,7 @@ const SCARCE_CARE = [
 ];
 const REST_MS = 100;
 const RETRY_MS = 50;
+const BETWEEN_RUNS_MS = 300;
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const pick = (items) => items[randomInt(items.length)];
@@ -42,7 +44,8 @@ async function distinctFile() {
 
 export function startLoad({ db, clock, nodes, tokenOf }) {
   const ledger = [];
-  const counts = { repeated: 0, repliesLost: 0, stoppedByLimit: 0 };
+  const counts = { repeated: 0, repliesLost: 0, stoppedByLimit: 0, slowestMs: 0 };
+  const bankRows = [];
 
   async function newHolder() {
     try {
@@ -57,7 +60,9 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
   /** Repeats a call, on any node, until it is answered. Only a 503 or no reply at all is tried again. */
   async function retry(token, call) {
     for (let repeated = false; ; repeated = true) {
+      const startedAt = Date.now();
       const reply = await call(pick(nodes).client(token)).catch(({ cause }) => ({ status: 503, cause }));
+      counts.slowestMs = Math.max(counts.slowestMs, Date.now() - startedAt);
       if (reply.status !== 503) return { ...reply, repeated };
       if (reply.cause?.code !== 'ECONNREFUSED') counts.repeated += 1;
       await pause(RETRY_MS);
@@ -75,7 +80,9 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
       counts.repliesLost += 1;
     }
     const { status, body } = reply;
-    assert.deepEqual([status, body.state], [200, to], JSON.stringify(body));
+    // A payment run may have taken an approval at once.
+    const state = to === 'approved' && body.state === 'paid' ? to : body.state;
+    assert.deepEqual([status, state], [200, to], JSON.stringify(body));
     entry.states.push(to);
     entry.amountRefundedCents = body.amountRefundedCents;
     return true;
@@ -85,9 +92,10 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
     const fields = refundFields(holder, { lineItems, careDate: clock.today(), attemptId: randomUUID() });
     const client = retryingClient(holder.token);
     const { id, file, submit } = await stageWithFile(client, fields, await distinctFile());
-    await bodyOf(submit());
+    const { reference } = await bodyOf(submit());
     const entry = {
       id,
+      reference,
       token: holder.token,
       files: { [file.id]: sha256(file.bytes) },
       lineItems,
@@ -106,22 +114,47 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
     return entry;
   }
 
-  async function payOrReject(entry) {
-    if (await decide(entry, 'approved', { checked: FLAGS })) return decide(entry, 'paid');
+  async function approveOrReject(entry) {
+    if (await decide(entry, 'approved', { checked: FLAGS })) return;
     counts.stoppedByLimit += 1;
-    return decide(entry, 'rejected', { rejectionReason: 'The limit is used up' });
+    await decide(entry, 'rejected', { rejectionReason: 'The limit is used up' });
+  }
+
+  /** Starts a run, and sends every open one to the bank: a start whose reply was lost leaves one too. */
+  async function payApproved() {
+    const operate = (method, path, body) =>
+      bodyOf(retry(OPERATOR.token, (client) => client.send(method, `/operator/payments${path}`, body)));
+    await operate('POST', '');
+    for (const { id } of (await operate('GET', '')).items.filter(({ paidOn }) => !paidOn)) {
+      bankRows.push(...parse(await operate('GET', `/${id}/file`), { bom: true, columns: true }));
+      await operate('POST', `/${id}/done`, {});
+    }
+  }
+
+  /** The bank was asked for each approved amount once, and for nothing else. */
+  function enterPayments() {
+    const approved = ledger.filter(({ states }) => states.includes('approved'));
+    assert.deepEqual(
+      bankRows.map(({ reference, amount }) => `${reference} ${amount}`).sort(),
+      approved.map((entry) => `${entry.reference} ${formatPlainAmount(entry.amountRefundedCents)}`).sort(),
+    );
+    for (const { states } of approved) states.push('paid');
+    counts.payments = approved.length;
   }
 
   let stopping = false;
+  async function keepPaying() {
+    while (!stopping) await payApproved().then(() => pause(BETWEEN_RUNS_MS));
+  }
   async function work() {
     while (!stopping) {
       const [holder, care] = [await newHolder(), pick(SCARCE_CARE)];
       const rivals = await Promise.all(Array.from({ length: RIVALS }, () => send(holder, care)));
-      await Promise.all(rivals.map(payOrReject));
+      await Promise.all(rivals.map(approveOrReject));
       await pause(randomInt(REST_MS));
     }
   }
-  const working = Promise.all(Array.from({ length: SENDERS }, work));
+  const working = Promise.all([keepPaying(), ...Array.from({ length: SENDERS }, work)]);
 
   return {
     ledger,
@@ -129,6 +162,8 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
     async stop() {
       stopping = true;
       await working;
+      await payApproved();
+      enterPayments();
     },
   };
 }

@@ -19,8 +19,10 @@ const NO_RATE_LIMIT = { RATE_LIMIT_PER_HOLDER: '1000000', RATE_LIMIT_PER_ADDRESS
 /** A node that comes back on the same port. */
 export async function startNode(databaseUrl, env, executable) {
   const PORT = String(await freePort());
+  const url = `http://127.0.0.1:${PORT}`;
   const node = {
-    client: (token) => createHttpClient(`http://127.0.0.1:${PORT}/api`, token),
+    url,
+    client: (token) => createHttpClient(`${url}/api`, token),
     async start() {
       node.process = launch(
         ['serve'],
@@ -34,8 +36,12 @@ export async function startNode(databaseUrl, env, executable) {
   return node;
 }
 
-/** Runs `drill(scheme)`, prints the facts that it resolves to, and exits: non-zero if it failed or ran too long. */
-export async function runDrill({ nodeCount, env, executable, addTariff = addSmallTariff }, drill) {
+/**
+ * Runs `drill(scheme)`, prints the facts that it resolves to, and exits: non-zero if it failed or ran too long.
+ * `envFor(databaseUrl)` resolves to settings for the nodes.
+ */
+export async function runDrill(options, drill) {
+  const { nodeCount, executable, addTariff = addSmallTariff, envFor = () => ({}) } = options;
   setTimeout(() => {
     throw new Error('The drill ran out of time');
   }, TIME_LIMIT_MS);
@@ -44,6 +50,7 @@ export async function runDrill({ nodeCount, env, executable, addTariff = addSmal
 
   const cluster = await startPostgres();
   const databaseUrl = await cluster.createDatabase('scheme');
+  const env = await envFor(databaseUrl);
   const nodes = await Promise.all(
     Array.from({ length: nodeCount }, () => startNode(databaseUrl, env, executable)),
   );

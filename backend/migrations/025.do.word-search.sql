@@ -59,8 +59,8 @@ return word_starts(words) || array['is ' || folded_specialty] || map_squares(box
 create index providers_by_terms on providers
   using gin (provider_terms(words, specialty_folded, location) collate "C") with (fastupdate = off) where active;
 
--- Filled again at start-up.
-delete from places;
+-- Filled again at start-up. Deleted rows would still go into the index below, with no words.
+truncate places;
 delete from places_source;
 -- The words of the name, the municipality and the district, each after a space.
 alter table places add words text not null;

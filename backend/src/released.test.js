@@ -9,7 +9,11 @@ import { bodyOf, startTestApp } from './testing/index.js';
 const read = (name) => readFileSync(new URL(`testing/released/0.1.0/${name}`, import.meta.url), 'utf8');
 const released = JSON.parse(read('replies.json'));
 
-const server = await startTestApp({ dump: read('database.sql'), now: released.now });
+// The dump leaves out the places list, which every real database has.
+const A_PLACE = `
+  insert into public.places values (1, 'municipality', 'coimbra', 'Coimbra', 'Coimbra', 'Coimbra', 40.2, -8.4);`;
+
+const server = await startTestApp({ dump: read('database.sql') + A_PLACE, now: released.now });
 after(server.close);
 const holder = server.client(released.accessToken);
 

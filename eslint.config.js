@@ -8,7 +8,7 @@ import { join } from 'node:path';
 
 const ROOT = import.meta.dirname;
 const APP_TESTS = ['mobile-app/**/*.{test,faults}.{js,jsx}', 'mobile-app/testing/**'];
-const APP_TOOLING = ['mobile-app/*.config.js'];
+const APP_TOOLING = ['mobile-app/*.config.js', 'mobile-app/plugins/*.js'];
 const TESTS = ['**/*.{test,faults}.{js,jsx}', '**/testing/**'];
 
 const readonly = (names) => Object.fromEntries(names.map((name) => [name, 'readonly']));

@@ -17,8 +17,11 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    privacyManifests: require('./plugins/privacyManifest'),
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      // Without it, "Save Image" in the share sheet ends the app.
+      NSPhotoLibraryAddUsageDescription: 'A document is saved to your photos only when you ask for it.',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
@@ -38,10 +41,14 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
+    // Built with the iOS 27 SDK, an app without scenes does not start. From Expo SDK 58 on they are the default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withoutIosBackup',
     '@react-native-community/datetimepicker',
     'expo-web-browser',
     ['expo-localization', { supportedLocales: ['en', 'pt'] }],
-    ['expo-secure-store', { configureAndroidBackup: false }],
+    // From Android 12 on, `allowBackup` does not stop a transfer to a new phone. These rules leave our data out of it.
+    ['expo-secure-store', { configureAndroidBackup: true }],
     [
       'expo-local-authentication',
       { faceIDPermission: 'Face ID unlocks your saved refunds when you are offline.' },
@@ -60,7 +67,8 @@ module.exports = {
         locationWhenInUsePermission: 'Your location finds the providers nearest to you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links the motion API, so Apple refuses an upload without this text.
+        motionUsagePermission: 'This app does not use your motion or fitness activity.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey, iosGoogleMapsApiKey: iosMapsKey }],

@@ -1,29 +1,14 @@
 // Exports the Android and iOS bundles, which catches imports that only the web accepts, and checks what they
-// hold and what the app asks of the phone. It needs no phone SDK.
+// hold, and the generated native projects. It needs no phone SDK.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { APP_FOLDER, EXPO, EXPO_ENV, ROOT, runExpo, step } from './run.js';
+import { forPhone } from './expoServer.js';
+import { checkNativeProjects } from './nativeProjects.js';
+import { ROOT, runExpo, step } from './run.js';
 
 const OUTPUT = join(ROOT, '.cache/phone-bundles');
 const MAX_BUNDLE_BYTES = 6_000_000;
-
-const ANDROID_PERMISSIONS = [
-  'ACCESS_COARSE_LOCATION',
-  'ACCESS_FINE_LOCATION',
-  'INTERNET',
-  'USE_BIOMETRIC',
-  'USE_FINGERPRINT',
-  'VIBRATE',
-  'WRITE_EXTERNAL_STORAGE',
-];
-const IOS_PERMISSIONS = [
-  'NSCameraUsageDescription',
-  'NSFaceIDUsageDescription',
-  'NSLocationWhenInUseUsageDescription',
-  'NSPhotoLibraryUsageDescription',
-];
 
 function checkBundle(platform) {
   const folder = join(OUTPUT, '_expo/static/js', platform);
@@ -43,29 +28,14 @@ function checkBundle(platform) {
   console.log(`${platform}: ${(length / 1e6).toFixed(2)} MB, without the stand-in`);
 }
 
-function checkConfig() {
-  const printed = execFileSync(process.execPath, [EXPO, 'config', '--type', 'introspect', '--json'], {
-    cwd: APP_FOLDER,
-    env: { ...process.env, ...EXPO_ENV },
-  });
-  const { android, ios } = JSON.parse(printed)._internal.modResults;
-  const { manifest } = android.manifest;
-  const [application] = manifest.application;
+step("Checking how Expo's server starts for a phone");
+assert.equal(
+  forPhone('Phones on this network can open it at http://192.0.2.1:3000').env.EXPO_OFFLINE,
+  undefined,
+);
 
-  const granted = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
-  assert.deepEqual(granted.map(({ $ }) => $['android:name'].split('.').pop()).sort(), ANDROID_PERMISSIONS);
-  assert.equal(application.$['android:allowBackup'], 'false');
-  assert.match(JSON.stringify(application.activity), /"android:scheme":"beneficiary"/);
-
-  const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  assert.deepEqual(asked.sort(), IOS_PERMISSIONS);
-  assert.ok(ios.infoPlist.CFBundleURLTypes.some((type) => type.CFBundleURLSchemes.includes('beneficiary')));
-  assert.equal(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
-  console.log('The link scheme and the permissions are as intended');
-}
-
-step('Checking the app config');
-checkConfig();
+step('Generating the Android and iOS projects');
+checkNativeProjects();
 
 step('Exporting the Android and iOS bundles');
 // The Hermes compiler has no build for Linux on Arm.

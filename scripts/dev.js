@@ -2,7 +2,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { APP_FOLDER, EXPO, EXPO_ENV, ROOT, step } from './run.js';
+import { forBrowser, forPhone } from './expoServer.js';
+import { APP_FOLDER, EXPO, ROOT, step } from './run.js';
 
 const demoArgs = process.argv.slice(2);
 const demo = spawn(process.execPath, ['backend/src/cli/main.js', 'demo', ...demoArgs], {
@@ -23,28 +24,22 @@ const welcome = await new Promise((resolve) => {
   });
 });
 
-function forPhone() {
-  const url = /network can open it at (\S+)/.exec(welcome)?.[1];
-  if (!url) {
-    console.error('This computer has no address on a local network, so a phone cannot reach it.');
-    process.exit(1);
-  }
-  return {
-    args: ['--go'],
-    env: { EXPO_PUBLIC_BACKEND_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: new URL(url).hostname },
-  };
+const isForPhone = demoArgs.includes('--lan');
+const server = isForPhone ? forPhone(welcome) : forBrowser(welcome);
+if (!server) {
+  console.error('This computer has no address on a local network, so a phone cannot reach it.');
+  process.exit(1);
 }
+step(
+  isForPhone
+    ? 'For an iPhone, first run `npx expo login` with the account that Expo Go is signed in to'
+    : "For live reload, open Expo's address below, not the demo's",
+);
 
-function forBrowser() {
-  step("For live reload, open Expo's address below, not the demo's");
-  return { args: ['--localhost'], env: { DEMO_URL: /ready at (\S+)/.exec(welcome)[1] } };
-}
-
-const { args, env } = demoArgs.includes('--lan') ? forPhone() : forBrowser();
-const expo = spawn(process.execPath, [EXPO, 'start', ...args], {
+const expo = spawn(process.execPath, [EXPO, 'start', ...server.args], {
   cwd: APP_FOLDER,
   stdio: 'inherit',
-  env: { ...process.env, ...EXPO_ENV, ...env },
+  env: { ...process.env, ...server.env },
 });
 process.on('exit', () => expo.kill());
 await once(expo, 'exit');

@@ -6,7 +6,7 @@ const TESTS_START_AT = Date.parse('2027-01-06T12:00:00Z');
 
 const EVERY_TEST = '<rootDir>/**/*.test.js?(x)';
 // The tests of code that differs between iOS and Android. LONG_TESTS=1 runs every test on both.
-const PLATFORM_TESTS = '<rootDir>/**/{cards,providers,DateField}.test.jsx';
+const PLATFORM_TESTS = '<rootDir>/**/{cards,opening,providers,DateField}.test.jsx';
 
 function project(platform, tests) {
   const { transform, watchPlugins: _onlyForTheTopLevel, ...preset } = require(

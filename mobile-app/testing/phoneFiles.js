@@ -1,10 +1,10 @@
-// The phone's file system, pickers and image encoder, behaving as their documentation says.
+// The phone's file system, pickers and image encoder, behaving as their libraries' native code does.
 import { createHash, randomUUID } from 'node:crypto';
 
 const CACHE = 'file:///cache/';
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
-/** `files` maps a URI to its bytes. `picks` is what the next picker gives; `pending`, what Android kept. */
+/** `files` maps a URI to its bytes. `picks` is what the next picker gives; `pending`, the photos that Android kept. */
 export const disk = {};
 
 export const resetDisk = () =>
@@ -28,19 +28,35 @@ export const aPhoto = (name = 'photo.jpg', { start = JPEG_START, width = 3000, h
 /** The next picker that opens gives these `{ name, bytes }` files. */
 export const willPick = (...files) => (disk.picks = files);
 
-function cached(bytes) {
-  const uri = CACHE + randomUUID();
+/** Each library leaves its copies in a folder of its own. */
+export function cached(folder, bytes) {
+  const uri = `${CACHE}${folder}/${randomUUID()}`;
   disk.files.set(uri, bytes);
   return uri;
 }
 
-function take(list) {
-  const assets = disk[list].map(({ name, bytes }) => ({ name, fileName: name, uri: cached(bytes) }));
-  disk[list] = [];
+/** The camera app has written its photo. The result is kept only if the app had been told that it was ending. */
+export function photoTakenMeanwhile({ resultKept }) {
+  const uri = cached('ImagePicker', aPhoto().bytes);
+  if (resultKept) disk.pending = [uri];
+}
+
+function resultOf(folder, files) {
+  const assets = files.map(({ name, bytes }) => ({ name, fileName: name, uri: cached(folder, bytes) }));
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 }
 
-const join = (parts) => parts.map((part) => part.uri ?? part).join('');
+const picker = (folder) => jest.fn(async () => resultOf(folder, disk.picks.splice(0)));
+
+// The library encodes a name as a URL's path, which leaves these characters as they are. Android then refuses them.
+const UNENCODED = /%(5B|5D|5E|7C)/g;
+const encode = (name) => encodeURI(name).replace(UNENCODED, decodeURIComponent);
+
+function join([first, ...rest]) {
+  const uri = (first.uri ?? first) + rest.map(encode).join('/');
+  if (/[[\]^|]/.test(uri)) throw new Error(`Illegal character in path: ${uri}`);
+  return uri;
+}
 
 class File {
   constructor(...parts) {
@@ -49,6 +65,9 @@ class File {
   }
   get exists() {
     return disk.files.has(this.uri);
+  }
+  get contentUri() {
+    return this.uri.replace('file://', 'content://app');
   }
   get size() {
     return disk.files.get(this.uri)?.length ?? 0;
@@ -99,13 +118,18 @@ const Paths = {
 
 export const fileSystem = { File, Directory, Paths };
 
-export const documentPicker = { getDocumentAsync: jest.fn(async () => take('picks')) };
+export const documentPicker = { getDocumentAsync: picker('DocumentPicker') };
 
 export const imagePicker = {
   requestCameraPermissionsAsync: async () => ({ granted: disk.cameraAllowed }),
-  launchCameraAsync: jest.fn(async () => take('picks')),
-  launchImageLibraryAsync: jest.fn(async () => take('picks')),
-  getPendingResultAsync: async () => (disk.pending.length > 0 ? take('pending') : null),
+  launchCameraAsync: picker('ImagePicker'),
+  // It needs no permission, so limited access to the library changes nothing.
+  launchImageLibraryAsync: picker('ImagePicker'),
+  async getPendingResultAsync() {
+    await new Promise(setImmediate);
+    const photos = disk.pending.splice(0).map((uri) => ({ name: 'photo.jpg', bytes: disk.files.get(uri) }));
+    return photos.length > 0 ? resultOf('ImagePicker', photos) : null;
+  },
 };
 
 export const sizeOfPhoto = (bytes) => JSON.parse(bytes.subarray(bytes.indexOf('{"width"')));
@@ -119,12 +143,14 @@ function manipulate(uri) {
       const source = sizeOfPhoto(disk.files.get(uri));
       const scale = wanted ? (wanted.width ?? 0) / source.width + (wanted.height ?? 0) / source.height : 1;
       const size = { width: Math.round(source.width * scale), height: Math.round(source.height * scale) };
-      return { ...size, release() {}, saveAsync: async () => ({ uri: cached(aPhoto('', size).bytes) }) };
+      return {
+        ...size,
+        release() {},
+        saveAsync: async () => ({ uri: cached('ImageManipulator', aPhoto('', size).bytes) }),
+      };
     },
   };
   return context;
 }
 
 export const imageManipulator = { ImageManipulator: { manipulate } };
-
-export const sharing = { shareAsync: jest.fn(async () => {}) };

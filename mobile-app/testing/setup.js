@@ -6,6 +6,7 @@ import { format } from 'node:util';
 import '../i18n';
 import { queryClient } from '../shared/services/queryCache';
 import { resetPhone } from './phone';
+import { resetDialogs } from './phoneDialogs';
 import { resetDisk } from './phoneFiles';
 import { resetStandIn } from './standIn';
 
@@ -34,13 +35,21 @@ jest.mock('react-native-maps', () => ({
   Marker: 'Marker',
   PROVIDER_GOOGLE: 'google',
 }));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
+  () => require('./phoneDialogs').androidDatePicker,
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+jest.mock('expo-brightness', () => require('./phone').brightness);
 jest.mock('expo-crypto', () => require('./phone').crypto);
 jest.mock('expo-document-picker', () => require('./phoneFiles').documentPicker);
 jest.mock('expo-file-system', () => require('./phoneFiles').fileSystem);
 jest.mock('expo-image-manipulator', () => require('./phoneFiles').imageManipulator);
 jest.mock('expo-image-picker', () => require('./phoneFiles').imagePicker);
-jest.mock('expo-sharing', () => require('./phoneFiles').sharing);
+jest.mock('expo-intent-launcher', () => require('./phoneDialogs').intentLauncher);
+jest.mock('expo-sharing', () => require('./phoneDialogs').sharing);
 jest.mock('expo-linking', () => require('./phone').linking);
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-network', () => require('./phone').network);
@@ -59,6 +68,7 @@ beforeEach(async () => {
   resetStandIn();
   resetPhone();
   resetDisk();
+  resetDialogs();
   await AsyncStorage.clear();
 });
 

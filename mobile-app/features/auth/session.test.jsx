@@ -66,7 +66,18 @@ describe('signing in', () => {
   test('finishes on a cold start when the app was ended behind the browser', async () => {
     await signInWith(new Promise(() => {}));
     await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
-    await restartApp(() => (phone.launchLink = CODE_LINK));
+    await restartApp(() => phone.openLink(CODE_LINK));
+    expect(await home()).toBeVisible();
+  });
+
+  test("does not spend a later sign-in on an earlier one's link when Android rebuilds the screen", async () => {
+    await signInWith(new Promise(() => {}));
+    await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalled());
+    await act(async () => phone.openLink('beneficiary://sign-in?error=failed'));
+    await screen.findByText(/did not work/);
+    phone.keychain.set('codeVerifier', 'of-the-later-one');
+    await restartApp();
+    await act(async () => phone.openLink(CODE_LINK));
     expect(await home()).toBeVisible();
   });
 

@@ -4,7 +4,15 @@ import { launchCameraAsync } from 'expo-image-picker';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { lapseSession } from '../../shared/services/session/sessionStore';
 import { launchApp, restartApp, signInAt } from '../../testing/launchApp';
-import { aPdf, aPhoto, disk, sizeOfPhoto, willPick } from '../../testing/phoneFiles';
+import {
+  aPdf,
+  aPhoto,
+  cached,
+  disk,
+  photoTakenMeanwhile,
+  sizeOfPhoto,
+  willPick,
+} from '../../testing/phoneFiles';
 import { standIn } from '../../testing/standIn';
 import { button, heading, pauseNextCall, resumeDraft, storedDrafts, storedFiles } from '../../testing/wizard';
 
@@ -83,13 +91,37 @@ test.each([
   expect(await screen.findByText(message)).toBeVisible();
 });
 
-test('killed in the camera, even on an untouched draft, the user is back on the step with the photo', async () => {
-  const user = await launchApp({ at: 'RefundWizard' });
-  pauseNextCall(launchCameraAsync);
-  await user.press(await button('Photograph the invoice'));
-  await restartApp(() => (disk.pending = [aPhoto()]));
-  await heading('Who is it for?');
-  await button('Remove Photo.jpg');
+describe('ended in the camera, even on an untouched draft, the user is back on the step', () => {
+  async function endInCamera(outcome) {
+    const user = await launchApp({ at: 'RefundWizard' });
+    pauseNextCall(launchCameraAsync);
+    await user.press(await button('Photograph the invoice'));
+    return restartApp(() => photoTakenMeanwhile(outcome));
+  }
+
+  test('with the photo, where Android kept it', async () => {
+    await endInCamera({ resultKept: true });
+    await heading('Who is it for?');
+    await button('Remove Photo.jpg');
+    expect(screen.queryByText(/app was closed/)).toBeNull();
+    await waitFor(() => expect([...disk.files.keys()]).toEqual(storedFiles()));
+  });
+
+  test('and is asked for the photo again, where it did not', async () => {
+    const user = await endInCamera({ resultKept: false });
+    expect(await screen.findByText(/app was closed/)).toBeVisible();
+    await waitFor(() => expect(disk.files.size).toBe(0));
+    await attach(user, 'Photograph the invoice', aPhoto());
+    await button('Remove Photo.jpg');
+    expect(screen.queryByText(/app was closed/)).toBeNull();
+  });
+});
+
+test("copies that an ended app left in the libraries' folders are deleted at the next start", async () => {
+  for (const folder of ['DocumentPicker', 'ImageManipulator', 'ImagePicker']) cached(folder, aPdf().bytes);
+  const notOurs = cached('MapTiles', Buffer.from('tile'));
+  await launchApp();
+  await waitFor(() => expect([...disk.files.keys()]).toEqual([notOurs]));
 });
 
 test('a session that lapses in the camera comes back to the step, with the photo attached', async () => {

@@ -4,17 +4,9 @@ import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authenticat
 import { lapseSession } from '../../shared/services/session/sessionStore';
 import { today } from '../../testing/fixtures';
 import { launchApp, restartApp, setOffline } from '../../testing/launchApp';
-import { phone } from '../../testing/phone';
+import { phone, USERS_BRIGHTNESS } from '../../testing/phone';
 import { failWith, server } from '../../testing/standIn';
 
-const USERS_LEVEL = 0.3;
-const mockDisplay = { brightness: USERS_LEVEL };
-
-jest.mock('expo-brightness', () => ({
-  getBrightnessAsync: async () => mockDisplay.brightness,
-  setBrightnessAsync: async (level) => void (mockDisplay.brightness = level),
-  restoreSystemBrightnessAsync: async () => void (mockDisplay.brightness = 0.3),
-}));
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
   getEnrolledLevelAsync: jest.fn(),
@@ -23,7 +15,7 @@ jest.mock('expo-local-authentication', () => ({
 
 const HOUR = 3_600_000;
 const button = (name) => screen.findByRole('button', { name });
-const brightnessBecomes = (level) => waitFor(() => expect(mockDisplay.brightness).toBe(level));
+const brightnessBecomes = (level) => waitFor(() => expect(phone.brightness).toBe(level));
 
 async function coldStartOffline(hoursLater) {
   await launchApp();
@@ -46,7 +38,7 @@ test.each([
   expect(await screen.findByRole('radio', { name: 'João Exemplo' })).toBeChecked();
   await brightnessBecomes(1);
   await leave(user);
-  await brightnessBecomes(USERS_LEVEL);
+  await brightnessBecomes(USERS_BRIGHTNESS);
 });
 
 describe("a dependant's card, open for 15 minutes", () => {
@@ -68,7 +60,7 @@ describe("a dependant's card, open for 15 minutes", () => {
     await brightnessBecomes(1);
     await user.press(await button('Back'));
     expect(await screen.findByText(/Your session ended/)).toBeVisible();
-    await brightnessBecomes(USERS_LEVEL);
+    await brightnessBecomes(USERS_BRIGHTNESS);
   });
 
   test('gives way to Sign-in while online, where Saved cards opens it again', async () => {
@@ -113,6 +105,8 @@ test("offline after a lapse, the saved data opens behind the phone's unlock, unt
 
   await user.press(await button('Saved refunds and limits'));
   expect(screen.queryAllByRole('tab')).toHaveLength(0);
+  // The library's own label is English in every language.
+  expect(authenticateAsync.mock.lastCall[0].cancelLabel).toBe('Cancel');
   await user.press(await button('Saved refunds and limits'));
   expect(await screen.findByRole('heading', { name: 'Hello, Inês' })).toBeVisible();
   await user.press(await button('Limits'));

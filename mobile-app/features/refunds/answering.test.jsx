@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { shareAsync } from 'expo-sharing';
 import { ApiError } from '../../shared/services/apiError';
 import { makeRefund } from '../../testing/fixtures';
 import { launchApp, restartApp, setOffline, signInAt } from '../../testing/launchApp';
+import { dialogs } from '../../testing/phoneDialogs';
 import { aPdf, aPhoto, disk, willPick } from '../../testing/phoneFiles';
 import { failWith, server, standIn } from '../../testing/standIn';
 
@@ -54,7 +54,7 @@ describe('choosing files', () => {
     expect(screen.getByRole('heading', { name: 'photo.jpg' })).toBeVisible();
     await user.press(await button('Close'));
     await user.press(await button(/^Open invoice.pdf, PDF/));
-    expect(disk.files.get(shareAsync.mock.lastCall[0])).toEqual(aPdf().bytes);
+    expect(disk.files.get(dialogs.handedOver[0].uri)).toEqual(aPdf().bytes);
     await user.press(await button('Remove invoice.pdf'));
     await waitFor(() => expect(screen.queryByText('invoice.pdf')).toBeNull());
   });

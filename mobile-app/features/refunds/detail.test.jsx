@@ -1,11 +1,11 @@
 import { addDays, earliestCareDate } from '@beneficiary/rules';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { shareAsync } from 'expo-sharing';
 import { signOut } from '../../shared/services/session/lifecycle';
 import { rememberPlace } from '../../shared/services/session/sessionStore';
 import { makeRefund, today } from '../../testing/fixtures';
 import { launchApp, restartApp, setOffline } from '../../testing/launchApp';
+import { dialogs } from '../../testing/phoneDialogs';
 import { aPdf, disk, willPick } from '../../testing/phoneFiles';
 import { failWith, server, standIn } from '../../testing/standIn';
 
@@ -179,10 +179,9 @@ describe('a file', () => {
   async function open(fileName) {
     const user = await withFile(fileName);
     await user.press(await button(/^Open .*, PDF, 2.4\sMB, 10 Mar 2026$/));
-    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-    return shareAsync.mock.calls[0][0];
+    await waitFor(() => expect(dialogs.handedOver).toHaveLength(1));
+    return dialogs.handedOver[0].uri;
   }
-  beforeEach(() => shareAsync.mockClear());
 
   test('opens with the bytes that the server sent, and leaves no copy after sign-out', async () => {
     const bytes = Uint8Array.from({ length: 256 }, (_, byte) => byte);

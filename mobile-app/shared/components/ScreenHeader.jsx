@@ -4,11 +4,11 @@ import { space } from '../constants/theme';
 import { useLargeText } from '../hooks/useLargeText';
 import { Text } from './Text';
 
-export function ScreenHeader({ title, subtitle }) {
+export function ScreenHeader({ title, subtitle, titleRef }) {
   if (!title) return null;
   return (
     <View style={styles.header}>
-      <Text variant="title" level={1}>
+      <Text ref={titleRef} variant="title" level={1}>
         {title}
       </Text>
       {Boolean(subtitle) && <Text tone="secondary">{subtitle}</Text>}

@@ -4,7 +4,7 @@ import { createSearch } from '@beneficiary/rules';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { createContext, useContext, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { radius, space } from '../constants/theme';
 import { useScreenReader } from '../hooks/useScreenReader';
@@ -63,6 +63,8 @@ export function SelectField({ label, hint, error, placeholder, options, find, re
   const { colors } = useTheme();
   // VoiceOver sees the library's pop-up as one element, so with a screen reader the list opens in place.
   const inPlace = useScreenReader();
+  // The library makes no room for the keyboard, so the list scrolls on until its last row is above it.
+  const keyboardRoom = { paddingBottom: useWindowDimensions().height / 2 };
   const dropdown = useRef(null);
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState('');
@@ -121,6 +123,7 @@ export function SelectField({ label, hint, error, placeholder, options, find, re
                 flatListProps={{
                   role: 'radiogroup',
                   accessibilityLabel: label,
+                  contentContainerStyle: search && keyboardRoom,
                   CellRendererComponent: OptionCell,
                   ListEmptyComponent: nothingFound,
                 }}

@@ -22,6 +22,7 @@ export function watchConnection() {
   let checking = false;
   let stopped = false;
   let recheck;
+  let lastReport;
 
   async function check() {
     if (checking) return;
@@ -34,6 +35,13 @@ export function watchConnection() {
     if (!online) recheck = setTimeout(check, RECHECK_WHILE_OFFLINE_MS);
   }
 
+  // Android repeats its report whenever the signal's strength or speed changes.
+  function checkIfChanged({ type, isConnected, isInternetReachable }) {
+    const report = [type, isConnected, isInternetReachable].join();
+    if (report !== lastReport) check();
+    lastReport = report;
+  }
+
   // Replaces React Query's own listener, which would trust the browser's status.
   onlineManager.setEventListener(() => undefined);
   const unsubscribe = useConnectionStore.subscribe((now, before) => {
@@ -41,7 +49,7 @@ export function watchConnection() {
     if (now.failures > before.failures) check();
   });
   const listeners = [
-    addNetworkStateListener(check),
+    addNetworkStateListener(checkIfChanged),
     AppState.addEventListener('change', (state) => state === 'active' && check()),
   ];
   check();

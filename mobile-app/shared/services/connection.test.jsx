@@ -27,3 +27,10 @@ test('the banner goes by itself when the backend answers again', async () => {
   failWith(null);
   await waitFor(() => expect(bannerShows()).toBe(false));
 });
+
+test('a report that repeats the last one, as Android sends for each change of signal, makes no call', async () => {
+  await launchApp({ signedIn: false });
+  standIn.getHealth.mockClear();
+  for (const connected of [true, true, true, false]) await act(async () => phone.reportNetwork(connected));
+  expect(standIn.getHealth).toHaveBeenCalledTimes(2);
+});

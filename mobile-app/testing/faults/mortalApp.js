@@ -41,8 +41,9 @@ export async function startApp({ url, storage, faultFor }) {
     'expo-file-system': phoneFiles.fileSystem,
     'expo-image-manipulator': phoneFiles.imageManipulator,
     'expo-image-picker': phoneFiles.imagePicker,
+    'expo-intent-launcher': {},
     'expo-secure-store': { setItemAsync: async () => {}, deleteItemAsync: async () => {} },
-    'expo-sharing': phoneFiles.sharing,
+    'expo-sharing': {},
     'react-native': {},
   };
   jest.resetModules();

@@ -17,7 +17,7 @@ export function SavedDataButtons() {
   const hasSavedData = useSessionStore((state) => Boolean(state.holderId));
 
   async function unlock() {
-    if (await passPhoneLock(t('auth.unlockPrompt'))) openSavedData();
+    if (await passPhoneLock(t('auth.unlockPrompt'), t('common.cancel'))) openSavedData();
   }
   return (
     <>

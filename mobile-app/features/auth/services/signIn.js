@@ -1,5 +1,5 @@
 // Sign-in with the mobile key. The link back decides the outcome: the browser's own report is not reliable.
-import { addEventListener, createURL, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, createURL, getLinkingURL } from 'expo-linking';
 import { create } from 'zustand';
 import { api } from '../../../shared/services/apiClient';
 import { isTemporary } from '../../../shared/services/apiError';
@@ -34,6 +34,8 @@ async function redeem(query) {
 }
 
 async function followLink(url) {
+  // The library keeps the last link, which a rebuilt screen would follow again with a later sign-in's verifier.
+  clearInitialURL();
   const [address, query] = url?.split('#')[0].split('?') ?? [];
   // Android reports the same link twice, to the browser session and to the app.
   if (address !== returnLink() || !query || useSignInProgress.getState().redeeming) return;
@@ -66,7 +68,8 @@ export async function signIn() {
 /** Follows the link that started the app, and any later one. Returns the function that stops it. */
 export function listenForSignInLinks() {
   useSignInProgress.setState(useSignInProgress.getInitialState());
-  getInitialURL().then(followLink);
+  // Not `getInitialURL`: an app that Android ended behind the browser is restored first, and then given the link.
+  followLink(getLinkingURL());
   const listener = addEventListener('url', ({ url }) => followLink(url));
   return () => listener.remove();
 }

@@ -1,12 +1,14 @@
-// Hands a downloaded file to the phone's own viewers. They may read it after the share sheet has closed, so the
+// Hands a downloaded file to the phone's own viewers. They may read it after the user is back, so the
 // copy stays until the next one is opened, the session ends or the app starts again.
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { viewFile } from '../../../shared/services/device/fileViewer';
 import { loadAtStartUp } from '../../../shared/services/savedStore';
 import { useSessionStore } from '../../../shared/services/session/sessionStore';
 
-// A file system allows 255 bytes, and a character takes up to four.
+// A file system allows 255 bytes, and a character takes up to two.
 const LONGEST_NAME = 60;
+// On Android the file system library throws on such characters as `[`, which it leaves unencoded in a URI.
+const NOT_PLAIN = /^\.|[^\w .()À-ÿ-]/g;
 
 const folder = () => new Directory(Paths.cache, 'opened');
 
@@ -21,7 +23,7 @@ function deleteCopies() {
 loadAtStartUp(deleteCopies);
 useSessionStore.subscribe((now, before) => before.tokens && !now.tokens && deleteCopies());
 
-const plainName = (name) => [...name.replace(/[/\\:%#?]|^\./g, '_')].slice(-LONGEST_NAME).join('');
+const plainName = (name) => name.normalize().slice(-LONGEST_NAME).replace(NOT_PLAIN, '_');
 
 export async function handOver(bytes, { fileName, mimeType }) {
   deleteCopies();
@@ -29,5 +31,5 @@ export async function handOver(bytes, { fileName, mimeType }) {
   const copy = new File(folder(), plainName(fileName));
   copy.create({ overwrite: true });
   copy.write(new Uint8Array(bytes));
-  await shareAsync(copy.uri, { mimeType, dialogTitle: fileName });
+  await viewFile(copy, { name: fileName, mimeType });
 }

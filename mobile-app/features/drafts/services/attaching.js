@@ -4,7 +4,7 @@ import { deleteDraftFile } from './draftFiles';
 import { allDrafts, draftOf, editDraft, isLocked, markDraft, setActivity } from './draftStore';
 import { storedName } from './fileTypes';
 import { keepFile } from './keepFile';
-import { CameraDenied, PICKERS } from './pickers';
+import { NothingPicked, PICKERS } from './pickers';
 
 export const MAX_PILE_FILES = 20;
 
@@ -42,7 +42,7 @@ export async function attachPicked(id, pick, purpose) {
       await editDraft(id, { files: [...filesOf(id), { ...file, ...unsorted }], evidence });
     }
   } catch (error) {
-    refuse(id, { name: '', code: error instanceof CameraDenied ? 'camera_denied' : 'picker_failed' });
+    refuse(id, { name: '', code: error instanceof NothingPicked ? error.message : 'picker_failed' });
   }
   setActivity(id, { preparing: false });
   await markDraft(id, { picking: false });

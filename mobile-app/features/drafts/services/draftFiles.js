@@ -1,8 +1,12 @@
 // Attached files on the phone. The app's folder moves on an update, so only names within it are ever stored.
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { viewFile } from '../../../shared/services/device/fileViewer';
 import { storedName } from './fileTypes';
 
+// Where the pickers and the image encoder put their copies, in the cache.
+const COPY_FOLDERS = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+
+const filesIn = (directory) => (directory.exists ? directory.list() : []);
 const folder = () => new Directory(Paths.document, 'drafts');
 const draftFile = (file) => new File(folder(), storedName(file));
 
@@ -31,6 +35,10 @@ export function discardCopy(uri) {
   if (uri.startsWith(Paths.cache.uri) && copy.exists) copy.delete();
 }
 
+/** The URIs of all such copies. */
+export const listCopies = async () =>
+  COPY_FOLDERS.flatMap((name) => filesIn(new Directory(Paths.cache, name))).map(({ uri }) => uri);
+
 /** Null when the file is gone. */
 export const fileUri = async (file) => (draftFile(file).exists ? draftFile(file).uri : null);
 
@@ -43,10 +51,9 @@ export async function uploadPart(file) {
   return uri && { uri, name: file.name, type: file.mimeType };
 }
 
-export const openFile = (file) =>
-  shareAsync(draftFile(file).uri, { mimeType: file.mimeType, dialogTitle: file.name });
+export const openFile = async (file) => viewFile(draftFile(file), file);
 
-export const listDraftFiles = async () => (folder().exists ? folder().list() : []).map(({ name }) => name);
+export const listDraftFiles = async () => filesIn(folder()).map(({ name }) => name);
 
 export async function deleteDraftFile(name) {
   new File(folder(), name).delete();

@@ -23,6 +23,9 @@ export const saveDraftFile = async (uri, file) =>
 
 export const discardCopy = (uri) => URL.revokeObjectURL(uri);
 
+// A page's copies end with it.
+export const listCopies = async () => [];
+
 export async function uploadPart(file) {
   const bytes = await get(storedName(file), store);
   return bytes ? new Blob([bytes], { type: file.mimeType }) : null;

@@ -8,7 +8,8 @@ import {
 } from 'expo-image-picker';
 import { t } from 'i18next';
 
-export class CameraDenied extends Error {}
+/** Its message is the code of the text that tells the user why. */
+export class NothingPicked extends Error {}
 
 // The camera's own names are long random ones.
 const photosOf = (result, named) =>
@@ -19,7 +20,7 @@ const photosOf = (result, named) =>
 
 export const PICKERS = {
   async camera() {
-    if (!(await requestCameraPermissionsAsync()).granted) throw new CameraDenied();
+    if (!(await requestCameraPermissionsAsync()).granted) throw new NothingPicked('camera_denied');
     return photosOf(await launchCameraAsync({ mediaTypes: ['images'] }), false);
   },
   async library(room) {
@@ -32,5 +33,9 @@ export const PICKERS = {
   },
 };
 
-/** What the camera or the library gave after Android had ended the app. */
-export const leftInPicker = async () => photosOf(await getPendingResultAsync(), false);
+/** What the camera or the library gave to an ended app. It is lost if Android ended the app without notice. */
+export async function leftInPicker() {
+  const photos = photosOf(await getPendingResultAsync(), false);
+  if (photos.length === 0) throw new NothingPicked('picker_interrupted');
+  return photos;
+}

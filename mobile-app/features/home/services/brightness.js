@@ -2,7 +2,7 @@ import { getBrightnessAsync, restoreSystemBrightnessAsync, setBrightnessAsync } 
 import { Platform } from 'react-native';
 
 let lastChange = Promise.resolve();
-let usersLevel = null;
+let restore = null;
 
 // One change at a time, or leaving quickly could restore the brightness before it is raised. Failures are ignored.
 function enqueue(change) {
@@ -10,16 +10,21 @@ function enqueue(change) {
   return lastChange;
 }
 
+async function wayToRestore() {
+  // Android goes back to following the system. Its level is not read, since that can fail under automatic brightness.
+  if (Platform.OS === 'android') return restoreSystemBrightnessAsync;
+  const usersLevel = await getBrightnessAsync();
+  return () => setBrightnessAsync(usersLevel);
+}
+
 export const raiseBrightness = () =>
   enqueue(async () => {
-    usersLevel ??= await getBrightnessAsync();
+    restore ??= await wayToRestore();
     await setBrightnessAsync(1);
   });
 
 export const restoreBrightness = () =>
   enqueue(async () => {
-    if (usersLevel === null) return;
-    // Android goes back to following the system, automatic brightness included. iOS has only the level.
-    await (Platform.OS === 'android' ? restoreSystemBrightnessAsync() : setBrightnessAsync(usersLevel));
-    usersLevel = null;
+    await restore?.();
+    restore = null;
   });

@@ -9,9 +9,9 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Text } from '../../../shared/components/Text';
 import { space } from '../../../shared/constants/theme';
-import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { Refusals } from '../../documents';
 import { StorageNotices } from '../../drafts';
+import { useHeadingFocus } from '../hooks/useHeadingFocus';
 import { STEPS } from '../services/steps';
 import { PileProgress } from './PileProgress';
 import { FailureNote } from './SendingNotes';
@@ -23,7 +23,7 @@ export function StepFrame({ step, action, header, children }) {
   const index = STEPS.indexOf(name);
   const position = t('wizard.position', { number: index + 1, total: STEPS.length });
   const words = { title: t(`wizard.${name}.title`), subtitle: t(`wizard.${name}.subtitle`), ...header };
-  useAnnouncement(`${position}: ${words.title}`);
+  const heading = useHeadingFocus(words.title, position);
 
   const news = attachments.refusals.length + attachments.movedFiles.length;
   useEffect(() => {
@@ -47,7 +47,7 @@ export function StepFrame({ step, action, header, children }) {
         <Text variant="label" tone="primary">
           {position}
         </Text>
-        <ScreenHeader {...words} />
+        <ScreenHeader {...words} titleRef={heading} />
       </View>
       <StorageNotices />
       <FailureNote step={step} />

@@ -27,8 +27,9 @@ export async function listMovements(db, householdId, { limit, cursor }, language
     ...readCreationCursor(cursor, AFTER_ALL),
     limit + 1,
   ]);
-  for (const row of await completeRows(db, rows, language)) {
+  const movements = await completeRows(db, rows, language);
+  for (const row of movements) {
     Object.assign(row, { kind: movementKind(row.state, row.event), lineCount: row.lineItems.length });
   }
-  return toPage(rows, limit, ({ at, id }) => creationCursor({ createdAt: at, seq: id }));
+  return toPage(movements, limit, ({ at, id }) => creationCursor({ createdAt: at, seq: id }));
 }

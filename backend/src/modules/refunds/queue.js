@@ -58,8 +58,9 @@ export async function listSentRefunds(db, { state, q, cursor }) {
     db,
     rows.map(({ id }) => id),
   );
-  for (const row of await completeRows(db, rows)) Object.assign(row, flagsById.get(row.id));
-  return toPage(rows, PAGE_SIZE, creationCursor);
+  const refunds = await completeRows(db, rows);
+  for (const refund of refunds) Object.assign(refund, flagsById.get(refund.id));
+  return toPage(refunds, PAGE_SIZE, creationCursor);
 }
 
 export async function idOfReference(db, reference) {

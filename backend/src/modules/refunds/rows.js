@@ -37,20 +37,18 @@ function nameLines(lines, careDate, tariff, language) {
   }
 }
 
-/** Gives rows with `lineItems`, `careDate`, `seq` and TARIFF_VERSION what follows from those. */
+/** Copies of rows that have `lineItems`, `careDate`, `seq` and TARIFF_VERSION, with what follows from those. */
 export async function completeRows(db, rows, language) {
   if (rows.length === 0) return rows;
   const tariff = await currentTariff(db, rows[0]);
-  for (const row of rows) {
+  return rows.map((row) => {
     nameLines(row.lineItems, row.careDate, tariff, language);
     nameLines(row.claimedLineItems ?? [], row.careDate, tariff, language);
     // The spec's care type is the first line's.
     const [{ careTypeCode, careTypeName, category }] = row.lineItems;
-    row.careTypeCode = careTypeCode;
-    row.careTypeName = careTypeName;
-    row.category = category;
-    row.reference = row.state === 'draft' ? null : referenceOf(row.seq);
-    row.quantity = sumOf(row.lineItems, 'quantity');
-  }
-  return rows;
+    const reference = row.state === 'draft' ? null : referenceOf(row.seq);
+    const quantity = sumOf(row.lineItems, 'quantity');
+    // A copy, since adding fields to the driver's own rows is slow.
+    return Object.assign({ careTypeCode, careTypeName, category, reference, quantity }, row);
+  });
 }

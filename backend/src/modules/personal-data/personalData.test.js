@@ -191,7 +191,9 @@ test('members erase asks first, leaves nothing of a person, keeps the totals, an
   ]) {
     const fileOf = ({ id, documents }) => client.get(`${under}/refunds/${id}/documents/${documents[0].id}`);
     assert.deepEqual([(await fileOf(own)).status, (await fileOf(sons)).status], [404, 200]);
-    assert.equal((await bodyOf(client.get(`${under}/refunds/${own.id}`))).amountRefundedCents, 2000);
+    const kept = await bodyOf(client.get(`${under}/refunds/${own.id}`));
+    assert.equal(kept.amountRefundedCents, 2000);
+    assert.doesNotMatch(JSON.stringify(kept), /erased-/);
   }
   const [entry] = (await bodyOf(operator.get(`/operator/audit?subject=${ines.id}`))).items;
   assert.deepEqual(

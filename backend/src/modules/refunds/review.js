@@ -8,8 +8,10 @@ import { readRefund } from './queries.js';
 import { BACK_OFFICE, REFUND_COLUMNS, completeRows } from './rows.js';
 import { readSentInvoices } from './sentInvoices.js';
 
+// The digest of an erased member's number could be matched with a list of numbers.
 const MEMBER = `
-  select id, role, active, full_name as "fullName", beneficiary_number as "beneficiaryNumber",
+  select id, role, active, full_name as "fullName",
+    regexp_replace(beneficiary_number, '^erased-.*', '—') as "beneficiaryNumber",
     birth_date as "birthDate", card_valid_until as "cardValidUntil", tax_id as "taxId"
   from members where id = $1`;
 

@@ -96,7 +96,7 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
     const entry = {
       id,
       reference,
-      token: holder.token,
+      holder,
       files: { [file.id]: sha256(file.bytes) },
       lineItems,
       states: ['submitted'],
@@ -162,6 +162,8 @@ export function startLoad({ db, clock, nodes, tokenOf }) {
     async stop() {
       stopping = true;
       await working;
+      // A token lasts 15 minutes, and the ledger is yet to be checked.
+      for (const entry of ledger) entry.token = await tokenOf(entry.holder);
       await payApproved();
       enterPayments();
     },

@@ -12,8 +12,7 @@ import {
 } from '../../backend/src/testing/index.js';
 import { freePort, startPostgres } from '../../scripts/postgres.js';
 
-// An access token lasts 15 minutes, and the drills never renew one.
-const TIME_LIMIT_MS = 14 * 60_000;
+const TIME_LIMIT_MS = 30 * 60_000;
 const NO_RATE_LIMIT = { RATE_LIMIT_PER_HOLDER: '1000000', RATE_LIMIT_PER_ADDRESS: '1000000' };
 
 /** A node that comes back on the same port. */

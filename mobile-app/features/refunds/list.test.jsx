@@ -108,6 +108,16 @@ describe('the list', () => {
     await waitFor(() => expect(list().data).toHaveLength(31));
   });
 
+  test('loads more when its end was reached before it could', async () => {
+    server.refunds = manyRefunds(31);
+    await launchApp({ at: 'Refunds' });
+    await waitFor(() => expect(list().data).toHaveLength(30));
+    await setOffline(true);
+    await act(async () => void list().onEndReached());
+    await setOffline(false);
+    await waitFor(() => expect(list().data).toHaveLength(31));
+  });
+
   test('mounts a bounded number of rows with 2,000 requests', async () => {
     const refunds = manyRefunds(2000).map((refund, index) => ({ ...refund, amountClaimedCents: index + 1 }));
     standIn.listRefunds.mockImplementation(async ({ state }) => ({

@@ -1,18 +1,9 @@
 import { useEffect } from 'react';
 import { itemsIn } from '../../../shared/hooks/useHolderQuery';
+import { useNextPage } from '../../../shared/hooks/useNextPage';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { useRefundPages } from '../../refunds';
 import { ledgersOf, longestPeriod } from '../services/ledgers';
-
-function useEveryPage(filters) {
-  const query = useRefundPages(filters);
-  const { data, fetchNextPage } = query;
-  const wantsMore = query.hasNextPage && query.isEnabled && query.fetchStatus === 'idle' && !query.isError;
-  useEffect(() => {
-    if (wantsMore) fetchNextPage();
-  }, [wantsMore, data, fetchNextPage]);
-  return { query, isLoading: query.isFetching || wantsMore };
-}
 
 /**
  * The ledgers behind a LimitUsage from `limits`. They come from two calls, so one can be older than the other.
@@ -21,11 +12,12 @@ function useEveryPage(filters) {
  */
 export function useRequestsBehind(usage, limits) {
   const { beneficiaryId, category, year } = usage;
-  const { query, isLoading } = useEveryPage({
+  const query = useRefundPages({
     beneficiaryId,
     category,
     ...(longestPeriod(usage) === 1 && { year }),
   });
+  const isLoading = useNextPage(query) || query.isFetching;
   const ledgers = ledgersOf(itemsIn(query.data), usage);
   const unlisted = [ledgers.used, ledgers.pending].flatMap((ledger) => Object.values(ledger.unlisted));
   const addsUp = unlisted.every((amount) => amount === 0);

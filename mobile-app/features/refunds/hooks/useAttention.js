@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
 import { itemsIn } from '../../../shared/hooks/useHolderQuery';
+import { useNextPage } from '../../../shared/hooks/useNextPage';
 import { useToday } from '../../../shared/hooks/useToday';
 import { useDrafts } from '../../drafts';
 import { concernsOf } from '../services/draftConcerns';
@@ -9,15 +9,10 @@ import { useKnownRefunds, useRefundPages } from './useRefunds';
 export function useAttention() {
   const today = useToday();
   const known = useKnownRefunds();
-  const { data, hasNextPage, isEnabled, isError, fetchStatus, fetchNextPage } = useRefundPages({
-    state: 'awaiting_documents',
-  });
-  const wantsMore = hasNextPage && isEnabled && !isError && fetchStatus === 'idle';
-  useEffect(() => {
-    if (wantsMore) fetchNextPage();
-  }, [wantsMore, data, fetchNextPage]);
+  const query = useRefundPages({ state: 'awaiting_documents' });
+  useNextPage(query);
 
-  const awaiting = itemsIn(data);
+  const awaiting = itemsIn(query.data);
   // A draft that is too old can only be deleted, and one that the server lists is about to be erased.
   const drafts = useDrafts().filter(
     (draft) => !known[draft.id] && concernsOf(draft, today).some(({ kind }) => kind !== 'tooOld'),

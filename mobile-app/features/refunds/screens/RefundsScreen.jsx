@@ -1,6 +1,7 @@
 import { SENT_STATES } from '@beneficiary/rules';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../../shared/components/Chips';
 import { EmptyState } from '../../../shared/components/EmptyState';
@@ -11,6 +12,7 @@ import { ListScreen } from '../../../shared/components/Screen';
 import { Skeleton } from '../../../shared/components/Skeleton';
 import { useGoTo } from '../../../shared/hooks/useGoTo';
 import { itemsIn } from '../../../shared/hooks/useHolderQuery';
+import { useNextPage } from '../../../shared/hooks/useNextPage';
 import { useCanSend } from '../../../shared/hooks/useSession';
 import { StorageNotices, useArrivalCheck, useDrafts } from '../../drafts';
 import { DraftRow } from '../components/DraftRow';
@@ -43,11 +45,10 @@ export function RefundsScreen({ route, navigation }) {
   if (!query.data) foot = <QueryPlaceholder query={query} skeleton={ROW_SKELETON} />;
   else if (query.isLoading && query.isPartial) foot = <Skeleton {...ROW_SKELETON} count={1} />;
 
-  function loadMore() {
-    // After a failure it waits for a tap, or the list's end would ask again and again.
-    if (canLoad && query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-      query.fetchNextPage();
-  }
+  // The list tells of its end once for each length, perhaps before it can load more, so that is remembered.
+  const [lengthAtEnd, setLengthAtEnd] = useState(null);
+  useNextPage(query, canLoad && lengthAtEnd === rows.length);
+
   const startRefund = () => goTo('RefundWizard');
   const filters = [undefined, ...SENT_STATES].map((value) => ({
     value,
@@ -59,7 +60,12 @@ export function RefundsScreen({ route, navigation }) {
       title={t('screens.Refunds')}
       onRefresh={query.refetch}
       floating={!empty && <NewRefundButton onPress={startRefund} />}
-      list={{ data: rows, renderItem: renderRow, onEndReached: loadMore, ListFooterComponent: foot }}
+      list={{
+        data: rows,
+        renderItem: renderRow,
+        onEndReached: () => setLengthAtEnd(rows.length),
+        ListFooterComponent: foot,
+      }}
     >
       <Chips
         oneLine

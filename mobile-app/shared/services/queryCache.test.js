@@ -98,6 +98,15 @@ test('years no longer shown are dropped, and the least needed replies give way a
   expect(held('refund', refunds.at(-1).id)).toBeUndefined();
 });
 
+test('of requests imported at one instant, the first that were listed are kept', async () => {
+  const createdAt = '2026-01-01T00:00:00.000Z';
+  const refunds = Array.from({ length: 600 }, () => makeRefund({ state: 'paid', createdAt }));
+  queryClient.setQueryData(['knownRefunds'], Object.fromEntries(refunds.map((row) => [row.id, row])));
+  await save();
+  await restart();
+  expect(Object.values(held('knownRefunds'))).toEqual(refunds.slice(0, 500));
+});
+
 test("another holder's replies are discarded, with every row", async () => {
   queryClient.setQueryData(['limits', YEAR], ['Private'.repeat(5000)]);
   await save();

@@ -11,7 +11,10 @@ const CLOSED_STATES = ['paid', 'rejected'];
 
 function openOrNewest(refundsById) {
   const order = ({ state, createdAt }) => `${Number(!CLOSED_STATES.includes(state))} ${createdAt}`;
-  const refunds = Object.values(refundsById).sort((first, second) => (order(first) < order(second) ? 1 : -1));
+  // Imported requests share one instant, and keep the order in which the server listed them.
+  const refunds = Object.values(refundsById).sort(
+    (first, second) => Number(order(first) < order(second)) - Number(order(first) > order(second)),
+  );
   return Object.fromEntries(refunds.slice(0, SAVED_REQUESTS).map((refund) => [refund.id, refund]));
 }
 

@@ -16,11 +16,21 @@ export function dayShownFor(year, today) {
   return year < yearOf(today) ? makeDate(year, 12, 31) : makeDate(year, 1, 1);
 }
 
-function latestFirstBy(rows, key, start) {
+/** A Map of the rows by one of their fields, in the order that they came. */
+function groupBy(rows, field) {
   const groups = new Map();
-  for (const row of [...rows].sort((first, second) => (first[start] < second[start] ? 1 : -1))) {
-    if (!groups.has(row[key])) groups.set(row[key], []);
-    groups.get(row[key]).push(row);
+  for (const row of rows) {
+    const group = groups.get(row[field]);
+    if (group) group.push(row);
+    else groups.set(row[field], [row]);
+  }
+  return groups;
+}
+
+function latestFirstBy(rows, key, start) {
+  const groups = groupBy(rows, key);
+  for (const group of groups.values()) {
+    if (group.length > 1) group.sort((first, second) => (first[start] < second[start] ? 1 : -1));
   }
   return groups;
 }
@@ -44,15 +54,17 @@ export function createTariff({ careTypes, categoryLimits }) {
       const active = [...rowsByCode.keys()]
         .map((code) => careTypeOn(code, date))
         .filter((row) => row?.active);
-      listsByDay.set(date, { active, categories: [...new Set(active.map(({ category }) => category))] });
+      const byCategory = groupBy(active, 'category');
+      listsByDay.set(date, { active, byCategory, categories: [...byCategory.keys()] });
     }
     return listsByDay.get(date);
   }
 
   return {
     careTypeOn,
-    /** What can be claimed for care on a date. */
+    /** What can be claimed for care on a date, in the order in which the codes were given. */
     careTypesOn: (date) => listOn(date).active,
+    careTypesIn: (category, date) => listOn(date).byCategory.get(category) ?? [],
     categoriesOn: (date) => listOn(date).categories,
     limitsIn(category, year) {
       const { limitQty, limitCents, periodYears } =

@@ -25,6 +25,14 @@ test('a row holds from its date until a later one takes over', () => {
   assert.equal(tariff.careTypeOn('B', '2026-12-31'), undefined);
 });
 
+test('care types are listed in the order given, whatever their dates', () => {
+  const listed = tariffOf([careType('A'), careType('B', { from: '2027-01-01' }), careType('C')], []);
+  const codes = (careTypes) => careTypes.map(({ code }) => code).join();
+  assert.equal(codes(listed.careTypesOn('2027-06-01')), 'A,B,C');
+  assert.equal(codes(listed.careTypesIn('Any', '2026-12-31')), 'A,C');
+  assert.deepEqual(listed.careTypesIn('None', '2027-06-01'), []);
+});
+
 test('a category takes its latest limit at or before the year, and has none without one', () => {
   assert.deepEqual(
     [2025, 2026, 2027, 2028].map((year) => tariff.limitsIn('Any', year).limitQty),

@@ -1,5 +1,6 @@
 // A category's row of the Limits table. The rows are a lazy list, so each draws its part of their one card.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../shared/components/Badge';
 import { Icon } from '../../../shared/components/Icon';
@@ -11,7 +12,8 @@ import { pickStyles, themedStyles } from '../../../shared/hooks/useTheme';
 import { STATUS_TONES, useCategoryWords } from '../hooks/useCategoryWords';
 import { Measures } from './Measures';
 
-export function CategoryRow({ category, first, last }) {
+// Memoised, since the screen draws again whenever a refresh starts or ends.
+export const CategoryRow = memo(function CategoryRow({ category, first, last }) {
   const styles = useStyles();
   const goTo = useGoTo();
   const { measures, badge, remarks, sentence } = useCategoryWords(category);
@@ -35,7 +37,7 @@ export function CategoryRow({ category, first, last }) {
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   cell: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.border, backgroundColor: colors.surface },

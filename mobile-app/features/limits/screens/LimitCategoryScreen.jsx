@@ -13,13 +13,13 @@ import { useMemberLimits } from '../hooks/useMemberLimits';
 import { useWhoseFigures } from '../hooks/useWhoseFigures';
 import { categoryOf } from '../services/categories';
 
-/** The member's own use comes first. The category's other care types follow, as the list is scrolled. */
+/** The member's own use comes first, and takes most of the screen. The care types follow, as the list is scrolled. */
 function Category({ category, member, limits, facts }) {
   const { t } = useTranslation();
   const client = useQueryClient();
   const { usage, name, isInUse } = category;
   const subtitle = useWhoseFigures(member, usage.year);
-  const offered = facts.tariff.offeredOn(facts.careDate).inCategory(usage.category);
+  const offered = facts.tariff.careTypesIn(usage.category, facts.careDate);
   const usedCodes = new Set(usage.careTypes.map(({ code }) => code));
   const used = offered.filter(({ code }) => usedCodes.has(code));
   const others = offered.filter(({ code }) => !usedCodes.has(code));
@@ -30,7 +30,7 @@ function Category({ category, member, limits, facts }) {
       back
       pinned={{ title: name, subtitle }}
       onRefresh={() => client.refetchQueries({ type: 'active' })}
-      list={{ ...careTypeList([...used, ...others], whose), initialNumToRender: 2 }}
+      list={{ ...careTypeList([...used, ...others], whose), initialNumToRender: isInUse ? 1 : 2 }}
     >
       <Staleness query={limits} />
       <CategorySummary category={category} />

@@ -13,7 +13,7 @@ import { space } from '../../../shared/constants/theme';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { useThisYear, useToday } from '../../../shared/hooks/useToday';
 import { MemberChips, useHousehold } from '../../household';
-import { useCareTypeSearch } from '../../tariff';
+import { useCareTypeSearch, useLimits, useTariffAhead } from '../../tariff';
 import { careTypeList } from '../components/careTypeList';
 import { CategoryRow } from '../components/CategoryRow';
 import { CoverSearchField } from '../components/CoverSearchField';
@@ -61,18 +61,17 @@ export function LimitsScreen() {
   const members = household.data?.members ?? [];
   const member = members.find(({ id }) => id === chosenId) ?? members[0];
   const year = chosenYear === thisYear - 1 ? chosenYear : thisYear;
-  // Both years load in the first round, so that no switch waits.
-  const years = {
-    [thisYear]: useMemberLimits(member?.id, thisYear),
-    [thisYear - 1]: useMemberLimits(member?.id, thisYear - 1),
-  };
-  const { whose, facts, limits, missing, refresh } = years[year];
+  const { whose, facts, limits, missing, refresh } = useMemberLimits(member?.id, year);
+  // Last year loads in the first round too, so that no switch waits.
+  useLimits(thisYear - 1);
+  useTariffAhead(thisYear - 1);
   useRefreshOnChange(member?.id, year);
   const subtitle = useWhoseFigures(member, year);
   const waitingFor = member ? missing : household;
   const categories = useMemo(() => whose && categoriesOf(facts.usage, whose), [whose, facts]);
   const { find } = useCareTypeSearch({ careDate: dayShownFor(year, today), beneficiaryId: member?.id });
-  const found = !waitingFor && typed.trim() ? find(typed) : null;
+  const isSearching = !waitingFor && typed.trim() !== '';
+  const found = useMemo(() => (isSearching ? find(typed) : null), [isSearching, find, typed]);
   useAnnouncement(found && t('limits.search.found', { count: found.length }));
 
   function list() {

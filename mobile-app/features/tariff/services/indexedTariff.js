@@ -8,39 +8,25 @@ function remembered(build, memory = new Map()) {
   };
 }
 
-function byCategory(careTypes) {
-  const groups = new Map();
-  for (const careType of careTypes) {
-    if (!groups.has(careType.category)) groups.set(careType.category, []);
-    groups.get(careType.category).push(careType);
-  }
-  return groups;
-}
-
-function listDay(tariff, rows, date) {
-  // In the reply's order, which is by name.
-  const careTypes = rows.filter((row) => row.active && tariff.careTypeOn(row.code, date) === row);
-  const groups = byCategory(careTypes);
-  const inCategory = (category) => groups.get(category) ?? [];
-  return {
-    careTypes,
-    inCategory,
-    highestCapFirst: remembered((category) =>
-      [...inCategory(category)].sort((first, second) => second.capPerActCents - first.capPerActCents),
+const listDay = (tariff, date) => ({
+  highestCapFirst: remembered((category) =>
+    [...tariff.careTypesIn(category, date)].sort(
+      (first, second) => second.capPerActCents - first.capPerActCents,
     ),
-    search: createSearch(careTypes, careTypeTexts),
-  };
-}
+  ),
+  search: createSearch(tariff.careTypesOn(date), careTypeTexts),
+});
 
 function index(reply) {
+  // Its lists keep the reply's order, which is by name.
   const tariff = tariffFromReply(reply);
-  const rows = [...reply.items, ...reply.otherRows];
-  const categoryNames = new Map(rows.map(({ category, categoryName }) => [category, categoryName]));
+  const categoryNames = new Map();
+  for (const row of [...reply.items, ...reply.otherRows]) categoryNames.set(row.category, row.categoryName);
   return {
     ...tariff,
     categoryName: (category) => categoryNames.get(category) ?? category,
-    /** What can be claimed for care on a date: `{ careTypes, inCategory, highestCapFirst, search }`. */
-    offeredOn: remembered((date) => listDay(tariff, rows, date)),
+    /** What can be claimed for care on a date: `{ highestCapFirst, search }`. */
+    offeredOn: remembered((date) => listDay(tariff, date)),
   };
 }
 

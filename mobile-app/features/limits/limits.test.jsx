@@ -1,7 +1,7 @@
 import { yearOf } from '@beneficiary/rules';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../../shared/services/queryCache';
-import { INES, JOAO, makeRefund, today } from '../../testing/fixtures';
+import { careType, INES, JOAO, makeRefund, today } from '../../testing/fixtures';
 import { launchApp, restartApp, setOffline } from '../../testing/launchApp';
 import { failWith, server, standIn } from '../../testing/standIn';
 
@@ -90,6 +90,14 @@ describe('the Limits table', () => {
       'Diagnostics',
       'Hearing',
     ]);
+  });
+
+  test('orders numbered categories by their numbers', async () => {
+    const numbered = (number) => careType(`T${number}`, 'Care', `Table ${number}`, 0.8, 1000);
+    server.careTypes = [10, 2, 1].map(numbered);
+    await launchApp({ at: 'Limits' });
+    await button(/^Table 1: /);
+    expect(namesOf(/^Table/)).toEqual(['Table 1', 'Table 2', 'Table 10']);
   });
 
   test('refreshes when the member or the year changes, and takes up a new tariff', async () => {

@@ -41,9 +41,10 @@ export function Measures({ measures, large = false }) {
       <View style={styles.roomy}>
         {measures.map((measure) => (
           <View key={measure.kind} style={spacing}>
-            {PARTS.map((Part, index) => (
-              <Part key={index} measure={measure} large={large} />
-            ))}
+            <Headline measure={measure} large={large} />
+            {/* The line that stands for no bar would read here as the end of a row. */}
+            {measure.limit > 0 && <Bar measure={measure} />}
+            <Caption measure={measure} large={large} />
           </View>
         ))}
       </View>

@@ -1,10 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { QueryPlaceholder, Staleness } from '../../../shared/components/QueryView';
 import { ListScreen, Screen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
+import { space } from '../../../shared/constants/theme';
 import { useHousehold } from '../../household';
 import { careTypeList } from '../components/careTypeList';
 import { CategorySummary } from '../components/CategorySummary';
@@ -13,7 +15,7 @@ import { useMemberLimits } from '../hooks/useMemberLimits';
 import { useWhoseFigures } from '../hooks/useWhoseFigures';
 import { categoryOf } from '../services/categories';
 
-/** The member's own use comes first, and takes most of the screen. The care types follow, as the list is scrolled. */
+/** The member's own use comes first. The category's other care types follow, as the list is scrolled. */
 function Category({ category, member, limits, facts }) {
   const { t } = useTranslation();
   const client = useQueryClient();
@@ -30,12 +32,16 @@ function Category({ category, member, limits, facts }) {
       back
       pinned={{ title: name, subtitle }}
       onRefresh={() => client.refetchQueries({ type: 'active' })}
-      list={{ ...careTypeList([...used, ...others], whose), initialNumToRender: isInUse ? 1 : 2 }}
+      list={{ ...careTypeList([...used, ...others], whose), initialNumToRender: 2 }}
     >
       <Staleness query={limits} />
       <CategorySummary category={category} />
       {isInUse && <RequestsBehind usage={usage} limits={limits} />}
-      {offered.length > 0 && <Section title={t('limits.careType.title')} />}
+      {offered.length > 0 && (
+        <View style={styles.aboveList}>
+          <Section title={t('limits.careType.title')} />
+        </View>
+      )}
     </ListScreen>
   );
 }
@@ -60,3 +66,6 @@ export function LimitCategoryScreen({ route: { params = {} } }) {
     </Screen>
   );
 }
+
+// The title stands as close to its list as the other sections' do to theirs.
+const styles = StyleSheet.create({ aboveList: { marginBottom: -space.sm } });

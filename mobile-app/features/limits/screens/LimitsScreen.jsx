@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
     columnGap: space.sm,
+    rowGap: space.xs,
   },
   notes: { gap: space.md },
 });

@@ -30,10 +30,13 @@ function place({ cover, isInUse }) {
   return cover.status === 'not_covered' ? 4 : 3;
 }
 
+/** So that "Table 2" comes before "Table 10". */
+const sortingName = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(9, '0'));
+
 /** Those that need attention first, then the others in use, then the rest; each group by name. */
 export const categoriesOf = (inUse, whose) =>
   withUnusedCategories(inUse, whose)
     .map((usage) => describe(usage, whose))
-    .map((category) => ({ category, order: `${place(category)} ${foldText(category.name)}` }))
+    .map((category) => ({ category, order: `${place(category)} ${sortingName(category.name)}` }))
     .sort((first, second) => (first.order < second.order ? -1 : 1))
     .map(({ category }) => category);

@@ -1,5 +1,5 @@
 import { makeInvoicePhoto } from '../backend/src/testing/invoices.js';
-import { button, openTab, shown, signIn } from './support/app.js';
+import { button, heading, openTab, shown, signIn } from './support/app.js';
 import { expect, test } from './support/test.js';
 import * as wizard from './support/wizard.js';
 
@@ -130,4 +130,12 @@ test("a draft and its file outlive a reload, and the browser's Back goes one ste
   await next(page);
   await submit(page);
   await expect(button(page, /invoice\.pdf/)).toBeVisible();
+});
+
+test("a new step's heading takes the focus, unless a field has it", async ({ page, household }) => {
+  await signIn(page, household.holder);
+  await wizard.typeRequest(page, household.dependant);
+  await expect(field(page, 'Amount paid')).toBeFocused();
+  await next(page);
+  await expect(heading(page, 'Documents')).toBeFocused();
 });

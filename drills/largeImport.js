@@ -21,7 +21,7 @@ import {
   sendRefund,
   serveEnv,
 } from '../backend/src/testing/index.js';
-import { childrenOf, peakMegabytes } from '../bench/support/servers.js';
+import { childrenOf, commandOf, peakMegabytes } from '../bench/support/servers.js';
 import { startPostgres } from '../scripts/postgres.js';
 
 const MEMBERS = Number(process.argv[2] ?? 1_300_000);
@@ -77,10 +77,15 @@ async function timesDuring(work, call, gapMs) {
 
 const rounded = (number) => Number(number.toFixed(1));
 
-/** Looks again and again, since the process that reads the file ends with the import. */
+/** Of the worker and its parser, which ends with the import. The PDF checker is there for the holder's sendings. */
 async function peakMbDuring(work, workerPid) {
   let most = 0;
-  await timesDuring(work, () => (most = Math.max(most, peakMegabytes(workerPid))), BETWEEN_LOOKS_MS);
+  const parsers = () => childrenOf(workerPid).filter((pid) => commandOf(pid).includes('parserProcess'));
+  await timesDuring(
+    work,
+    () => (most = Math.max(most, peakMegabytes(workerPid, parsers()))),
+    BETWEEN_LOOKS_MS,
+  );
   return Math.round(most);
 }
 
@@ -141,7 +146,7 @@ try {
   assert.equal(count, MEMBERS);
   assert.ok(
     Object.values(results).every((phase) => phase['peak MB'] < MAX_MEMORY_MB),
-    `The server passed ${MAX_MEMORY_MB} MB`,
+    `The worker and its parser passed ${MAX_MEMORY_MB} MB`,
   );
 } finally {
   await db.close();

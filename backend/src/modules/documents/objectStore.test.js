@@ -7,6 +7,7 @@ import {
   aFile,
   addHousehold,
   addTariff,
+  advanceTo,
   assertRefused,
   bodyOf,
   refundFields,
@@ -141,4 +142,16 @@ test('documents move empties the database, after a failure and beneath a reader'
   for (const file of files)
     assert.deepEqual(await bodyOf(client.get(`/refunds/${id}/documents/${file.id}`)), file.bytes);
   await assertNoOrphan();
+});
+
+test("an erased member's files leave the store", needsStore, async (t) => {
+  const { server, db, bucket, holder, client, context } = await startWithStore(t);
+  await advanceTo(server.operator, await sendRefund(client, holder), 'paid');
+  await stageWithFile(client, refundFields(holder));
+  assert.equal((await bucket.keys()).length, 2);
+
+  await db.query('update members set active = false');
+  await bodyOf(server.operator.post(`/operator/members/${holder.id}/erase`));
+  await sweepObjects(context);
+  assert.deepEqual(await bucket.keys(), []);
 });

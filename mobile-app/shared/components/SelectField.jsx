@@ -14,6 +14,7 @@ import { Card } from './Card';
 import { FieldFrame } from './FieldFrame';
 import { OptionRow } from './OptionRow';
 import { PickerButton } from './PickerButton';
+import { SAME_GESTURE_MS } from './strayTaps';
 import { Text } from './Text';
 import { SearchField } from './TextField';
 
@@ -66,6 +67,7 @@ export function SelectField({ label, hint, error, placeholder, options, find, re
   // The library makes no room for the keyboard, so the list scrolls on until its last row is above it.
   const keyboardRoom = { paddingBottom: useWindowDimensions().height / 2 };
   const dropdown = useRef(null);
+  const staysOpenUntil = useRef(0);
   const [open, setOpen] = useState(false);
   const [typed, setTyped] = useState('');
   const findAmongOptions = useMemo(
@@ -79,13 +81,17 @@ export function SelectField({ label, hint, error, placeholder, options, find, re
     setOpen(false);
     setTyped('');
   }
+  // The second tap of a double tap lands on the library's backdrop, which closes the list.
+  const dismiss = () => (Date.now() < staysOpenUntil.current ? dropdown.current.open() : close());
   function choose(chosen) {
+    staysOpenUntil.current = 0;
     dropdown.current?.close();
     close();
     onChange(chosen);
   }
   function toggle() {
     Keyboard.dismiss();
+    staysOpenUntil.current = Date.now() + SAME_GESTURE_MS;
     dropdown.current?.open();
     setOpen(!open);
   }
@@ -127,7 +133,7 @@ export function SelectField({ label, hint, error, placeholder, options, find, re
                   CellRendererComponent: OptionCell,
                   ListEmptyComponent: nothingFound,
                 }}
-                onBlur={close}
+                onBlur={dismiss}
               />
             </View>
           )}

@@ -1,5 +1,5 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
-import { Dimensions, FlatList, StyleSheet, View } from 'react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { Dimensions, FlatList, Modal, StyleSheet, TouchableWithoutFeedback, View } from 'react-native';
 import { SelectField } from './SelectField';
 
 // The tallest keyboards, as on a phone held sideways, with their row of suggestions.
@@ -19,4 +19,17 @@ test('the last match of a search can be scrolled clear of the keyboard', async (
   const below = (height * (1 - parseFloat(StyleSheet.flatten(sheet.props.style).height) / 100)) / 2;
   const room = StyleSheet.flatten(list.props.contentContainerStyle)?.paddingBottom ?? 0;
   expect(Math.ceil(below + room)).toBeGreaterThanOrEqual(height * KEYBOARD_SHARE);
+});
+
+test('a double tap leaves the list open, and a later tap beside it closes it', () => {
+  jest.useFakeTimers();
+  View.prototype.measureInWindow.mockImplementation((report) => report(16, 200, 300, 48));
+  render(<SelectField label="Letter" options={[{ value: 'A', label: 'A' }]} />);
+  fireEvent.press(screen.getByRole('button', { name: /^Letter/ }));
+  function isOpenAfterTappingBackdrop(ms) {
+    jest.setSystemTime(Date.now() + ms);
+    fireEvent.press(screen.UNSAFE_getByType(Modal).findAllByType(TouchableWithoutFeedback)[0]);
+    return screen.UNSAFE_queryByType(Modal) !== null;
+  }
+  expect([isOpenAfterTappingBackdrop(300), isOpenAfterTappingBackdrop(700)]).toEqual([true, false]);
 });

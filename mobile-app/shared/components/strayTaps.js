@@ -1,6 +1,6 @@
 // The second tap of a double tap lands on whatever the first one brought under the finger: Submit in place of Next,
 // or the next file's bin. Such a tap is ignored. Tapping one control again, as on a stepper, always counts.
-const SAME_GESTURE_MS = 500;
+export const SAME_GESTURE_MS = 500;
 const SAME_SPOT_POINTS = 32;
 
 let last = null;

@@ -122,6 +122,8 @@ test("a draft and its file outlive a reload, and the browser's Back goes one ste
   await reachReview(page, household.dependant);
   await page.goBack();
   await expectStep(page, 'Documents');
+  // The navigator puts its history entry back a moment later.
+  await expect(page).toHaveURL(/new-refund/);
   await page.goBack();
   await expect(field(page, 'Amount paid')).toHaveValue('30,00');
   await expect(page).toHaveURL(/new-refund/);

@@ -96,8 +96,8 @@ await runDrill({ nodeCount: 1 }, async (scheme) => {
   const counts = await assertMatchesLedger({ db, node }, load.ledger);
   assert.ok(keys.length > 0 && keys.length < counts.files, 'One of the stores held no file');
 
-  const tokens = new Set(load.ledger.map(({ token }) => token));
-  for (const token of tokens) {
+  const tokens = new Map(load.ledger.map((entry) => [entry.holder.id, entry.token]));
+  for (const token of tokens.values()) {
     for (const path of ['/household', '/refunds', '/movements', '/limits', '/global-position']) {
       assert.deepEqual(
         await bodyOf(node.client(token).get(path)),

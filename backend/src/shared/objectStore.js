@@ -24,6 +24,8 @@ export async function createS3Client({ url, region, accessKey, secretKey }) {
 /** Every fault is a 503, with a title that says nothing of the store. */
 export async function openObjectStore(settings) {
   const client = await createS3Client(settings);
+  // Over HTTPS too, so that each call's signature covers its bytes.
+  client.enableSHA256 = true;
   const { bucket } = settings;
   let restingUntil = 0;
 
@@ -39,8 +41,9 @@ export async function openObjectStore(settings) {
   }
 
   return {
-    /** The store checks the bytes against a digest that goes with them. */
-    put: (key, bytes) => call(() => client.putObject(bucket, key, bytes, bytes.length)),
+    /** The store checks the bytes against their SHA-256. `putObject` would also copy them and work out an MD5. */
+    put: (key, bytes) =>
+      call(() => client.makeRequestAsyncOmit({ method: 'PUT', bucketName: bucket, objectName: key }, bytes)),
     /** Resolves to what `consume(stream)` does. */
     get: (key, consume) => call(async () => consume(await client.getObject(bucket, key))),
     remove: (key) => call(() => client.removeObject(bucket, key)),

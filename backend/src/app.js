@@ -31,7 +31,7 @@ const MAX_JSON_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
 
 // A smaller reply fits in a packet or two as it is. Requests are never unpacked, and files are sent as they are stored.
-// A page of requests costs less to compress on the spot than through a stream.
+// A household's limits cost less to compress on the spot than through a stream.
 export const COMPRESSION = {
   threshold: 2048,
   syncThreshold: 64 * 1024,

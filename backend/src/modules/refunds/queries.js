@@ -1,9 +1,6 @@
 import { notFound } from '../../shared/errors.js';
-import { AFTER_ALL, PAGE_SIZE, creationCursor, readCreationCursor, toPage } from '../../shared/paging.js';
 import { MOVEMENT_CENTS } from './movements.js';
-import { ONE_IN_SCOPE, REFUND_COLUMNS, completeRows } from './rows.js';
-
-const asInstant = (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+import { ONE_IN_SCOPE, REFUND_COLUMNS, asInstant, completeRows } from './rows.js';
 
 const DETAIL = `
   select ${REFUND_COLUMNS}, r.claimed_lines as "claimedLineItems", r.iban, r.evidence,
@@ -36,34 +33,4 @@ export async function readRefund(db, scope, id, language) {
     Object.assign(line, refund.calculations[index] ?? NO_CALCULATION),
   );
   return refund;
-}
-
-const OF_HOUSEHOLD = `
-  select ${REFUND_COLUMNS} from (
-    select * from refunds r
-    where household_id = $1 and (created_at, seq) < ($2, $3) and state <> 'draft'
-      and ($4::text is null or state = $4) and ($5::uuid is null or member_id = $5)
-      and ($6::integer is null or care_year = $6)
-      and ($7::text is null or (
-        select bool_or(c.category = $7) from refund_lines, care_type_on(care_type_code, r.care_date) c
-        where refund_id = r.id
-      ))
-    order by created_at desc, seq desc limit ${PAGE_SIZE + 1}
-  ) r order by r.created_at desc, r.seq desc`;
-
-async function assertMemberOf(db, householdId, memberId) {
-  const rows = await db.read('select id from members where household_id = $1 and id = $2', [
-    householdId,
-    memberId,
-  ]);
-  if (rows.length === 0) throw notFound();
-}
-
-/** Newest first. */
-export async function listHouseholdRefunds(db, householdId, filter, language) {
-  const { cursor, state = null, beneficiaryId = null, year = null, category = null } = filter;
-  const position = readCreationCursor(cursor, AFTER_ALL);
-  const rows = await db.read(OF_HOUSEHOLD, [householdId, ...position, state, beneficiaryId, year, category]);
-  if (rows.length === 0 && beneficiaryId) await assertMemberOf(db, householdId, beneficiaryId);
-  return toPage(await completeRows(db, rows, language), PAGE_SIZE, creationCursor);
 }

@@ -14,6 +14,7 @@ import {
   transition,
   uploadFiles,
 } from '../../testing/index.js';
+import { listedRefund } from './routes/schemas.js';
 
 const server = await startWithTariff();
 const idsOf = (items) => items.map(({ id }) => id);
@@ -40,6 +41,25 @@ test('lists page without gaps or repeats: newest first for the holder, oldest fi
   assert.deepEqual([movements.length, movements.flat().map(({ refundId }) => refundId)], [7, newestFirst]);
   assert.deepEqual(idsOf((await pagesOf(server.operator, '/operator/refunds?')).flat()), sent);
   await assertRefused(client.get('/refunds?cursor=1'), 422, 'invalid', 'cursor');
+});
+
+test("a listed request has exactly the schema's fields, each as its detail gives it", async () => {
+  const { client, child } = await server.family({ dependants: [{ fullName: 'Zé "}" \\ \t\n\v d’Água' }] });
+  const lineItems = [lineItem('PHY', 1000), lineItem('OPT', 2000)];
+  const { id } = await advanceTo(server.operator, await sendRefund(client, child, { lineItems }), 'approved');
+  const detail = await bodyOf(client.get(`/refunds/${id}`));
+  const asListed = (value, { properties, items }) =>
+    items
+      ? value.map((item) => asListed(item, items))
+      : properties
+        ? Object.fromEntries(
+            Object.entries(properties).map(([name, part]) => [name, asListed(value[name], part)]),
+          )
+        : value;
+  assert.deepEqual(await bodyOf(client.get('/refunds')), {
+    items: [asListed(detail, listedRefund)],
+    next: null,
+  });
 });
 
 test('the list filters by state, member, category and care year', async () => {

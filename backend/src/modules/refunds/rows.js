@@ -2,25 +2,33 @@
 import { referenceOf, sumOf } from '@beneficiary/rules';
 import { TARIFF_VERSION, currentTariff } from '../tariff/index.js';
 
+export const asInstant = (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+export const LINE_FIGURES = `
+  quantity, claimed_cents as "claimedCents", refunded_quantity as "refundedQuantity", refunded_cents as "refundedCents"`;
+
 /** The lines of `refunds r`, as JSON. */
 export const LINE_ITEMS = `(
   select json_agg(l) from (
-    select care_type_code as "careTypeCode", quantity, claimed_cents as "claimedCents",
-      refunded_quantity as "refundedQuantity", refunded_cents as "refundedCents"
-    from refund_lines where refund_id = r.id order by position
+    select care_type_code as "careTypeCode", ${LINE_FIGURES} from refund_lines where refund_id = r.id order by position
   ) l)`;
 
-/** The columns of `refunds r` that say what was claimed, and from whom. */
-export const CLAIM_COLUMNS = `
-  r.id, r.household_id as "householdId", r.member_id as "beneficiaryId", r.state, r.care_date as "careDate",
+const SHOWN_CLAIM_COLUMNS = `
+  r.id, r.member_id as "beneficiaryId", r.state, r.care_date as "careDate",
   r.provider_tax_id as "providerTaxId", r.invoice_number as "invoiceNumber", r.resendable,
   r.amount_claimed_cents as "amountClaimedCents", r.replaces_id as "replacesId", r.replaced_by_id as "replacedById"`;
 
-export const REFUND_COLUMNS = `
-  ${CLAIM_COLUMNS}, r.seq, r.source, (select full_name from members where id = r.member_id) as "beneficiaryName",
+/** The columns of `refunds r` that say what was claimed, and from whom. */
+export const CLAIM_COLUMNS = `${SHOWN_CLAIM_COLUMNS}, r.household_id as "householdId"`;
+
+/** The columns of `refunds r` that go into every reply as they are. */
+export const SHOWN_COLUMNS = `
+  ${SHOWN_CLAIM_COLUMNS}, r.source, (select full_name from members where id = r.member_id) as "beneficiaryName",
   r.amount_refunded_cents as "amountRefundedCents", r.rejection_reason as "rejectionReason",
-  r.created_at as "createdAt", r.updated_at as "updatedAt",
-  ${LINE_ITEMS} as "lineItems", ${TARIFF_VERSION}`;
+  ${asInstant('r.created_at')} as "createdAt", ${asInstant('r.updated_at')} as "updatedAt"`;
+
+export const REFUND_COLUMNS = `
+  ${SHOWN_COLUMNS}, r.household_id as "householdId", r.seq, ${LINE_ITEMS} as "lineItems", ${TARIFF_VERSION}`;
 
 /** Whose requests a query may touch: a household's own, or for the back office all that were sent. */
 export const BACK_OFFICE = null;
@@ -29,21 +37,24 @@ export const BACK_OFFICE = null;
 export const ONE_IN_SCOPE = `
   r.id = $1 and case when $2::uuid is null then r.state <> 'draft' else r.household_id = $2 end`;
 
-function nameLines(lines, careDate, tariff, language) {
-  for (const line of lines) {
-    const careType = tariff.careTypeOn(line.careTypeCode, careDate);
-    line.careTypeName = tariff.careTypeName(careType, language);
-    line.category = careType.category;
-  }
-}
+/** What a line says of its care type, which is a row of `tariff`. */
+export const careTypeFields = (careType, tariff, language) => ({
+  careTypeCode: careType.code,
+  careTypeName: tariff.careTypeName(careType, language),
+  category: careType.category,
+});
 
 /** Copies of rows that have `lineItems`, `careDate`, `seq` and TARIFF_VERSION, with what follows from those. */
 export async function completeRows(db, rows, language) {
   if (rows.length === 0) return rows;
   const tariff = await currentTariff(db, rows[0]);
   return rows.map((row) => {
-    nameLines(row.lineItems, row.careDate, tariff, language);
-    nameLines(row.claimedLineItems ?? [], row.careDate, tariff, language);
+    for (const line of [...row.lineItems, ...(row.claimedLineItems ?? [])]) {
+      Object.assign(
+        line,
+        careTypeFields(tariff.careTypeOn(line.careTypeCode, row.careDate), tariff, language),
+      );
+    }
     // The spec's care type is the first line's.
     const [{ careTypeCode, careTypeName, category }] = row.lineItems;
     const reference = row.state === 'draft' ? null : referenceOf(row.seq);

@@ -15,7 +15,7 @@ import {
 import { downloadRoute } from '../../documents/index.js';
 import { checkInvoice } from '../invoiceChecks.js';
 import { listMovements } from '../movements.js';
-import { listHouseholdRefunds } from '../queries.js';
+import { listHouseholdRefunds } from '../listing.js';
 import { findRefund } from '../states.js';
 import { holdersRefund, idParams, listedRefund, movement, sentState } from './schemas.js';
 
@@ -26,13 +26,17 @@ export async function queryRoutes(app, context) {
 
   app.get('/refunds', {
     config,
+    // Gzip would be a third of this call's time, so it is left to the proxy.
+    compress: false,
     schema: {
       summary: "The household's requests, newest first",
       querystring: object({}, { state: sentState, beneficiaryId: uuid, category: text(200), year, cursor }),
       response: { 200: list(listedRefund) },
     },
-    handler: (request) =>
-      listHouseholdRefunds(db, request.holder.householdId, request.query, languageOf(request)),
+    handler(request, reply) {
+      reply.type('application/json');
+      return listHouseholdRefunds(db, request.holder.householdId, request.query, languageOf(request));
+    },
   });
 
   app.get('/refunds/:id', {

@@ -82,7 +82,7 @@ export function SelectField({ label, hint, error, placeholder, options, find, re
     setTyped('');
   }
   // The second tap of a double tap lands on the library's backdrop, which closes the list.
-  const dismiss = () => (Date.now() < staysOpenUntil.current ? dropdown.current.open() : close());
+  const dismiss = () => (Date.now() < staysOpenUntil.current ? dropdown.current?.open() : close());
   function choose(chosen) {
     staysOpenUntil.current = 0;
     dropdown.current?.close();

@@ -1,3 +1,5 @@
+import { asInstant } from '../../shared/database/index.js';
+
 /** The column of `members` that holds each contact field's accepted value. */
 export const CONTACT_COLUMNS = {
   email: 'email',
@@ -15,7 +17,7 @@ export const CONTACT_COLUMNS = {
 const UNSEEN_OUTCOMES = `
   select coalesce(json_agg(json_build_object(
     'id', c.id, 'state', c.state, 'fields', c.fields, 'reason', c.reason,
-    'decidedAt', to_char(c.decided_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'decidedAt', ${asInstant('c.decided_at')}
   ) order by c.seq), '[]')
   from contact_changes c
   where c.member_id = m.id and c.state in ('accepted', 'refused') and not c.seen and c.entered_by = $2 and not c.lapsed`;

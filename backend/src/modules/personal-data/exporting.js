@@ -1,8 +1,8 @@
 // A person's own rows are given whole, so that a new column needs no change here. Of other people's requests and
 // changes, only what is about this person is given.
-import { referenceOf } from '@beneficiary/rules';
 import { holderActor } from '../../shared/actors.js';
 import { allowLongStatements } from '../../shared/database/index.js';
+import { referenceIfSent } from '../refunds/index.js';
 import { readMember } from './members.js';
 import { findTraces } from './traces.js';
 
@@ -61,7 +61,7 @@ function withApiNames(value) {
 }
 
 const withReference = ({ seq, ...row }) => ({
-  reference: row.state === 'draft' ? null : referenceOf(seq),
+  reference: referenceIfSent({ state: row.state, seq }),
   ...row,
 });
 

@@ -1,6 +1,7 @@
+import { asInstant } from '../../shared/database/index.js';
 import { notFound } from '../../shared/errors.js';
 import { MOVEMENT_CENTS } from './movements.js';
-import { ONE_IN_SCOPE, REFUND_COLUMNS, asInstant, completeRows } from './rows.js';
+import { ONE_IN_SCOPE, REFUND_COLUMNS, completeRows } from './rows.js';
 
 const DETAIL = `
   select ${REFUND_COLUMNS}, r.claimed_lines as "claimedLineItems", r.iban, r.evidence,

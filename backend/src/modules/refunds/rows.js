@@ -1,8 +1,7 @@
 // How a request is read. Its care types are named as the tariff had them on the care date.
 import { referenceOf, sumOf } from '@beneficiary/rules';
+import { asInstant } from '../../shared/database/index.js';
 import { TARIFF_VERSION, currentTariff } from '../tariff/index.js';
-
-export const asInstant = (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export const LINE_FIGURES = `
   quantity, claimed_cents as "claimedCents", refunded_quantity as "refundedQuantity", refunded_cents as "refundedCents"`;
@@ -37,6 +36,8 @@ export const BACK_OFFICE = null;
 export const ONE_IN_SCOPE = `
   r.id = $1 and case when $2::uuid is null then r.state <> 'draft' else r.household_id = $2 end`;
 
+export const referenceIfSent = ({ state, seq }) => (state === 'draft' ? null : referenceOf(seq));
+
 /** What a line says of its care type, which is a row of `tariff`. */
 export const careTypeFields = (careType, tariff, language) => ({
   careTypeCode: careType.code,
@@ -57,7 +58,7 @@ export async function completeRows(db, rows, language) {
     }
     // The spec's care type is the first line's.
     const [{ careTypeCode, careTypeName, category }] = row.lineItems;
-    const reference = row.state === 'draft' ? null : referenceOf(row.seq);
+    const reference = referenceIfSent(row);
     const quantity = sumOf(row.lineItems, 'quantity');
     // A copy, since adding fields to the driver's own rows is slow.
     return Object.assign({ careTypeCode, careTypeName, category, reference, quantity }, row);

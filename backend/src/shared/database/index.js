@@ -1,6 +1,7 @@
 export { claimDatabase } from './claim.js';
 export { migrate } from './migrate.js';
 export { MIGRATIONS_DIR, SCHEMA_VERSION } from './schemaVersion.js';
+export { asInstant } from './types.js';
 
 const DEFAULT_POOL_SIZE = 10;
 

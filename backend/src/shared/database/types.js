@@ -14,6 +14,9 @@ function toIsoInstant(text) {
   return `${text.slice(0, 10)}T${text.slice(11, 19)}.${fraction}Z`;
 }
 
+/** The same in SQL, for an instant inside JSON, which no parser sees. */
+export const asInstant = (column) => `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 export const PARSERS = {
   [TYPE_IDS.bytea]: (text) => Buffer.from(text.slice(2), 'hex'),
   [TYPE_IDS.int8]: Number,

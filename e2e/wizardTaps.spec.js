@@ -85,20 +85,26 @@ test('a double tap on Next stops at Review, on a bin removes one file, and on a 
   await expect(button(page, /^Remove /)).toHaveCount(2);
 });
 
-test('the second tap of a double tap does not land in a field', async ({ page, scheme, household }) => {
-  await signIn(page, household.holder);
-  await startFromInvoice(page, await invoiceFor(household.dependant, scheme.today));
-  await wizard.pick(page, 'Care type', wizard.CARE_TYPE);
-  await lookAtScreen();
-  const quantity = wizard.field(page, 'Number of acts');
-  await quantity.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await quantity.boundingBox();
-  // The thumb slips from the stepper onto the number beside it.
-  const spots = [8, -8].map((offset) => ({ x: x + width + offset, y: y + height / 2 }));
-  await wizard.tapTwice(page, spots, 200);
-  await expect(quantity).toHaveValue('2');
-  await expect(quantity).not.toBeFocused();
-  await lookAtScreen();
-  await quantity.click();
-  await expect(quantity).toBeFocused();
-});
+for (const pointer of ['mouse', 'finger']) {
+  test.describe(`with a ${pointer}`, () => {
+    test.use({ hasTouch: pointer === 'finger' });
+
+    test('the second tap of a double tap does not land in a field', async ({ page, scheme, household }) => {
+      await signIn(page, household.holder);
+      await startFromInvoice(page, await invoiceFor(household.dependant, scheme.today));
+      await wizard.pick(page, 'Care type', wizard.CARE_TYPE);
+      await lookAtScreen();
+      const quantity = wizard.field(page, 'Number of acts');
+      await quantity.scrollIntoViewIfNeeded();
+      const { x, y, width, height } = await quantity.boundingBox();
+      // The thumb slips from the stepper onto the number beside it.
+      const spots = [12, -12].map((offset) => ({ x: x + width + offset, y: y + height / 2 }));
+      await wizard.tapTwice(page, spots, 200, pointer);
+      await lookAtScreen();
+      await expect(quantity).toHaveValue('2');
+      await expect(quantity).not.toBeFocused();
+      await quantity.click();
+      await expect(quantity).toBeFocused();
+    });
+  });
+}

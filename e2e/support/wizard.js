@@ -70,16 +70,31 @@ export async function countEffort(page) {
   return () => page.evaluate(() => window.effort);
 }
 
+// A real tap lasts, and the page goes on working while it does.
+const HELD_MS = 50;
+
+const POINTERS = {
+  mouse: (spot, isDown) => [
+    'Input.dispatchMouseEvent',
+    { ...spot, type: isDown ? 'mousePressed' : 'mouseReleased', button: 'left', clickCount: 1 },
+  ],
+  finger: (spot, isDown) => [
+    'Input.dispatchTouchEvent',
+    { type: isDown ? 'touchStart' : 'touchEnd', touchPoints: isDown ? [spot] : [] },
+  ],
+};
+
 /** Each tap carries its own time, so a busy machine cannot part them. */
-export async function tapTwice(page, spots, apartMs) {
+export async function tapTwice(page, spots, apartMs, pointer = 'mouse') {
   const browser = await page.context().newCDPSession(page);
   const start = Date.now();
   for (const [index, spot] of spots.entries()) {
-    const at = start + index * apartMs;
-    await sleep(Math.max(0, at - Date.now()));
-    const tap = { ...spot, button: 'left', clickCount: 1, timestamp: at / 1000 };
-    for (const type of ['mousePressed', 'mouseReleased'])
-      await browser.send('Input.dispatchMouseEvent', { type, ...tap });
+    for (const isDown of [true, false]) {
+      const at = start + index * apartMs + (isDown ? 0 : HELD_MS);
+      await sleep(Math.max(0, at - Date.now()));
+      const [command, event] = POINTERS[pointer](spot, isDown);
+      await browser.send(command, { ...event, timestamp: at / 1000 });
+    }
   }
   await browser.detach();
 }

@@ -6,16 +6,23 @@ import { useTheme } from '../hooks/useTheme';
 import { noteActivity } from '../services/session/lifecycle';
 import { isStrayTap } from './strayTaps';
 
+// The system may have focused the input at the tap's start, and a browser would at a finger's end.
+function keepUnfocused(event) {
+  event.preventDefault();
+  Keyboard.dismiss();
+}
+
 export function Input({ onChangeText, style, textStyle, ...props }) {
   const { colors, dark } = useTheme();
   const control = useId();
   return (
-    // A stray tap is taken from the input. The system may have focused it all the same, so the keyboard is closed.
+    // A stray tap is taken from the input. It ends without a release when the input selects its text.
     <View
       style={[styles.frame, style]}
       onStartShouldSetResponderCapture={({ nativeEvent }) => isStrayTap(control, nativeEvent)}
       onResponderTerminationRequest={() => false}
-      onResponderRelease={() => Keyboard.dismiss()}
+      onResponderRelease={keepUnfocused}
+      onResponderTerminate={Keyboard.dismiss}
     >
       <TextInput
         autoCorrect={false}

@@ -13,6 +13,8 @@ const BYTES_USED = `
 
 /** Call it once the new files are written. A household may hold this much in its drafts and its last week's files. */
 export async function assertWithinQuota(tx, clock, householdId) {
+  // Uploads to two requests would otherwise not see each other's files.
+  await tx.query(`select pg_advisory_xact_lock(hashtextextended('quota ' || $1, 0))`, [householdId]);
   const [{ bytes }] = await tx.query(BYTES_USED, [
     householdId,
     new Date(clock.now() - QUOTA_MS).toISOString(),

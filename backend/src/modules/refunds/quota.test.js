@@ -4,6 +4,7 @@ import {
   aFile,
   assertRefused,
   bodyOf,
+  onPostgres,
   refundFields,
   sendRefund,
   stageWithFile,
@@ -34,3 +35,20 @@ test("a household's drafts and its last week's files share a quota, which stops 
   server.advanceTime(7 * 86_400_000);
   await bodyOf(uploadFiles(await server.signIn(holder), draft.id, [oneMore]));
 });
+
+test(
+  'uploads to several drafts at once do not pass the quota together',
+  { skip: !onPostgres && 'the embedded database never interleaves requests' },
+  async () => {
+    const file = await aFile();
+    for (let round = 0; round < 5; round += 1) {
+      const { holder, client } = await server.family();
+      await weigh(await stageWithFile(client, refundFields(holder)), QUOTA_BYTES - file.bytes.length);
+      const stage = () => bodyOf(client.post('/refunds', refundFields(holder)));
+      const drafts = await Promise.all(Array.from({ length: 6 }, stage));
+
+      const replies = await Promise.all(drafts.map(({ id }) => uploadFiles(client, id, [file])));
+      assert.deepEqual(replies.map(({ status }) => status).sort(), [200, 429, 429, 429, 429, 429]);
+    }
+  },
+);

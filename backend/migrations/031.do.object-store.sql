@@ -16,6 +16,20 @@ create table loose_objects (
 create index loose_objects_by_time on loose_objects (sweep_at);
 call guard_from_older_nodes('loose_objects');
 
+-- A document takes its object from among the loose ones. The error code makes the node answer 503, to try again.
+create function claim_object() returns trigger language plpgsql as $$
+begin
+  delete from loose_objects where key = new.object_key and not doomed;
+  if not found then
+    raise 'That object has been swept' using errcode = 'serialization_failure';
+  end if;
+  return null;
+end
+$$;
+
+create trigger documents_claim_their_object after insert or update of object_key on documents for each row
+  when (new.object_key is not null) execute function claim_object();
+
 -- So that whatever deletes a document, or its request, need not know where its bytes are.
 create function loosen_object() returns trigger language plpgsql as $$
 begin

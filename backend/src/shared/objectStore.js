@@ -1,6 +1,8 @@
 // The scheme's S3-compatible store. Its address, region and keys are always given, so the client looks nothing up.
+import { createHash } from 'node:crypto';
 import http from 'node:http';
 import https from 'node:https';
+import { text } from 'node:stream/consumers';
 import { busy } from './errors.js';
 
 const CALL_MS = 6000;
@@ -26,7 +28,7 @@ export async function openObjectStore(settings) {
   const client = await createS3Client(settings);
   // Over HTTPS too, so that each call's signature covers its bytes.
   client.enableSHA256 = true;
-  const { bucket } = settings;
+  const { bucket, region } = settings;
   let restingUntil = 0;
 
   async function call(work) {
@@ -40,10 +42,18 @@ export async function openObjectStore(settings) {
     }
   }
 
+  // The client's own `putObject` would copy the bytes, and hash them twice more.
+  async function put(key, bytes) {
+    const sha256 = createHash('sha256').update(bytes).digest();
+    const headers = { 'content-length': String(bytes.length) };
+    const request = { method: 'PUT', bucketName: bucket, objectName: key, headers };
+    await text(await client.makeRequestStreamAsync(request, bytes, sha256.toString('hex'), [200], region));
+    return sha256;
+  }
+
   return {
-    /** The store checks the bytes against their SHA-256. `putObject` would also copy them and work out an MD5. */
-    put: (key, bytes) =>
-      call(() => client.makeRequestAsyncOmit({ method: 'PUT', bucketName: bucket, objectName: key }, bytes)),
+    /** Resolves to the bytes' SHA-256, which the store has checked them against. */
+    put: (key, bytes) => call(() => put(key, bytes)),
     /** Resolves to what `consume(stream)` does. */
     get: (key, consume) => call(async () => consume(await client.getObject(bucket, key))),
     remove: (key) => call(() => client.removeObject(bucket, key)),

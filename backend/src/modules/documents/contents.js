@@ -2,7 +2,7 @@
 import { Readable } from 'node:stream';
 import { notFound } from '../../shared/errors.js';
 import { openNamelessFile } from '../../shared/tempFiles.js';
-import { abandonObjects, claimObject, putObject, readObject } from './objects.js';
+import { abandonObjects, putObject, readObject } from './objects.js';
 
 const SLICE_BYTES = 512 * 1024;
 
@@ -25,14 +25,14 @@ const SLICE = `
 export async function storingDocuments(context, documents, work) {
   const { db, objectStore } = context;
   const objects = new Map();
-  let claimed = 0;
+  let inserted = 0;
 
   async function insert(tx, refundId, { id, fileName, mimeType, read }, at) {
     const object = objects.get(id);
-    if (object) await claimObject(tx, object).then(() => (claimed += 1));
     const content = object ? null : await read();
     const { key = null, sha256 = null, sizeBytes = content.length } = object ?? {};
     await tx.query(INSERT, [refundId, id, fileName, mimeType, at, sizeBytes, content, key, sha256]);
+    inserted += 1;
   }
 
   // Not awaited, and may fail: the sweep takes them within the hour in any case.
@@ -41,7 +41,7 @@ export async function storingDocuments(context, documents, work) {
     for (const { id, read } of objectStore ? documents : [])
       objects.set(id, await putObject(context, await read()));
     await db.transaction((tx) => work(tx, (...what) => insert(tx, ...what)));
-    if (claimed < objects.size) abandonRest();
+    if (inserted < objects.size) abandonRest();
   } catch (error) {
     abandonRest();
     throw error;

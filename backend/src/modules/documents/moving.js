@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import PQueue from 'p-queue';
 import { Problem } from '../../shared/errors.js';
 import { openDocument } from './contents.js';
-import { claimObject, putObject, readObject } from './objects.js';
+import { putObject, readObject } from './objects.js';
 
 const BATCH_FILES = 100;
 const BATCH_BYTES = 100 * 1024 * 1024;
@@ -20,17 +20,14 @@ const NEXT_BATCH = `
 // A draft's file may have been deleted, and another sent under its id.
 const POINT_AT_OBJECT = `
   update documents set content = null, object_key = $3, sha256 = $4
-  where refund_id = $1 and id = $2 and sha256(content) = $4 returning id`;
+  where refund_id = $1 and id = $2 and sha256(content) = $4`;
 
 /** The database keeps its copy until the store has given the same bytes back. */
 async function moveDocument(context, { refundId, id }) {
   const { content } = await openDocument(context, refundId, id);
   const object = await putObject(context, await buffer(content));
   await readObject(context, object, () => {});
-  await context.db.transaction(async (tx) => {
-    const moved = await tx.query(POINT_AT_OBJECT, [refundId, id, object.key, object.sha256]);
-    if (moved.length > 0) await claimObject(tx, object);
-  });
+  await context.db.query(POINT_AT_OBJECT, [refundId, id, object.key, object.sha256]);
 }
 
 function unlessDeleted(error) {

@@ -10,6 +10,7 @@ import {
   advanceTo,
   assertRefused,
   bodyOf,
+  onPostgres,
   refundFields,
   runOperatorCli,
   sendRefund,
@@ -22,7 +23,7 @@ import { startRelay } from '../../testing/relay.js';
 import { createTestBucket } from '../../testing/testBucket.js';
 import { attachDocuments } from '../refunds/index.js';
 import { openDocument, sweepObjects } from './index.js';
-import { claimObject, putObject } from './objects.js';
+import { putObject } from './objects.js';
 
 const STORE_URL = process.env.TEST_S3_URL;
 const needsStore = { skip: !STORE_URL && 'needs TEST_S3_URL' };
@@ -89,7 +90,7 @@ test(
   'the sweep spares an upload under way, and one that it took can no longer be named',
   needsStore,
   async (t) => {
-    const { db, bucket, context } = await startWithStore(t);
+    const { db, bucket, holder, client, context } = await startWithStore(t);
     const object = await putObject(context, Buffer.from('on its way'));
     await sweepObjects(context);
     assert.deepEqual(await bucket.keys(), [object.key]);
@@ -99,7 +100,11 @@ test(
       sweepObjects({ db, objectStore: { remove: () => Promise.reject(new Error('down')) } }),
       /down/,
     );
-    await assert.rejects(claimObject(db, object), { status: 503 });
+    const { id } = await stageWithFile(client, refundFields(holder));
+    await assert.rejects(
+      db.query('update documents set object_key = $2 where refund_id = $1', [id, object.key]),
+      onPostgres ? { status: 503 } : /swept/,
+    );
   },
 );
 

@@ -1,5 +1,5 @@
-// A key is noted as loose before its object is written, and stays so until a document names it in a commit. So a
-// crash at any point leaves nothing that the sweep does not know of, and the bucket is never listed.
+// A key is noted as loose before its object is written, and the database keeps it so whenever no document names it.
+// So a crash at any point leaves nothing that the sweep does not know of, and the bucket is never listed.
 import { createHash, randomUUID } from 'node:crypto';
 import { busy } from '../../shared/errors.js';
 
@@ -17,16 +17,7 @@ const TAKE_DUE = `
 export async function putObject({ db, objectStore }, bytes) {
   const key = randomUUID();
   await db.query(NOTE, [key]);
-  await objectStore.put(key, bytes);
-  return { key, sha256: createHash('sha256').update(bytes).digest(), sizeBytes: bytes.length };
-}
-
-/** In the transaction that makes a document name the object. */
-export async function claimObject(tx, { key }) {
-  const claimed = await tx.query('delete from loose_objects where key = $1 and not doomed returning key', [
-    key,
-  ]);
-  if (claimed.length === 0) throw busy();
+  return { key, sha256: await objectStore.put(key, bytes), sizeBytes: bytes.length };
 }
 
 /** Hands those of `objects` that are still loose to the next sweep. */

@@ -3,10 +3,14 @@ create function erased(value text) returns text language sql immutable parallel 
   select 'erased-' || md5(value)
 $$;
 
--- So that an import looks for erased rows among those alone.
-create index members_erased on members (beneficiary_number) where beneficiary_number like 'erased-%';
-create index refunds_erased on refunds (member_id) where invoice_key like 'erased-%';
-create index network_care_erased on network_care (id) where id like 'erased-%';
+create function is_erased(value text) returns boolean language sql immutable parallel safe as $$
+  select value like 'erased-%'
+$$;
+
+-- Erased members' beneficiary numbers, so that an old export cannot bring them back. Nothing leads from here to
+-- the amounts that they left, since a digest of nine digits is easily undone.
+create table erased_numbers (digest text primary key);
+call guard_from_older_nodes('erased_numbers');
 
 -- The total that the codes in a request's files gave, kept when the files are erased.
 alter table refunds add erased_invoice_total_cents bigint;

@@ -11,6 +11,7 @@ const TEXT_COLUMNS = {
   audit_entries: { erased: 'details', kept: 'action actor subject' },
   contact_changes: { erased: 'decided_by fields reason replaced state' },
   documents: { erased: 'content file_name invoices mime_type sha256' },
+  erased_numbers: { kept: 'digest' },
   households: { erased: 'number' },
   members: {
     erased: `address_line beneficiary_number card_qr_payload earlier_contact email full_name iban id_doc_number

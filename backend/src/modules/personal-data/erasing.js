@@ -1,5 +1,5 @@
-// An erased member's row and requests stay, with no name: their amounts are in limits, invoice totals and payment runs.
-// What an import or an approval must still recognise is kept as a digest, by the database's `erased()`.
+// An erased member's row and requests stay, with no name or number: their amounts are in the household's position,
+// invoice totals and payment runs. What an import or an approval must still recognise is kept as a digest.
 import { PENDING_STATES, invoiceTotal, referenceOf } from '@beneficiary/rules';
 import { allowLongStatements } from '../../shared/database/index.js';
 import { Problem } from '../../shared/errors.js';
@@ -10,6 +10,7 @@ import { findTraces } from './traces.js';
 
 // For a text that cannot be null. It reads the same in every language.
 const BLANK = `'—'`;
+const NO_NUMBER = 'erased(gen_random_uuid()::text)';
 const MAX_UNPAID_NAMED = 20;
 const KEPT_AUDIT_DETAILS = ['to', 'checked', 'account', 'resendable', 'amountRefundedCents', 'documentId'];
 
@@ -85,8 +86,10 @@ async function eraseTraces(tx, id, traces) {
   );
 }
 
-// A member who came back, and is erased again, has rows that were erased before.
-const once = (column) => `case when ${column} like 'erased-%' then ${column} else erased(${column}) end`;
+// The list is written anew, or its order would pair each number with an erasure in the audit trail.
+const NOTE_NUMBER = `
+  with earlier as (delete from erased_numbers returning digest)
+  insert into erased_numbers select digest from earlier union select erased($1) order by digest`;
 
 const ERASE_OWN_ROWS = [
   'delete from sessions where holder_id = $1',
@@ -96,19 +99,19 @@ const ERASE_OWN_ROWS = [
   `delete from documents where refund_id in (${OWN_REQUESTS})`,
   `update movements set message = null where refund_id in (${OWN_REQUESTS})`,
   `update returned_transfers set iban = ${BLANK} where refund_id in (${OWN_REQUESTS})`,
-  `update refunds set invoice_number = ${BLANK}, invoice_key = ${once('invoice_key')}, iban = null, payee_id = null,
+  `update refunds set invoice_number = ${BLANK}, invoice_key = erased(invoice_key), iban = null, payee_id = null,
      rejection_reason = case when state = 'rejected' then ${BLANK} end
    where member_id = $1`,
-  `update network_care set id = ${once('id')} where member_id = $1`,
-  `update members set beneficiary_number = erased(beneficiary_number), full_name = ${BLANK}, birth_date = '1900-01-01',
+  `update network_care set id = erased(id) where member_id = $1`,
+  `update members set beneficiary_number = ${NO_NUMBER}, full_name = ${BLANK}, birth_date = '1900-01-01',
      card_valid_until = '1900-01-01', card_qr_payload = default, national_id = null, tax_id = null,
      imported_contact = default, earlier_contact = default,
      ${Object.values(CONTACT_COLUMNS).map((column) => `${column} = null`)}
    where id = $1`,
   // A household's number names its last member as well as their own does.
-  `update households h set number = erased(gen_random_uuid()::text)
+  `update households h set number = ${NO_NUMBER}
    where id = (select household_id from members where id = $1)
-     and not exists (select from members where household_id = h.id and beneficiary_number not like 'erased-%')`,
+     and not exists (select from members where household_id = h.id and not is_erased(beneficiary_number))`,
 ];
 
 /** Erases a retired member who has nothing unpaid → what `describeMember` said of them just before. */
@@ -130,6 +133,7 @@ export const eraseMember = (db, id) =>
     const described = await describeMember(tx, id);
     await keepInvoiceTotals(tx, id);
     await eraseTraces(tx, id, traces);
+    await tx.query(NOTE_NUMBER, [member.beneficiary_number]);
     for (const sql of ERASE_OWN_ROWS) await tx.query(sql, [id]);
     return described;
   });

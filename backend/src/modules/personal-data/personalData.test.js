@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { createHash } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -247,7 +248,7 @@ test("an erased share of an invoice still counts against that invoice's total", 
   await assertRefused(transition(operator, rest.id, 'approved', checked), 409, 'invoice_exhausted');
 });
 
-test('a member who joins again has used what they had, once, and can be erased again', async (t) => {
+test('a member who joins again is a new one, whose old care is not counted twice', async (t) => {
   const scheme = await startScheme(t);
   const { ines, ceu } = scheme;
   await liveAYear(scheme);
@@ -257,18 +258,41 @@ test('a member who joins again has used what they had, once, and can be erased a
   await bodyOf(scheme.erase());
 
   const back = { ...INES, role: 'dependant', joinsAgain: 'yes' };
-  assert.equal((await importRows(scheme, 'members', [back])).updated, 1);
+  const { added, warnings } = await importRows(scheme, 'members', [back]);
+  assert.equal(added, 1);
+  assert.match(warnings.join(), /joins again, as a new member/);
   for (const [kind, rows] of Object.entries(HISTORY))
     assert.equal((await importRows(scheme, kind, rows)).added, 0);
   assert.equal(await position(), before);
-  const { items } = await bodyOf(client.get(`/limits?year=2027&beneficiaryId=${ines.id}`));
-  assert.equal(items.find(({ category }) => category === 'Consultations').usedCents, 2000);
-  const again = refundFields(ines, { invoiceNumber: 'ft hers/1' });
-  await assertRefused(client.post('/refunds', again), 409, 'duplicate_invoice');
+
+  const anew = await bodyOf(scheme.operator.get(`/operator/members/${INES.beneficiaryNumber}`));
+  assert.deepEqual([anew.id === ines.id, anew.requestCount], [false, 0]);
+  const { id } = await sendRefund(client, anew, { invoiceNumber: 'ft hers/1' });
+  assert.deepEqual((await bodyOf(scheme.operator.get(`/operator/refunds/${id}`))).flags, [
+    'claimed_elsewhere',
+  ]);
+  await advanceTo(scheme.operator, { id, state: 'submitted' }, 'rejected');
 
   await importRows(scheme, 'members', [{ ...back, active: 'no' }]);
   await bodyOf(scheme.erase());
   assert.deepEqual(foundIn(await wholeDatabase(scheme.db)), []);
+});
+
+test("an erased member's number leads to none of their rows, nor does its place in the list", async (t) => {
+  const scheme = await startScheme(t);
+  await liveAYear(scheme);
+  const family = [INES, JOAO, CEU];
+  await importRows(
+    scheme,
+    'members',
+    family.map((row) => ({ ...row, active: 'no' })),
+  );
+  const digestOf = ({ beneficiaryNumber }) => createHash('md5').update(beneficiaryNumber).digest('hex');
+  const digests = family.map(digestOf).sort();
+  for (const digest of digests.toReversed())
+    await bodyOf(scheme.erase(family.find((row) => digestOf(row) === digest).beneficiaryNumber));
+
+  assert.deepEqual((await wholeDatabase(scheme.db)).match(new RegExp(digests.join('|'), 'g')), digests);
 });
 
 test('an account that 0.1.0 paid to, without saying whose it was, is erased with its owner', async (t) => {

@@ -8,10 +8,9 @@ import { readRefund } from './queries.js';
 import { BACK_OFFICE, REFUND_COLUMNS, completeRows } from './rows.js';
 import { readSentInvoices } from './sentInvoices.js';
 
-// The digest of an erased member's number could be matched with a list of numbers.
 const MEMBER = `
   select id, role, active, full_name as "fullName",
-    regexp_replace(beneficiary_number, '^erased-.*', '—') as "beneficiaryNumber",
+    case when is_erased(beneficiary_number) then '—' else beneficiary_number end as "beneficiaryNumber",
     birth_date as "birthDate", card_valid_until as "cardValidUntil", tax_id as "taxId"
   from members where id = $1`;
 

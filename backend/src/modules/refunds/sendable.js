@@ -9,7 +9,7 @@ export const duplicateInvoice = () =>
 const MEMBERS = `
   select id, active, tax_id as "taxId", birth_date as "birthDate", card_valid_until as "cardValidUntil",
     exists (
-      select from refunds where member_id = m.id and provider_tax_id = $2 and invoice_key in ($3, erased($3))
+      select from refunds where member_id = m.id and provider_tax_id = $2 and invoice_key = $3
         and state <> 'draft' and not resendable and id <> $4
     ) as "hasInvoice"
   from members m where household_id = $1`;

@@ -20,7 +20,7 @@ import {
 } from '../parsing/cells.js';
 import { date } from '../parsing/dateCells.js';
 import { active, check, extra, noRepeats, needsEveryRow, optional, required } from './columns.js';
-import { ERASED_MEMBER, leaveOut, leftOutWarning, ROWS_OF_ERASED } from './erasedMembers.js';
+import { leaveOut, leftOutWarning, ROWS_OF_ERASED } from './erasedMembers.js';
 
 const TYPED_CONTACT_FIELDS = {
   mobile: ['text', mobile],
@@ -61,15 +61,6 @@ const END_MISTAKEN_SESSIONS = `
     where coalesce(m.national_id <> c.national_id, m.tax_id <> c.tax_id)
   )`;
 
-/** Whoever joins again takes over their old row, so that their limits still hold. Until the end it has its digest. */
-const FIND_RETURNING = `
-  create temp table joining_again on commit drop as
-    select s.line, m.id, s.beneficiary_number from staged s join members m on ${ERASED_MEMBER};
-  update staged set beneficiary_number = erased(beneficiary_number) where line in (select line from joining_again)`;
-
-const RENUMBER_RETURNING =
-  'update members m set beneficiary_number = j.beneficiary_number from joining_again j where j.id = m.id';
-
 const NUMBER_NEW_HOUSEHOLDS = `
   create temp table new_households on commit drop as
     select gen_random_uuid() as id, household_number as number from staged
@@ -93,8 +84,7 @@ export const members = {
   ],
   async prepare(tx) {
     // An old export shows an erased member as active too, so joining again must be said.
-    await leaveOut(tx, `${ROWS_OF_ERASED} where (s.active and s.joins_again) is not true`);
-    await tx.exec(FIND_RETURNING);
+    await leaveOut(tx, `${ROWS_OF_ERASED} and (s.active and s.joins_again) is not true`);
     await tx.exec(NUMBER_NEW_HOUSEHOLDS);
   },
   checks: [
@@ -121,10 +111,7 @@ export const members = {
     },
     { sql: FORMER_HOLDERS_IBANS, message: 'A former holder chose this IBAN, so it is not used.' },
     leftOutWarning(' If they have joined again, import it with joinsAgain = yes.'),
-    {
-      sql: 'select line from joining_again',
-      message: 'An erased member joins again. What they used still counts.',
-    },
+    { sql: ROWS_OF_ERASED, message: 'An erased member joins again, as a new member who has used nothing.' },
   ],
   target: {
     table: 'members',
@@ -145,6 +132,6 @@ export const members = {
       { table: 'households', sql: 'insert into households (id, number) select * from new_households' },
     ],
     beforeUpdate: [{ sql: DECIDE_CONTACT_DATA }, { sql: END_MISTAKEN_SESSIONS }],
-    after: [{ sql: WRITE_CONTACT_DATA }, { sql: RENUMBER_RETURNING }],
+    after: [{ sql: WRITE_CONTACT_DATA }],
   },
 };

@@ -2,7 +2,7 @@ import { foldText } from '@beneficiary/rules';
 import { beneficiaryNumber, degrees, euros, identifier, line, phone } from '../parsing/cells.js';
 import { date } from '../parsing/dateCells.js';
 import { active, checkEach, knownMember, noRepeats, optional, required, zerosDropped } from './columns.js';
-import { leaveOut, leftOutWarning, ROWS_OF_ERASED } from './erasedMembers.js';
+import { ERASED_CARE, leaveOut, leftOutWarning, ROWS_OF_ERASED } from './erasedMembers.js';
 import { plainKind } from './plainKind.js';
 
 const folded = (heading) => ({
@@ -26,8 +26,6 @@ export const providers = plainKind('providers', {
   translated: ['specialty'],
   derived: [folded('name'), folded('specialty')],
 });
-
-const ERASED_CARE = `select line from staged s join network_care t on t.id like 'erased-%' and t.id = erased(s.id)`;
 
 export const networkCare = {
   columns: [

@@ -12,7 +12,7 @@ import {
 } from '../parsing/cells.js';
 import { date } from '../parsing/dateCells.js';
 import { active, check, checkEach, extra, knownMember, needsEveryRow, NOW, required } from './columns.js';
-import { leaveOut, leftOutWarning, ROWS_OF_ERASED } from './erasedMembers.js';
+import { ERASED_REFUNDS, leaveOut, leftOutWarning, ROWS_OF_ERASED } from './erasedMembers.js';
 
 const MAX_LINES = 200;
 
@@ -34,13 +34,6 @@ const LINES_LEFT_OUT = `
   ) s ${SAME_INVOICE} and r.source = 'import' and r.care_date = s.care_date
   join refund_lines l on l.refund_id = r.id and l.care_type_code = s.care_type_code
   group by s.line, s.given having count(*) > s.given`;
-
-/** Of a member who has joined again. */
-const ERASED_REFUNDS = `
-  select line from staged s join members m using (beneficiary_number) join refunds r on r.member_id = m.id
-  where r.invoice_key like 'erased-%' and r.state <> 'draft' and not r.resendable
-    and (r.invoice_key, r.provider_tax_id) = (erased(s.invoice_key), s.provider_tax_id)
-    and (r.source = 'app' or r.care_date = s.care_date)`;
 
 export const settledRefunds = {
   columns: [

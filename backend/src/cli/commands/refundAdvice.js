@@ -41,6 +41,9 @@ const REWORDINGS = {
     title: '--quantity and --amount are for a request of one line',
     advice: `${restate(refund)}\nTo pay less for a line, end it with "refund 10.00".`,
   }),
+  needs_one_correction: (refund) => ({
+    advice: `Add --account, --resendable, or the amounts. ${restate(refund)}`,
+  }),
   invoice_exhausted: (refund) => ({
     advice:
       refund.approvedElsewhereCents < refund.invoiceTotalCents

@@ -123,6 +123,7 @@ test('a refusal exits non-zero and says why', async () => {
     [['approve', id, '--amount', '25'], /at most €20\.00/],
     [['reject', id], /--reason/],
     [['approve', id, '--amount', '5'], /Add --message/],
+    [['correct', id, '--message', 'Confirmed'], /one thing to correct[^]*--account/],
     [['show', '../changes'], /whole id/],
   ];
   for (const [args, cause] of failures) {

@@ -48,16 +48,16 @@ function correctorOf(correction) {
     correction.account && chooseAccount,
     statesAmounts(correction) && approveAgain,
   ].filter(Boolean);
-  if (asked.length > 1) {
+  if (asked.length !== 1) {
     throw invalid(
-      [{ field: 'body', code: 'invalid' }],
-      'Correct one thing at a time: the amounts, the account or the rejection',
+      [{ field: 'body', code: 'needs_one_correction' }],
+      'Name one thing to correct: the amounts, the account or the rejection',
     );
   }
-  return asked[0] ?? approveAgain;
+  return asked[0];
 }
 
-/** `correction` has a `message`, and `resendable`, `account`, or else an approval's fields. */
+/** `correction` has a `message`, and one of `resendable`, `account`, or an approval's amounts. */
 export async function correctRefund(context, operator, id, correction) {
   const correct = correctorOf(correction);
   if (correct === approveAgain) await readSentInvoices(context, id, operator);

@@ -211,16 +211,15 @@ test('a correction has the room that its approval took, and the timeline keeps e
   const family = await server.family();
   const glasses = () => underReview(family, { careTypeCode: 'OPT', amountClaimedCents: 21_000 });
   const [id, other] = [await glasses(), await glasses()];
-  await assertRefused(correct(operator, id), 409, 'wrong_state');
+  await assertRefused(correct(operator, id, { quantity: 1 }), 409, 'wrong_state');
   await bodyOf(approve(id));
-  await assertRefused(correct(operator, id, { message: ' ' }), 422, 'required', 'message');
+  await assertRefused(correct(operator, id, { quantity: 1, message: ' ' }), 422, 'required', 'message');
   await assertRefused(correct(operator, id, { resendable: true }), 409, 'wrong_state');
-  await assertRefused(correct(operator, id, { quantity: 2, account: 'current' }), 422, 'invalid');
 
   await bodyOf(correct(operator, id, { amountRefundedCents: 10_000 }));
   assert.equal(await approvedCents(other, { amountRefundedCents: 5000, message: 'Only the lenses' }), 5000);
   await assertRefused(correct(operator, id, { amountRefundedCents: 13_001 }), 409, 'limit_exceeded');
-  await bodyOf(correct(operator, id));
+  await bodyOf(correct(operator, id, { quantity: 1 }));
   const { timeline } = await bodyOf(transition(operator, id, 'paid'));
   assert.deepEqual(
     timeline.slice(2).map(({ state, event, amountCents }) => [state, event, amountCents]),
@@ -231,8 +230,17 @@ test('a correction has the room that its approval took, and the timeline keeps e
       ['paid', null, 13_000],
     ],
   );
-  await assertRefused(correct(operator, id), 409, 'wrong_state');
+  await assertRefused(correct(operator, id, { quantity: 1 }), 409, 'wrong_state');
   await assertRefused(correct(operator, id, { account: 'current' }), 409, 'wrong_state');
+});
+
+test('a correction that names nothing, or two things, leaves a reduced refund as it was', async () => {
+  const id = await underReview(await server.family(), { careTypeCode: 'OPT', amountClaimedCents: 21_000 });
+  await bodyOf(approve(id, { amountRefundedCents: 5000, message: 'Only the lenses' }));
+  for (const correction of [{}, { checked: ['payee_retired'] }, { quantity: 2, account: 'current' }]) {
+    await assertRefused(correct(operator, id, correction), 422, 'needs_one_correction');
+  }
+  assert.equal((await bodyOf(transition(operator, id, 'paid'))).amountRefundedCents, 5000);
 });
 
 test('the back office resumes a request whose holder never answers, and decides it', async () => {

@@ -115,7 +115,8 @@ async function approve(tally, member, request, { restated, paysHalf }, take) {
   const most = pay()[0].refundedCents;
   if (paysHalf) lineItems[0].refundedCents = Math.ceil(most / 2);
   const expected = pay();
-  const taking = take({ message: 'Why', ...((isRestated || paysHalf) && { lineItems }) });
+  const givesLines = isRestated || paysHalf || request.state === 'approved';
+  const taking = take({ message: 'Why', ...(givesLines && { lineItems }) });
   if (sumOf(expected, 'refundedCents') === 0) {
     seen.add('refused');
     return assert.rejects(taking, { code: 'limit_exceeded' });

@@ -22,10 +22,13 @@ export function allowanceFor(careType, { careDate, tariff, usage }) {
   const category = usage.find((candidate) => candidate.category === careType.category);
   const own = usage.flatMap(({ careTypes }) => careTypes).find(({ code }) => code === careType.code);
   const ownUsed = usedInPeriod(own?.usedQtyByYear ?? {}, year, careType.periodYears);
+  const leftLater = own
+    ? own.remainingInLaterPeriods
+    : tightest(...usage.map(({ laterCareTypeLimits }) => laterCareTypeLimits?.[careType.code] ?? null));
   const { refundRate, capPerActCents, annualQtyLimit } = careType;
   return {
     isCovered: ![refundRate, capPerActCents, annualQtyLimit, limits.limitQty, limits.limitCents].includes(0),
-    careTypeQty: tightest(remaining(annualQtyLimit, ownUsed), own?.remainingInLaterPeriods ?? null),
+    careTypeQty: tightest(remaining(annualQtyLimit, ownUsed), leftLater),
     categoryQty: category ? category.remainingQty : limits.limitQty,
     categoryCents: category ? category.remainingCents : limits.limitCents,
     hasPendingAgainstLimit:

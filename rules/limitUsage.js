@@ -60,8 +60,12 @@ function careTypeUsage(code, lines, { tariff, year, today }) {
     return { limitQty: annualQtyLimit, periodYears };
   });
   const { category } = rowIn(year);
-  const categoryPeriod = { lastYear: year, periodYears: tariff.limitsIn(category, year).periodYears };
-  if (!lines.some((line) => fallsIn([...periods, categoryPeriod], line))) return undefined;
+  // Care on another day of the year may take a row with a longer period.
+  const lengths = [tariff.limitsIn(category, year), ...tariff.rowsDuring(code, year)].map(
+    (row) => row.periodYears,
+  );
+  const longest = { lastYear: year, periodYears: Math.max(...lengths) };
+  if (!lines.some((line) => fallsIn([...periods, longest], line))) return undefined;
 
   const acts = measure(lines, periods, ACTS);
   const figures = {
@@ -88,6 +92,10 @@ function moreAvailableIn(measures) {
   return tightest(...measures.map(({ moreIn }) => moreIn));
 }
 
+/** Only last year's care can still be claimed late. */
+const laterCareTypeLimits = (category, { tariff, year, today }) =>
+  year === yearOf(today) - 1 ? tariff.loweredLimitsIn(category, today) : undefined;
+
 function categoryUsage(category, lines, careTypes, whose) {
   const periods = categoryPeriods(category, whose);
   const [acts, money] = [measure(lines, periods, ACTS), measure(lines, periods, MONEY)];
@@ -106,6 +114,7 @@ function categoryUsage(category, lines, careTypes, whose) {
     remainingCents: money.left,
     moreAvailableIn: moreAvailableIn([acts, money]),
     careTypes: careTypes.map(({ figures }) => figures),
+    laterCareTypeLimits: laterCareTypeLimits(category, whose),
   };
 }
 
@@ -134,8 +143,10 @@ export function limitsInUse(care, whose) {
     .map((code) => careTypeUsage(code, having(lines, 'careTypeCode', code), whose))
     .filter(Boolean);
   const { tariff, year, today } = whose;
-  const offered = year < yearOf(today) ? tariff.categoriesOn(dayShownFor(year, today)) : [];
-  const heldBack = offered.filter((category) => isHeldBack(categoryPeriods(category, whose)));
+  const offered = year < yearOf(today) ? tariff.categoriesDuring(year) : [];
+  const heldBack = offered.filter(
+    (category) => isHeldBack(categoryPeriods(category, whose)) || laterCareTypeLimits(category, whose),
+  );
   return [...new Set([...distinct([...lines, ...careTypes], 'category'), ...heldBack])]
     .map((category) => {
       const [itsLines, itsTypes] = [lines, careTypes].map((items) => having(items, 'category', category));

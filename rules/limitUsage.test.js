@@ -1,12 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
+import { yearOf } from './dates.js';
+import { estimateRefund } from './estimate.js';
 import { withUnusedCategories } from './limitUsage.js';
+import { holdsFor } from './testing/properties.js';
 import {
   SAMPLE_TARIFF,
   TODAY,
   care,
   careType,
   categoryLimit,
+  line,
   tariffOf,
   usageOf,
 } from './testing/sampleTariff.js';
@@ -41,6 +46,41 @@ test("a late claim has only the room that later periods leave, under those perio
     ],
   );
   assert.deepEqual(money([inYear(2027, 7000)], 2026, lowered), [[0, 1000, null]]);
+});
+
+test('a request is estimated the same before it is sent as when it is decided', () => {
+  const anyLimit = fc.option(fc.nat(5));
+  const periodYears = fc.integer({ min: 1, max: 3 });
+  const anyTerms = fc.record({ annualQtyLimit: anyLimit, periodYears });
+  const anyDay = fc.constantFrom('2025-06-01', '2026-10-01', '2026-12-01', '2027-01-01', '2027-03-01');
+  holdsFor(
+    anyTerms,
+    fc.uniqueArray(fc.tuple(anyDay, anyTerms, fc.boolean()), { selector: ([from]) => from }),
+    fc.uniqueArray(fc.record({ year: fc.constantFrom(2026, 2027), limitQty: anyLimit, periodYears }), {
+      selector: ({ year }) => year,
+    }),
+    fc.array(anyDay, { maxLength: 2 }),
+    fc.constantFrom('2026-10-15', '2026-12-31', '2027-02-01'),
+    (first, changes, limits, earlierDays, careDate) => {
+      const tariff = tariffOf(
+        [
+          careType('A', first),
+          ...changes.map(([from, terms, active]) => careType('A', { from, active, ...terms })),
+        ],
+        limits.map((limit) => categoryLimit('Any', limit)),
+      );
+      fc.pre(tariff.careTypeOn('A', careDate).active);
+      const lineItems = [line('A', 10_000, 5)];
+      const payable = (history) =>
+        estimateRefund({ lineItems, careDate }, { tariff, usage: usageOf(history, tariff, yearOf(careDate)) })
+          .payableCents;
+      const history = earlierDays.map((day) => care('A', 100, { careDate: day }));
+      assert.equal(
+        payable(history),
+        payable([...history, { ...lineItems[0], careDate, state: 'under_review' }]),
+      );
+    },
+  );
 });
 
 test('more comes free only when every used-up limit has room', () => {

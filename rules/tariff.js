@@ -60,12 +60,40 @@ export function createTariff({ careTypes, categoryLimits }) {
     return listsByDay.get(date);
   }
 
+  /** A care type's rows under which care could be claimed at some time in a year, the latest first. */
+  function rowsDuring(code, year) {
+    const since = careTypeOn(code, makeDate(year, 1, 1))?.from ?? FROM_THE_START;
+    return rowsByCode.get(code).filter(({ from, active }) => active && from >= since && yearOf(from) <= year);
+  }
+
+  function findCategories(year) {
+    const rows = [...rowsByCode.keys()].flatMap((code) => rowsDuring(code, year));
+    return [...new Set(rows.map(({ category }) => category))];
+  }
+
+  function findLoweredLimits(today) {
+    const byCategory = new Map();
+    for (const code of rowsByCode.keys()) {
+      const { periodYears = 1, annualQtyLimit: limit } = careTypeOn(code, today) ?? {};
+      if (periodYears === 1 || limit === null) continue;
+      const higher = rowsDuring(code, yearOf(today) - 1).find(
+        (row) => (row.annualQtyLimit ?? Infinity) > limit,
+      );
+      if (higher) byCategory.set(higher.category, { ...byCategory.get(higher.category), [code]: limit });
+    }
+    return byCategory;
+  }
+
   return {
     careTypeOn,
+    rowsDuring,
     /** What can be claimed for care on a date, in the order in which the codes were given. */
     careTypesOn: (date) => listOn(date).active,
     careTypesIn: (category, date) => listOn(date).byCategory.get(category) ?? [],
     categoriesOn: (date) => listOn(date).categories,
+    categoriesDuring: (year) => (listOn(makeDate(year, 12, 31)).ofYear ??= findCategories(year)),
+    /** `{ code: limit }` for care types whose period now reaches back into last year with a lower limit than it had. */
+    loweredLimitsIn: (category, today) => (listOn(today).lowered ??= findLoweredLimits(today)).get(category),
     limitsIn(category, year) {
       const { limitQty, limitCents, periodYears } =
         limitsByCategory.get(category)?.find((row) => row.year <= year) ?? NO_LIMITS;

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SENT_STATES } from '@beneficiary/rules';
+import { SENT_STATES, estimateRefund, tariffFromReply } from '@beneficiary/rules';
 import {
   addCareType,
   addCategoryLimit,
   advanceTo,
   assertRefused,
   bodyOf,
+  lineItem,
   sendRefund,
   startWithTariff,
   transition,
@@ -137,4 +138,19 @@ test("`inUse` lists an unused category too when a later period's lower limit hol
     items.map((usage) => [usage.category, usage.limitCents, usage.remainingCents]),
     [['Insoles', 9000, 5000]],
   );
+});
+
+test("a late claim's estimate from the replies is what is paid, under a care type's lowered limit", async () => {
+  const terms = { code: 'WIG', category: 'Wigs', capPerActCents: 1000, periodYears: 2 };
+  await addCareType(server.db, { ...terms, annualQtyLimit: 3 });
+  await addCareType(server.db, { ...terms, annualQtyLimit: 1, from: '2027-01-01' });
+  const family = await server.family();
+  const { client, child } = family;
+  const request = { careDate: '2026-12-10', lineItems: [lineItem('WIG', 9000, 3)] };
+  const { payableCents } = estimateRefund(request, {
+    tariff: tariffFromReply(await bodyOf(client.get('/care-types?year=2026'))),
+    usage: (await bodyOf(client.get(`/limits?inUse=true&year=2026&beneficiaryId=${child.id}`))).items,
+  });
+  const { amountRefundedCents } = await file(family, 'approved', request);
+  assert.deepEqual([payableCents, amountRefundedCents], [1000, 1000]);
 });

@@ -20,17 +20,26 @@ const careTypeUsage = object({
   remainingInLaterPeriods: limit,
 });
 
-export const limitUsageSchema = object({
-  beneficiaryId: uuid,
-  year: integer,
-  category: string,
-  ...acts,
-  limitCents: limit,
-  usedCents: integer,
-  pendingCents: integer,
-  remainingCents: limit,
-  careTypes: { ...array(careTypeUsage), description: 'Only those that are used or pending' },
-});
+export const limitUsageSchema = object(
+  {
+    beneficiaryId: uuid,
+    year: integer,
+    category: string,
+    ...acts,
+    limitCents: limit,
+    usedCents: integer,
+    pendingCents: integer,
+    remainingCents: limit,
+    careTypes: { ...array(careTypeUsage), description: 'Only those that are used or pending' },
+  },
+  {
+    laterCareTypeLimits: {
+      type: 'object',
+      additionalProperties: integer,
+      description: "By code, a later period's lower limit of acts, which a late claim must fit too",
+    },
+  },
+);
 
 export async function limitRoutes(app, context) {
   app.get('/limits', {

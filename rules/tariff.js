@@ -7,7 +7,7 @@ export const MAX_PERIOD_YEARS = 10;
 /** The documents that a care type can require. */
 export const EVIDENCE_KINDS = ['prescription', 'report'];
 
-const MAX_LISTED_DAYS = 8;
+const MAX_CACHED = 8;
 const NO_LIMITS = { limitQty: null, limitCents: null, periodYears: 1 };
 
 /** The day whose tariff stands for a year: today, or the day of that year nearest to it. */
@@ -35,6 +35,18 @@ function latestFirstBy(rows, key, start) {
   return groups;
 }
 
+/** `find`, with its last few answers kept: nearly every caller asks about today or last year. */
+function cached(find) {
+  const answers = new Map();
+  return (key) => {
+    if (!answers.has(key)) {
+      if (answers.size >= MAX_CACHED) answers.clear();
+      answers.set(key, find(key));
+    }
+    return answers.get(key);
+  };
+}
+
 /**
  * `careTypes` are CareType rows with `from`, `active`, `periodYears` and `requires`. `categoryLimits` are
  * `{ category, year, limitQty, limitCents, periodYears }`.
@@ -42,23 +54,15 @@ function latestFirstBy(rows, key, start) {
 export function createTariff({ careTypes, categoryLimits }) {
   const rowsByCode = latestFirstBy(careTypes, 'code', 'from');
   const limitsByCategory = latestFirstBy(categoryLimits, 'category', 'year');
-  const listsByDay = new Map();
 
   /** The row in force on a date, even if it retires the care type. */
   const careTypeOn = (code, date) => rowsByCode.get(code)?.find(({ from }) => from <= date);
 
-  // Kept, since nearly every caller asks for today or the end of last year.
-  function listOn(date) {
-    if (!listsByDay.has(date)) {
-      if (listsByDay.size >= MAX_LISTED_DAYS) listsByDay.clear();
-      const active = [...rowsByCode.keys()]
-        .map((code) => careTypeOn(code, date))
-        .filter((row) => row?.active);
-      const byCategory = groupBy(active, 'category');
-      listsByDay.set(date, { active, byCategory, categories: [...byCategory.keys()] });
-    }
-    return listsByDay.get(date);
-  }
+  const listOn = cached((date) => {
+    const active = [...rowsByCode.keys()].map((code) => careTypeOn(code, date)).filter((row) => row?.active);
+    const byCategory = groupBy(active, 'category');
+    return { active, byCategory, categories: [...byCategory.keys()] };
+  });
 
   /** A care type's rows under which care could be claimed at some time in a year, the latest first. */
   function rowsDuring(code, year) {
@@ -66,12 +70,12 @@ export function createTariff({ careTypes, categoryLimits }) {
     return rowsByCode.get(code).filter(({ from, active }) => active && from >= since && yearOf(from) <= year);
   }
 
-  function findCategories(year) {
+  const categoriesDuring = cached((year) => {
     const rows = [...rowsByCode.keys()].flatMap((code) => rowsDuring(code, year));
     return [...new Set(rows.map(({ category }) => category))];
-  }
+  });
 
-  function findLoweredLimits(today) {
+  const loweredLimitsOn = cached((today) => {
     const byCategory = new Map();
     for (const code of rowsByCode.keys()) {
       const { periodYears = 1, annualQtyLimit: limit } = careTypeOn(code, today) ?? {};
@@ -82,7 +86,7 @@ export function createTariff({ careTypes, categoryLimits }) {
       if (higher) byCategory.set(higher.category, { ...byCategory.get(higher.category), [code]: limit });
     }
     return byCategory;
-  }
+  });
 
   return {
     careTypeOn,
@@ -91,9 +95,9 @@ export function createTariff({ careTypes, categoryLimits }) {
     careTypesOn: (date) => listOn(date).active,
     careTypesIn: (category, date) => listOn(date).byCategory.get(category) ?? [],
     categoriesOn: (date) => listOn(date).categories,
-    categoriesDuring: (year) => (listOn(makeDate(year, 12, 31)).ofYear ??= findCategories(year)),
+    categoriesDuring,
     /** `{ code: limit }` for care types whose period now reaches back into last year with a lower limit than it had. */
-    loweredLimitsIn: (category, today) => (listOn(today).lowered ??= findLoweredLimits(today)).get(category),
+    loweredLimitsIn: (category, today) => loweredLimitsOn(today).get(category),
     limitsIn(category, year) {
       const { limitQty, limitCents, periodYears } =
         limitsByCategory.get(category)?.find((row) => row.year <= year) ?? NO_LIMITS;

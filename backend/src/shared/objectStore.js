@@ -42,17 +42,19 @@ export async function openObjectStore(settings) {
     }
   }
 
-  // The client's own `putObject` would copy the bytes, and hash them twice more.
+  // The client's own `putObject` would copy the bytes, and hash them once more.
   async function put(key, bytes) {
     const sha256 = createHash('sha256').update(bytes).digest();
-    const headers = { 'content-length': String(bytes.length) };
+    // Some stores, SeaweedFS among them, check the bytes against this and not against the signed SHA-256.
+    const md5 = createHash('md5').update(bytes).digest('base64');
+    const headers = { 'content-length': String(bytes.length), 'content-md5': md5 };
     const request = { method: 'PUT', bucketName: bucket, objectName: key, headers };
     await text(await client.makeRequestStreamAsync(request, bytes, sha256.toString('hex'), [200], region));
     return sha256;
   }
 
   return {
-    /** Resolves to the bytes' SHA-256, which the store has checked them against. */
+    /** Resolves to the bytes' SHA-256, once the store has them undamaged. */
     put: (key, bytes) => call(() => put(key, bytes)),
     /** Resolves to what `consume(stream)` does. */
     get: (key, consume) => call(async () => consume(await client.getObject(bucket, key))),

@@ -1,6 +1,9 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
+// Longer than any call's headers, so that its last byte is in a body.
+const LARGE_CHUNK_BYTES = 10_000;
+
 /** A loopback relay to a test's own service at `target`. Its `url` is that address, by way of the relay. */
 export async function startRelay(target) {
   const { hostname, port } = new URL(target);
@@ -14,8 +17,11 @@ export async function startRelay(target) {
 
   const listener = createServer({ noDelay: true }, (near) => {
     keep(near);
-    if (state === 'cut') near.destroy();
-    if (state !== 'up') return;
+    if (state === 'cut') return near.destroy();
+    if (state === 'silent') return;
+    near.on('data', (chunk) => {
+      if (state === 'damaging' && chunk.length > LARGE_CHUNK_BYTES) chunk[chunk.length - 1] ^= 1;
+    });
     const far = keep(connect({ port, host: hostname, noDelay: true }));
     near.pipe(far).pipe(near);
     far.on('error', () => near.destroy());
@@ -42,6 +48,8 @@ export async function startRelay(target) {
           .on('error', () => {})
           .pause();
     },
+    /** Flips a bit in each large chunk on its way to the service. */
+    damage: () => (state = 'damaging'),
     restore: () => (state = 'up'),
     close: () => (cut(), listener.close()),
   };

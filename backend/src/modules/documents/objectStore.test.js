@@ -74,6 +74,21 @@ test(
   },
 );
 
+test('a file damaged on its way to the store is refused, and can be sent again', needsStore, async (t) => {
+  const { relay, holder, client, download, assertNoOrphan } = await startWithStore(t);
+  const { id } = await bodyOf(client.post('/refunds', refundFields(holder)));
+  const file = await aFile({ bytes: await largePdf() });
+
+  relay.damage();
+  await assertRefused(uploadFiles(client, id, [file]), 503, 'busy');
+  assert.deepEqual((await bodyOf(client.get(`/refunds/${id}`))).documents, []);
+
+  relay.restore();
+  const refund = await bodyOf(uploadFiles(client, id, [file]));
+  assert.deepEqual(await bodyOf(download(refund)), file.bytes);
+  await assertNoOrphan();
+});
+
 test('repeats, refusals, unlisted files and deleted drafts leave no object behind', needsStore, async (t) => {
   const { bucket, holder, client, assertNoOrphan } = await startWithStore(t);
   const kept = await stageWithFile(client, refundFields(holder));

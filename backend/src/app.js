@@ -19,7 +19,7 @@ import { guardRoutes, sessionRoutes } from './modules/sessions/index.js';
 import { tariffRoutes } from './modules/tariff/index.js';
 import { notFound, sendProblem } from './shared/errors.js';
 import { loggingOptions } from './shared/log.js';
-import { openObjectStore } from './shared/objectStore.js';
+import { openObjectStore } from './shared/objectStore/index.js';
 import { collectOpenApi } from './shared/openapi.js';
 import { addSafetyHeaders } from './shared/safetyHeaders.js';
 import { serviceRoutes } from './shared/serviceRoutes.js';

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createS3Client } from '../shared/objectStore.js';
+import { createS3Client } from '../shared/objectStore/s3Client.js';
+
+export const STORE_URL = process.env.TEST_S3_URL;
+export const needsStore = { skip: !STORE_URL && 'needs TEST_S3_URL' };
 
 /** The keys of the throwaway store that `scripts/seaweed.js` starts. */
 export const TEST_STORE_KEYS = { accessKey: 'test-access-key', secretKey: 'test-secret-key' };
@@ -8,7 +11,7 @@ export const TEST_STORE_KEYS = { accessKey: 'test-access-key', secretKey: 'test-
 export async function createTestBucket(url) {
   const settings = { url, bucket: `test-${randomUUID()}`, region: 'us-east-1', ...TEST_STORE_KEYS };
   const { bucket, accessKey, secretKey } = settings;
-  const client = await createS3Client(settings);
+  const client = createS3Client(settings);
   await client.makeBucket(bucket);
   // The first write makes the bucket's volume, which takes a while.
   await client.putObject(bucket, 'health', Buffer.alloc(100_000));

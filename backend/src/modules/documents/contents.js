@@ -50,13 +50,10 @@ export async function storingDocuments(context, documents, work) {
 
 /** Checked whole before its first byte is given out. A large one waits on disk, as the caller may be slow. */
 async function openObject(context, object, sizeBytes, start = 0) {
-  if (sizeBytes <= SLICE_BYTES) {
-    const chunks = [];
-    await readObject(context, object, (chunk) => chunks.push(chunk));
-    return Readable.from(chunks, { objectMode: false });
-  }
+  if (sizeBytes <= SLICE_BYTES)
+    return Readable.from(await readObject(context, object), { objectMode: false });
   const file = await openNamelessFile();
-  await readObject(context, object, (chunk) => file.appendFile(chunk)).catch(async (error) => {
+  await readObject(context, object, file).catch(async (error) => {
     await file.close();
     throw error;
   });

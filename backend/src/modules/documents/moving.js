@@ -26,7 +26,7 @@ const POINT_AT_OBJECT = `
 async function moveDocument(context, { refundId, id }) {
   const { content } = await openDocument(context, refundId, id);
   const object = await putObject(context, await buffer(content));
-  await readObject(context, object, () => {});
+  await readObject(context, object);
   await context.db.query(POINT_AT_OBJECT, [refundId, id, object.key, object.sha256]);
 }
 

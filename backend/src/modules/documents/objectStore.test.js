@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
-import { openObjectStore } from '../../shared/objectStore.js';
+import { openObjectStore } from '../../shared/objectStore/index.js';
 import {
   aFile,
   addHousehold,
@@ -20,13 +20,10 @@ import {
 } from '../../testing/index.js';
 import { makePlainPdf } from '../../testing/invoices.js';
 import { startRelay } from '../../testing/relay.js';
-import { createTestBucket } from '../../testing/testBucket.js';
+import { STORE_URL, createTestBucket, needsStore } from '../../testing/testBucket.js';
 import { attachDocuments } from '../refunds/index.js';
 import { openDocument, sweepObjects } from './index.js';
 import { putObject } from './objects.js';
-
-const STORE_URL = process.env.TEST_S3_URL;
-const needsStore = { skip: !STORE_URL && 'needs TEST_S3_URL' };
 
 const largePdf = () => makePlainPdf({ paddingBytes: 2_000_000 });
 

@@ -1,6 +1,6 @@
 // A key is noted as loose before its object is written, and the database keeps it so whenever no document names it.
 // So a crash at any point leaves nothing that the sweep does not know of, and the bucket is never listed.
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { busy } from '../../shared/errors.js';
 
 const SWEEP_BATCH = 20;
@@ -13,11 +13,11 @@ const TAKE_DUE = `
     select key from loose_objects where sweep_at <= now() limit ${SWEEP_BATCH} for update skip locked
   ) returning key`;
 
-/** Writes a loose object → `{ key, sha256, sizeBytes }`. Call it outside any transaction. */
+/** Writes a loose object → `{ key, sha256, sizeBytes }`. It uses `bytes` up. Call it outside any transaction. */
 export async function putObject({ db, objectStore }, bytes) {
   const key = randomUUID();
   await db.query(NOTE, [key]);
-  return { key, sha256: await objectStore.put(key, bytes), sizeBytes: bytes.length };
+  return { key, ...(await objectStore.put(key, bytes)) };
 }
 
 /** Hands those of `objects` that are still loose to the next sweep. */
@@ -26,17 +26,12 @@ export const abandonObjects = (db, objects) =>
     objects.map(({ key }) => key),
   ]);
 
-/** Gives each chunk to `take`, and then throws unless they were the bytes that were written. */
-export async function readObject({ objectStore }, { key, sha256 }, take) {
+/** Resolves to an object's bytes, or writes them to an open `file`. Throws unless they are those that were stored. */
+export async function readObject({ objectStore }, { key, sha256 }, file) {
   if (!objectStore) throw busy(Object.assign(new Error(), { code: 'OBJECT_STORE_NOT_SET' }));
-  const hash = createHash('sha256');
-  await objectStore.get(key, async (chunks) => {
-    for await (const chunk of chunks) {
-      hash.update(chunk);
-      await take(chunk);
-    }
-  });
-  if (!hash.digest().equals(sha256)) throw Object.assign(new Error(), { code: 'OBJECT_DAMAGED' });
+  const found = await objectStore.get(key, file);
+  if (!found.sha256.equals(sha256)) throw Object.assign(new Error(), { code: 'OBJECT_DAMAGED' });
+  return found.bytes;
 }
 
 /** The only place that deletes objects. Nodes may run it together. */

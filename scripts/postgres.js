@@ -3,12 +3,12 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, openSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
+import { freePort } from '../backend/src/testing/freePort.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 const START_PATIENCE_MS = 120_000;
@@ -24,14 +24,6 @@ export function postgresProgram(name) {
   if (!folder)
     throw new Error('PostgreSQL 15 or later is needed. Install it, or set PG_BIN to the folder of initdb.');
   return join(folder, name);
-}
-
-export async function freePort() {
-  const server = createServer();
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
 }
 
 /** PostgreSQL refuses to run as root, so root runs it as the postgres user. */

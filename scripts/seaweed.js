@@ -7,8 +7,8 @@ import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { freePort } from '../backend/src/testing/freePort.js';
 import { TEST_STORE_KEYS, createTestBucket } from '../backend/src/testing/testBucket.js';
-import { freePort } from './postgres.js';
 import { ROOT } from './run.js';
 
 const INSTALL_FOLDER = join(ROOT, '.cache/seaweedfs');

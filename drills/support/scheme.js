@@ -2,6 +2,7 @@
 import { createSessionTokens } from '../../backend/src/modules/sessions/index.js';
 import { createClock } from '../../backend/src/shared/clock.js';
 import { openDatabase } from '../../backend/src/shared/database/index.js';
+import { freePort } from '../../backend/src/testing/freePort.js';
 import { createHttpClient } from '../../backend/src/testing/httpClient.js';
 import {
   OPERATOR,
@@ -10,7 +11,7 @@ import {
   launch,
   serveEnv,
 } from '../../backend/src/testing/index.js';
-import { freePort, startPostgres } from '../../scripts/postgres.js';
+import { startPostgres } from '../../scripts/postgres.js';
 
 const TIME_LIMIT_MS = 30 * 60_000;
 const NO_RATE_LIMIT = { RATE_LIMIT_PER_HOLDER: '1000000', RATE_LIMIT_PER_ADDRESS: '1000000' };

@@ -10,6 +10,9 @@ import { createLog } from '../shared/log.js';
 import { readServeSettings } from '../shared/settings.js';
 
 const REPLACE_AFTER_MS = 1000;
+// Uploaded bytes count against the heap's room to grow, and with the little that V8 leaves it collects the whole heap
+// several times a second. A smaller young generation makes up for the memory that more room takes.
+const HEAP_FLAGS = ['--heap-growing-percent=100', '--max-semi-space-size=8'];
 
 async function prepareDatabase({ databaseUrl }) {
   const db = await openDatabase({ url: databaseUrl, poolSize: 2, unhurried: true });
@@ -52,7 +55,11 @@ export async function serve() {
     log.info('stopped');
   });
 
-  cluster.setupPrimary({ exec: fileURLToPath(new URL('worker.js', import.meta.url)), args: [] });
+  cluster.setupPrimary({
+    exec: fileURLToPath(new URL('worker.js', import.meta.url)),
+    args: [],
+    execArgv: [...HEAP_FLAGS, ...process.execArgv],
+  });
   const [port] = await Promise.all(Array.from({ length: settings.processes }, startWorker)).catch(
     async (error) => {
       await stopWorkers();

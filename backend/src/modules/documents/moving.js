@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import PQueue from 'p-queue';
 import { Problem } from '../../shared/errors.js';
 import { openDocument } from './contents.js';
-import { putObject, readObject } from './objects.js';
+import { checkObject, putObject } from './objects.js';
 
 const BATCH_FILES = 100;
 const BATCH_BYTES = 100 * 1024 * 1024;
@@ -26,7 +26,7 @@ const POINT_AT_OBJECT = `
 async function moveDocument(context, { refundId, id }) {
   const { content } = await openDocument(context, refundId, id);
   const object = await putObject(context, await buffer(content));
-  await readObject(context, object);
+  await checkObject(context, object);
   await context.db.query(POINT_AT_OBJECT, [refundId, id, object.key, object.sha256]);
 }
 

@@ -26,12 +26,21 @@ export const abandonObjects = (db, objects) =>
     objects.map(({ key }) => key),
   ]);
 
+function assertUndamaged(foundSha256, sha256) {
+  if (!foundSha256.equals(sha256)) throw Object.assign(new Error(), { code: 'OBJECT_DAMAGED' });
+}
+
 /** Resolves to an object's bytes, or writes them to an open `file`. Throws unless they are those that were stored. */
 export async function readObject({ objectStore }, { key, sha256 }, file) {
   if (!objectStore) throw busy(Object.assign(new Error(), { code: 'OBJECT_STORE_NOT_SET' }));
   const found = await objectStore.get(key, file);
-  if (!found.sha256.equals(sha256)) throw Object.assign(new Error(), { code: 'OBJECT_DAMAGED' });
+  assertUndamaged(found.sha256, sha256);
   return found.bytes;
+}
+
+/** The same check, without keeping the bytes. */
+export async function checkObject({ objectStore }, { key, sha256 }) {
+  assertUndamaged(await objectStore.digest(key), sha256);
 }
 
 /** The only place that deletes objects. Nodes may run it together. */

@@ -10,6 +10,16 @@ import { createS3Client } from './s3Client.js';
 const { bucket, region } = settings;
 let client;
 
+/** Gives each chunk to `take` → their SHA-256. */
+async function download(key, take) {
+  const hash = createHash('sha256');
+  for await (const chunk of await client.getObject(bucket, key)) {
+    hash.update(chunk);
+    take(chunk);
+  }
+  return hash.digest();
+}
+
 const CALLS = {
   async start() {},
 
@@ -27,15 +37,12 @@ const CALLS = {
   },
 
   async get({ key, fd }) {
-    const hash = createHash('sha256');
     const chunks = [];
-    for await (const chunk of await client.getObject(bucket, key)) {
-      hash.update(chunk);
-      if (fd === undefined) chunks.push(chunk);
-      else appendFileSync(fd, chunk);
-    }
-    return { sha256: hash.digest(), chunks };
+    const take = (chunk) => (fd === undefined ? chunks.push(chunk) : appendFileSync(fd, chunk));
+    return { sha256: await download(key, take), chunks };
   },
+
+  digest: ({ key }) => download(key, () => {}),
 
   remove: ({ key }) => client.removeObject(bucket, key),
 };

@@ -1,5 +1,4 @@
 // The scheme's S3-compatible store.
-import { Piscina } from 'piscina';
 import { busy } from '../errors.js';
 
 // After a call has run out of time, those queued behind it are refused at once, and do not each wait as long.
@@ -10,6 +9,7 @@ const withOwnMemory = (bytes) => (bytes.length <= Buffer.poolSize ? new Uint8Arr
 
 /** Every fault is a 503, with a title that says nothing of the store. It does not keep the process alive. */
 export async function openObjectStore(settings) {
+  const { Piscina } = await import('piscina');
   const thread = new Piscina({
     filename: new URL('clientThread.js', import.meta.url).href,
     workerData: settings,
@@ -45,6 +45,8 @@ export async function openObjectStore(settings) {
       const { sha256, chunks } = await ask({ name: 'get', key, fd: file?.fd });
       return { sha256: Buffer.from(sha256), bytes: Buffer.concat(chunks) };
     },
+    /** The SHA-256 of the bytes that the store gives back. */
+    digest: async (key) => Buffer.from(await ask({ name: 'digest', key })),
     remove: (key) => ask({ name: 'remove', key }),
   };
 }

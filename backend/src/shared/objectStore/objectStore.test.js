@@ -31,6 +31,7 @@ test('files of any size, stored together, come back whole with their digests', n
     const sha256 = createHash('sha256').update(expected).digest();
     assert.deepEqual(await store.put(key, bytes), { sha256, sizeBytes });
     assert.deepEqual(await store.get(key), { sha256, bytes: expected });
+    assert.deepEqual(await store.digest(key), sha256);
 
     const file = await openNamelessFile();
     assert.deepEqual((await store.get(key, file)).sha256, sha256);
